@@ -1,0 +1,64 @@
+import { MINUTE_MS, toIsoString } from '../../utils/time';
+import { findBreaches } from './breaches';
+import { getCurrentRest } from './currentRest';
+import { findLawfulWorkStart } from './lawLimits';
+import { findEffectiveWorkStart, getLimits, getRestDue } from './limits';
+import { WARNING_MINUTES } from './rules';
+import { buildTimeline, projectWork } from './timeline';
+
+function formatMinute(minute) {
+  return toIsoString(minute * MINUTE_MS);
+}
+
+function formatWorkStart(minute, timeline) {
+  return toIsoString(Math.max(minute * MINUTE_MS, timeline.nowMs));
+}
+
+function getAlertSeverity(timeline, restDue) {
+  if (!timeline.isWorking || timeline.now < restDue.minute - WARNING_MINUTES) return null;
+  return timeline.now < restDue.minute ? 'warn' : 'critical';
+}
+
+function getRequiredRestMinutes(timeline, restDue) {
+  const restStart = Math.max(timeline.now, restDue.minute);
+  const isRestInProgress = !timeline.isWorking && restStart === timeline.now;
+  const atRestStart = isRestInProgress ? timeline : projectWork(timeline, restStart);
+  return findEffectiveWorkStart(atRestStart) - restStart;
+}
+
+/**
+ * Evaluates a work diary under standard hours for a solo driver.
+ * docs/fatigue-rules.md gives the rules and describes each field of the result.
+ *
+ * @param {object} diary
+ * @param {{activity: string, start: string, end: ?string, isStationary?: boolean}[]} diary.entries
+ *   The effective entries, after corrections, in any order. A null end means now.
+ * @param {string} diary.now ISO 8601. Anything later in entries is ignored.
+ * @param {string} diary.timeZone The driver's base time zone.
+ */
+export function evaluateFatigue({ entries, now, timeZone }) {
+  const timeline = buildTimeline({ entries, now, timeZone });
+  const limits = getLimits(timeline);
+  const restDue = getRestDue(timeline, limits);
+  const { isWorking } = timeline;
+
+  return {
+    breaches: findBreaches(timeline),
+    workMinutesRemaining: limits.lawMinutes,
+    limitingRules: limits.limiting.map((limit) => limit.rule),
+    earliestWorkStart: formatWorkStart(findLawfulWorkStart(timeline, timeline.now), timeline),
+    rolling24hMinutesRemaining: limits.rolling.minutesRemaining,
+    limits: [...limits.byRule, limits.rolling],
+    effectiveMinutesRemaining: limits.effective.minutesRemaining,
+    effectiveRule: restDue.rule,
+    effectiveWorkStart: formatWorkStart(findEffectiveWorkStart(timeline), timeline),
+    restDueAt: formatMinute(restDue.minute),
+    requiredRestMinutes: getRequiredRestMinutes(timeline, restDue),
+    isWorking,
+    warnAt: isWorking ? formatMinute(restDue.minute - WARNING_MINUTES) : null,
+    criticalAt: isWorking ? formatMinute(restDue.minute) : null,
+    alertSeverity: getAlertSeverity(timeline, restDue),
+    currentRest: getCurrentRest(timeline),
+    isHistoryUnknown: limits.byRule.some((limit) => limit.isHistoryUnknown),
+  };
+}

@@ -1,0 +1,102 @@
+// The "minimum rest" of a rule is one of three kinds. Each answers the same questions:
+//   holdsMinimum(rule, rest, timeZone)  Does this one rest hold the rule's minimum, continuously?
+//   getMinimumCompletion(rule, timeline)  At which minute will the open rest hold it?
+//   measure(rule, window, timeline)  How much qualifying rest lies in the window, and is it enough?
+//   getDeadline(period, timeline)  By which minute must rest start, to meet an unmet period?
+//   getNextGain(period, timeline)  From which minute can the open rest give back working time?
+import { MINUTE_MS } from '../../utils/time';
+import { ceilToMinute, findFirstInteger, getLast, selectOverlapping } from './intervals';
+import { getNextNightRestCompletion, getNightRests, hasEnoughNightRests } from './nights';
+import { MIN_REST_BLOCK_MINUTES } from './rules';
+import { createBlock, getLastStationaryBlock, getRestMinutes } from './timeline';
+
+function selectStationaryBlocks(timeline, window) {
+  return selectOverlapping(timeline.rests, window).flatMap((rest) => rest.stationaryBlocks);
+}
+
+/** A total of rest, in blocks of 15 minutes or more. */
+const blocksRequirement = {
+  holdsMinimum(rule, rest) {
+    return rest.minutes >= rule.minRestMinutes;
+  },
+  getMinimumCompletion(rule, timeline) {
+    return ceilToMinute(getLast(timeline.rests).startMs) + rule.minRestMinutes;
+  },
+  measure(rule, window, timeline) {
+    const minutes = selectOverlapping(timeline.rests, window)
+      .map((rest) => getRestMinutes(rest, window))
+      .filter((blockMinutes) => blockMinutes >= MIN_REST_BLOCK_MINUTES)
+      .reduce((total, blockMinutes) => total + blockMinutes, 0);
+    return { minutes, isMet: minutes >= rule.minRestMinutes };
+  },
+  getDeadline({ rule, end, restTaken }) {
+    return end - Math.max(rule.minRestMinutes - restTaken.minutes, MIN_REST_BLOCK_MINUTES);
+  },
+  getNextGain({ rule, restTaken }, timeline) {
+    const rest = getLast(timeline.rests);
+    if (rest.minutes < MIN_REST_BLOCK_MINUTES) {
+      return ceilToMinute(rest.startMs) + MIN_REST_BLOCK_MINUTES;
+    }
+    // The deadline moves no faster than the clock, so no time is gained until the shortfall is met.
+    return timeline.now + rule.minRestMinutes - restTaken.minutes;
+  },
+};
+
+/** One continuous stationary rest. */
+const stationaryRequirement = {
+  holdsMinimum(rule, rest) {
+    return rest.stationaryBlocks.some((block) => block.minutes >= rule.minRestMinutes);
+  },
+  getMinimumCompletion(rule, timeline) {
+    return ceilToMinute(getLastStationaryBlock(timeline).startMs) + rule.minRestMinutes;
+  },
+  measure(rule, window, timeline) {
+    const blocks = selectStationaryBlocks(timeline, window);
+    const minutes = Math.max(0, ...blocks.map((block) => getRestMinutes(block, window)));
+    return { minutes, isMet: minutes >= rule.minRestMinutes };
+  },
+  getDeadline({ rule, end }) {
+    return end - rule.minRestMinutes;
+  },
+  getNextGain({ rule }, timeline) {
+    return stationaryRequirement.getMinimumCompletion(rule, timeline);
+  },
+};
+
+/** A number of night rests, two of them on consecutive days. */
+const nightsRequirement = {
+  holdsMinimum(rule, rest, timeZone) {
+    return rest.stationaryBlocks.some((block) => getNightRests(block, block, timeZone).length > 0);
+  },
+  getMinimumCompletion(rule, timeline) {
+    return getNextNightRestCompletion(getLastStationaryBlock(timeline), timeline.timeZone);
+  },
+  measure(rule, window, timeline) {
+    const nightIndexes = selectStationaryBlocks(timeline, window)
+      .filter((block) => block.minutes >= rule.minRestMinutes)
+      .flatMap((block) => getNightRests(block, window, timeline.timeZone));
+    return { nightIndexes, isMet: hasEnoughNightRests(rule, nightIndexes) };
+  },
+  getDeadline(period, timeline) {
+    const isTooLate = (restStart) => {
+      const block = createBlock(restStart * MINUTE_MS, period.end * MINUTE_MS);
+      const futureNights = getNightRests(block, period, timeline.timeZone);
+      return !hasEnoughNightRests(period.rule, [...period.restTaken.nightIndexes, ...futureNights]);
+    };
+    if (isTooLate(timeline.now)) return timeline.now;
+    return findFirstInteger(timeline.now, period.end, isTooLate) - 1;
+  },
+  getNextGain({ rule }, timeline) {
+    return nightsRequirement.getMinimumCompletion(rule, timeline);
+  },
+};
+
+const REQUIREMENTS_BY_KIND = {
+  blocks: blocksRequirement,
+  stationary: stationaryRequirement,
+  nights: nightsRequirement,
+};
+
+export function getRestRequirement(rule) {
+  return REQUIREMENTS_BY_KIND[rule.restKind];
+}
