@@ -1,0 +1,140 @@
+import { FlashList } from '@shopify/flash-list';
+import { ActivityIndicator, View } from 'react-native';
+import { useStyles, useTheme } from '../../context/ThemeContext';
+import { radii, spacing } from '../../theme/tokens';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { Banner } from './Banner';
+import { ErrorState } from './ErrorState';
+import { layoutStyles } from './layoutStyles';
+import { ListCardContext } from './ListCardContext';
+import { ListSkeleton } from './ListSkeleton';
+import { ScreenFrame } from './ScreenFrame';
+import { StaleBanner } from './StaleBanner';
+import { useBottomInset } from './useBottomInset';
+import { useRefreshControl } from './useRefreshControl';
+
+const getItemId = (item) => item.id;
+
+function ListPlaceholder({ query, empty }) {
+  if (query.data === undefined && query.error) {
+    return <ErrorState message={getErrorMessage(query.error)} onRetry={query.refetch} />;
+  }
+  return query.isPending ? <ListSkeleton rowCount={6} /> : empty;
+}
+
+function NextPageStatus({ query }) {
+  const { colors } = useTheme();
+  if (query.isFetchingNextPage)
+    return <ActivityIndicator aria-label="Loading more" color={colors.primary} />;
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={getErrorMessage(query.error)}
+      action={{ label: 'Try again', onPress: query.fetchNextPage }}
+    />
+  );
+}
+
+/** renderItem receives FlashList's { item, index }. children are for overlays such as a Sheet. */
+export function ListScreen({
+  header,
+  footer,
+  query,
+  items = [],
+  renderItem,
+  keyExtractor = getItemId,
+  listHeader,
+  empty,
+  isGrouped = true,
+  children,
+}) {
+  const styles = useStyles(createStyles);
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(query.refetch);
+  const isStale = Boolean(query.error) && query.data !== undefined && !query.isFetchNextPageError;
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
+      query.fetchNextPage();
+  }
+
+  function renderRow(info) {
+    const groupedStyle = [
+      styles.groupedRow,
+      info.index === 0 && styles.firstRow,
+      info.index === items.length - 1 && styles.lastRow,
+    ];
+    return (
+      <View style={styles.gutter}>
+        <View style={isGrouped ? groupedStyle : info.index > 0 && styles.separateRow}>
+          <ListCardContext value={isGrouped}>{renderItem(info)}</ListCardContext>
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <ScreenFrame header={header} footer={footer}>
+      <View style={[layoutStyles.centredColumn, layoutStyles.fill]}>
+        <FlashList
+          data={items}
+          renderItem={renderRow}
+          keyExtractor={keyExtractor}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={0.5}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          // The default keeps the old first row in place, which hides a newly added one above it.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <View
+              style={[styles.listHeader, Boolean(listHeader || isStale) && styles.filledListHeader]}
+            >
+              {listHeader}
+              {isStale ? <StaleBanner query={query} /> : null}
+            </View>
+          }
+          ListEmptyComponent={
+            <View style={styles.gutter}>
+              <ListPlaceholder query={query} empty={empty} />
+            </View>
+          }
+          ListFooterComponent={
+            <View
+              style={[
+                styles.listFooter,
+                { paddingBottom: spacing.sm + (footer ? 0 : bottomInset) },
+              ]}
+            >
+              <NextPageStatus query={query} />
+            </View>
+          }
+        />
+      </View>
+      {children}
+    </ScreenFrame>
+  );
+}
+
+const createStyles = (colors) => ({
+  gutter: { paddingHorizontal: spacing.lg },
+  listHeader: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  filledListHeader: { paddingBottom: spacing.md },
+  listFooter: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  separateRow: { paddingTop: spacing.md },
+  groupedRow: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+});

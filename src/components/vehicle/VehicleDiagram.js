@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+import { useStyles, useTheme } from '../../context/ThemeContext';
+import { radii } from '../../theme/tokens';
+import { Icon, Touchable } from '../ui';
+import { Combination } from './Combination';
+import { frameUnit, layOutCombination } from './vehicleLayout';
+
+const DIAGRAM_HEIGHT = 114;
+const UNMEASURED_WIDTH = 324;
+const MARKER_SIZE = 26;
+const MARKER_TARGET_SIZE = 34;
+
+const MARKER_STATES = {
+  unanswered: { description: 'not checked' },
+  current: { description: 'next to check', tone: 'primary', icon: 'circle-medium' },
+  pass: { description: 'passed', tone: 'success', icon: 'check-bold' },
+  defect: { description: 'defect', tone: 'danger', icon: 'exclamation-thick' },
+  na: { description: 'not applicable', tone: 'neutral', icon: 'minus-thick' },
+};
+
+function Marker({ marker, x, y, onPress }) {
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const { description, tone, icon } = MARKER_STATES[marker.state];
+  return (
+    <Touchable
+      aria-label={`${marker.label}, ${description}`}
+      hitSlop={7}
+      onPress={onPress}
+      style={[styles.target, { left: x - MARKER_TARGET_SIZE / 2, top: y - MARKER_TARGET_SIZE / 2 }]}
+    >
+      {tone ? (
+        <View
+          style={[
+            styles.marker,
+            { backgroundColor: colors.tones[tone].dot },
+            marker.state === 'current' && styles.current,
+          ]}
+        >
+          <Icon name={icon} size={15} color={colors.card} />
+        </View>
+      ) : (
+        <View style={styles.unanswered} />
+      )}
+    </Touchable>
+  );
+}
+
+export function VehicleDiagram({ types, activeIndex = 0, markers, onMarkerPress }) {
+  const styles = useStyles(createStyles);
+  const [viewWidth, setViewWidth] = useState(UNMEASURED_WIDTH);
+  const layout = layOutCombination(types);
+  const activeUnit = layout.units[activeIndex];
+  if (!activeUnit) return null;
+
+  const { scale, left } = frameUnit({ activeUnit, combinationLength: layout.length, viewWidth });
+
+  // A screen that is covered by another can report a width of 0.
+  const handleLayout = (event) => setViewWidth(event.nativeEvent.layout.width || UNMEASURED_WIDTH);
+
+  return (
+    <View onLayout={handleLayout} style={styles.diagram}>
+      <Svg
+        aria-hidden
+        width="100%"
+        height={DIAGRAM_HEIGHT}
+        viewBox={`${left} 0 ${viewWidth / scale} ${DIAGRAM_HEIGHT / scale}`}
+      >
+        <Combination layout={layout} activeIndex={activeIndex} />
+      </Svg>
+      {markers
+        .filter(({ code }) => Object.hasOwn(activeUnit.markers, code))
+        .map((marker) => {
+          const [x, y] = activeUnit.markers[marker.code];
+          return (
+            <Marker
+              key={marker.code}
+              marker={marker}
+              x={(activeUnit.x + x - left) * scale}
+              y={y * scale}
+              onPress={() => onMarkerPress?.(marker.code)}
+            />
+          );
+        })}
+    </View>
+  );
+}
+
+const createStyles = (colors) => ({
+  diagram: { height: DIAGRAM_HEIGHT },
+  target: {
+    position: 'absolute',
+    width: MARKER_TARGET_SIZE,
+    height: MARKER_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: radii.pill,
+    borderColor: colors.card,
+  },
+  current: { boxShadow: `0 0 0 3px ${colors.drawing.detail}` },
+  unanswered: {
+    width: 18,
+    height: 18,
+    borderWidth: 2,
+    borderRadius: radii.pill,
+    borderColor: colors.inputOutline,
+    backgroundColor: colors.card,
+    boxShadow: `0 0 0 2px ${colors.card}`,
+  },
+});

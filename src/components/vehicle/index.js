@@ -1,0 +1,3 @@
+export { VehicleDiagram } from './VehicleDiagram';
+export { VehicleDrawing } from './VehicleDrawing';
+export { VEHICLE_ICONS } from './vehicleIcons';
