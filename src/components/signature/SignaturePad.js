@@ -41,6 +41,7 @@ export function SignaturePad({ value, onChange, title = 'Your signature', captio
     updateDraft(null);
   }
 
+  /* eslint-disable react-hooks/refs -- The builder stores the callbacks without calling them. */
   // With no minimum distance the pan activates before the enclosing ScrollView can.
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -51,6 +52,7 @@ export function SignaturePad({ value, onChange, title = 'Your signature', captio
     .onUpdate(handleMove)
     .onFinalize(handleFinalize)
     .withTestId('signature-pan');
+  /* eslint-enable react-hooks/refs */
 
   return (
     <Card style={[styles.card, Boolean(error) && { borderColor: colors.tones.danger.dot }]}>

@@ -51,7 +51,7 @@ const DRAWINGS = {
       <Path d="M80 104V90a22 22 0 0 1 22-22h2a22 22 0 0 1 22 22v14z" fill={fill} />
       <Circle cx={66} cy={41} r={16} />
       <Path d="M36 104V92a26 26 0 0 1 26-26h8a26 26 0 0 1 26 26v12z" />
-      <Path d="M54 76v20M78 76v20M54 88h24" stroke={detail} fill="none" />
+      <Path d="M57 73l9 10 9-10M66 83v14" stroke={detail} fill="none" />
     </>
   ),
   calendar: ({ fill, detail }) => (

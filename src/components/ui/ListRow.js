@@ -42,12 +42,13 @@ export function ListRow({
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View style={rowStyle} {...viewProps}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable onPress={onPress} style={rowStyle} pressedStyle={styles.pressed} {...viewProps}>
       {content}

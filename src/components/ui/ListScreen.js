@@ -24,8 +24,9 @@ function ListPlaceholder({ query, empty }) {
 
 function NextPageStatus({ query }) {
   const { colors } = useTheme();
-  if (query.isFetchingNextPage)
+  if (query.isFetchingNextPage) {
     return <ActivityIndicator aria-label="Loading more" color={colors.primary} />;
+  }
   if (!query.isFetchNextPageError) return null;
   return (
     <Banner
@@ -55,8 +56,9 @@ export function ListScreen({
   const isStale = Boolean(query.error) && query.data !== undefined && !query.isFetchNextPageError;
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
       query.fetchNextPage();
+    }
   }
 
   function renderRow(info) {

@@ -125,5 +125,6 @@ export function SelectField({
 }
 
 const styles = StyleSheet.create({
-  invisiblePicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is exactly 0.
+  invisiblePicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
 });

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useStyles, useTheme } from '../../context/ThemeContext';
 import { radii } from '../../theme/tokens';
 import { Icon, Touchable } from '../ui';
@@ -9,16 +9,36 @@ import { frameUnit, layOutCombination } from './vehicleLayout';
 
 const DIAGRAM_HEIGHT = 114;
 const UNMEASURED_WIDTH = 324;
+const FADE_FRACTION = 0.06;
 const MARKER_SIZE = 26;
 const MARKER_TARGET_SIZE = 34;
 
 const MARKER_STATES = {
   unanswered: { description: 'not checked' },
-  current: { description: 'next to check', tone: 'primary', icon: 'circle-medium' },
+  current: { description: 'next to check', tone: 'primary', icon: 'record' },
   pass: { description: 'passed', tone: 'success', icon: 'check-bold' },
   defect: { description: 'defect', tone: 'danger', icon: 'exclamation-thick' },
   na: { description: 'not applicable', tone: 'neutral', icon: 'minus-thick' },
 };
+
+// Fades a neighbouring vehicle into the card where the frame cuts it off.
+function EdgeFade({ x, width, height }) {
+  const gradientId = useId();
+  const { card } = useTheme().colors;
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
+          <Stop offset={0} stopColor={card} />
+          <Stop offset={FADE_FRACTION} stopColor={card} stopOpacity={0} />
+          <Stop offset={1 - FADE_FRACTION} stopColor={card} stopOpacity={0} />
+          <Stop offset={1} stopColor={card} />
+        </LinearGradient>
+      </Defs>
+      <Rect x={x} width={width} height={height} fill={`url(#${gradientId})`} />
+    </>
+  );
+}
 
 function Marker({ marker, x, y, onPress }) {
   const styles = useStyles(createStyles);
@@ -69,6 +89,7 @@ export function VehicleDiagram({ types, activeIndex = 0, markers, onMarkerPress 
         viewBox={`${left} 0 ${viewWidth / scale} ${DIAGRAM_HEIGHT / scale}`}
       >
         <Combination layout={layout} activeIndex={activeIndex} />
+        <EdgeFade x={left} width={viewWidth / scale} height={DIAGRAM_HEIGHT / scale} />
       </Svg>
       {markers
         .filter(({ code }) => Object.hasOwn(activeUnit.markers, code))

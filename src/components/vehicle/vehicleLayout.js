@@ -10,7 +10,7 @@ export const SHAPES = {
     markers: {
       lights: [5, 68],
       brakes: [35, 87],
-      fluids: [33, 49],
+      fluids: [34, 49],
       mirrors: [62, 28],
       load_restraint: [98, 38],
       tyres: [106, 87],

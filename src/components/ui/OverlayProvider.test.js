@@ -1,0 +1,72 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
+import { renderComponent } from '../../../dev/testing/renderComponent';
+import { Button, Sheet, TextField, useConfirm } from '.';
+
+function NoteEditor() {
+  const confirm = useConfirm();
+  const [isOpen, setIsOpen] = useState(false);
+  const [digits, setDigits] = useState('');
+
+  async function confirmClose() {
+    if (await confirm({ title: 'Discard?', confirmLabel: 'Discard' })) setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Button label="Open" onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} onClose={confirmClose} title="Reading">
+        <TextField
+          label="Odometer"
+          value={digits}
+          onChangeText={(text) => setDigits(text.replace(/\D/g, ''))}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
+
+async function renderOpenSheet() {
+  await renderComponent(<NoteEditor />);
+  await pressButton('Open');
+}
+
+test('mounts no sheet content while the sheet is closed', async () => {
+  await renderComponent(<NoteEditor />);
+
+  expect(screen.queryByLabelText('Odometer', { includeHiddenElements: true })).toBeNull();
+});
+
+test('hides the covered screen from screen readers', async () => {
+  await renderOpenSheet();
+
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+});
+
+test('a field in a sheet shows the value that its owner keeps', async () => {
+  await renderOpenSheet();
+
+  await userEvent.type(screen.getByLabelText('Odometer'), '41x2');
+
+  expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('412');
+});
+
+test('confirming a dialog above a sheet resolves to true', async () => {
+  await renderOpenSheet();
+  await pressButton('Close');
+
+  await pressButton('Discard');
+
+  expect(await screen.findByRole('button', { name: 'Open' })).toBeVisible();
+});
+
+test('cancelling a dialog above a sheet resolves to false', async () => {
+  await renderOpenSheet();
+  await pressButton('Close');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByLabelText('Odometer')).toBeVisible();
+});
