@@ -1,8 +1,7 @@
 import { MINUTE_MS, toIsoString } from '../../utils/time';
 import { findBreaches } from './breaches';
 import { getCurrentRest } from './currentRest';
-import { findLawfulWorkStart } from './lawLimits';
-import { findEffectiveWorkStart, getLimits, getRestDue } from './limits';
+import { findWorkStarts, getLimits, getRestDue } from './limits';
 import { WARNING_MINUTES } from './rules';
 import { buildTimeline, projectWork } from './timeline';
 
@@ -19,11 +18,10 @@ function getAlertSeverity(timeline, restDue) {
   return timeline.now < restDue.minute ? 'warn' : 'critical';
 }
 
-function getRequiredRestMinutes(timeline, restDue) {
+function getRequiredRestMinutes(timeline, restDue, workStarts) {
   const restStart = Math.max(timeline.now, restDue.minute);
-  const isRestInProgress = !timeline.isWorking && restStart === timeline.now;
-  const atRestStart = isRestInProgress ? timeline : projectWork(timeline, restStart);
-  return findEffectiveWorkStart(atRestStart) - restStart;
+  if (!timeline.isWorking && restStart === timeline.now) return workStarts.effective - restStart;
+  return findWorkStarts(projectWork(timeline, restStart)).effective - restStart;
 }
 
 /**
@@ -40,20 +38,21 @@ export function evaluateFatigue({ entries, now, timeZone }) {
   const timeline = buildTimeline({ entries, now, timeZone });
   const limits = getLimits(timeline);
   const restDue = getRestDue(timeline, limits);
+  const workStarts = findWorkStarts(timeline);
   const { isWorking } = timeline;
 
   return {
     breaches: findBreaches(timeline),
     workMinutesRemaining: limits.lawMinutes,
     limitingRules: limits.limiting.map((limit) => limit.rule),
-    earliestWorkStart: formatWorkStart(findLawfulWorkStart(timeline, timeline.now), timeline),
+    earliestWorkStart: formatWorkStart(workStarts.lawful, timeline),
     rolling24hMinutesRemaining: limits.rolling.minutesRemaining,
     limits: [...limits.byRule, limits.rolling],
     effectiveMinutesRemaining: limits.effective.minutesRemaining,
     effectiveRule: restDue.rule,
-    effectiveWorkStart: formatWorkStart(findEffectiveWorkStart(timeline), timeline),
+    effectiveWorkStart: formatWorkStart(workStarts.effective, timeline),
     restDueAt: formatMinute(restDue.minute),
-    requiredRestMinutes: getRequiredRestMinutes(timeline, restDue),
+    requiredRestMinutes: getRequiredRestMinutes(timeline, restDue, workStarts),
     isWorking,
     warnAt: isWorking ? formatMinute(restDue.minute - WARNING_MINUTES) : null,
     criticalAt: isWorking ? formatMinute(restDue.minute) : null,

@@ -1,6 +1,8 @@
 // An interval is { start, end } in minutes since the Unix epoch, with the end excluded.
 import { MINUTE_MS } from '../../utils/time';
 
+export const DAY_MINUTES = 24 * 60;
+
 export function floorToMinute(instantMs) {
   return Math.floor(instantMs / MINUTE_MS);
 }

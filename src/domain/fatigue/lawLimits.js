@@ -54,9 +54,11 @@ export function getRuleMinutesRemaining(rule, timeline) {
  */
 export function findLawfulWorkStart(timeline, from) {
   const rested = projectRest(timeline, Math.max(timeline.nowMs, from * MINUTE_MS));
-  const releases = RULES.flatMap((rule) => getRuleConstraints(rule, rested))
-    .filter((constraint) => constraint.minutes === 0)
-    .map((constraint) => constraint.getRelease());
-  if (releases.length === 0) return from;
-  return findLawfulWorkStart(timeline, Math.max(from + 1, ...releases));
+  for (const rule of RULES) {
+    const releases = getRuleConstraints(rule, rested)
+      .filter((constraint) => constraint.minutes === 0)
+      .map((constraint) => constraint.getRelease());
+    if (releases.length > 0) return findLawfulWorkStart(timeline, Math.max(from + 1, ...releases));
+  }
+  return from;
 }

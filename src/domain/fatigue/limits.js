@@ -36,7 +36,9 @@ export function getRestDue(timeline, limits) {
   return { rule: effective.rule, minute: workStart + effective.minutesRemaining };
 }
 
-/** Returns the first minute with time remaining under both limits, given rest from now. */
-export function findEffectiveWorkStart(timeline) {
-  return findLawfulWorkStart(timeline, findRollingWorkStart(timeline));
+/** Returns the first minute with time remaining by law, and under both limits, given rest now. */
+export function findWorkStarts(timeline) {
+  const lawful = findLawfulWorkStart(timeline, timeline.now);
+  const rolling = findRollingWorkStart(timeline);
+  return { lawful, effective: rolling > lawful ? findLawfulWorkStart(timeline, rolling) : lawful };
 }

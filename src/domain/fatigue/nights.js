@@ -1,10 +1,9 @@
 // A night is identified by its index: the days from 1970-01-01 to the local date of its evening.
 import { addDaysToKey, getInstant } from '../../utils/time';
-import { ceilToMinute, floorToMinute, getOverlapMinutes } from './intervals';
+import { ceilToMinute, DAY_MINUTES, floorToMinute, getOverlapMinutes } from './intervals';
 import { NIGHT_REST } from './rules';
 import { getRestMinutes } from './timeline';
 
-const DAY_MINUTES = 24 * 60;
 const EPOCH_DAY_KEY = '1970-01-01';
 
 // Time zone conversion is slow on Hermes, and each evaluation reads the same nights many times.

@@ -5,7 +5,13 @@
 //   getDeadline(period, timeline)  By which minute must rest start, to meet an unmet period?
 //   getNextGain(period, timeline)  From which minute can the open rest give back working time?
 import { MINUTE_MS } from '../../utils/time';
-import { ceilToMinute, findFirstInteger, getLast, selectOverlapping } from './intervals';
+import {
+  ceilToMinute,
+  DAY_MINUTES,
+  findFirstInteger,
+  getLast,
+  selectOverlapping,
+} from './intervals';
 import { getNextNightRestCompletion, getNightRests, hasEnoughNightRests } from './nights';
 import { MIN_REST_BLOCK_MINUTES } from './rules';
 import { createBlock, getLastStationaryBlock, getRestMinutes } from './timeline';
@@ -83,8 +89,11 @@ const nightsRequirement = {
       const futureNights = getNightRests(block, period, timeline.timeZone);
       return !hasEnoughNightRests(period.rule, [...period.restTaken.nightIndexes, ...futureNights]);
     };
-    if (isTooLate(timeline.now)) return timeline.now;
-    return findFirstInteger(timeline.now, period.end, isTooLate) - 1;
+    // A rest of one day more than the required count of nights always holds them all.
+    const sufficientStart = period.end - (period.rule.minNightRestCount + 1) * DAY_MINUTES;
+    const searchStart = Math.max(timeline.now, sufficientStart);
+    if (isTooLate(searchStart)) return searchStart;
+    return findFirstInteger(searchStart, period.end, isTooLate) - 1;
   },
   getNextGain({ rule }, timeline) {
     return nightsRequirement.getMinimumCompletion(rule, timeline);
