@@ -1,18 +1,23 @@
+import { useContext } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, sizes, spacing } from '../../theme/tokens';
+import { CardToneContext } from './CardToneContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { usePressAction } from './usePressAction';
 
-function getVariantColors(colors, variant) {
+function getVariantColors(colors, variant, cardTone) {
   return {
     primary: { background: colors.primaryFill, foreground: colors.onPrimaryFill },
-    secondary: { background: colors.tint, foreground: colors.primary },
+    secondary: {
+      background: cardTone === 'tint' ? colors.card : colors.tint,
+      foreground: colors.primary,
+    },
     muted: { background: colors.muted, foreground: colors.textSecondary },
     danger: { background: colors.dangerFill, foreground: colors.onPrimaryFill },
-    text: { foreground: colors.primary },
+    text: { foreground: cardTone === 'primary' ? colors.onPrimaryFill : colors.primary },
   }[variant];
 }
 
@@ -28,11 +33,16 @@ export function Button({
   ...pressableProps
 }) {
   const { colors } = useTheme();
+  const cardTone = useContext(CardToneContext);
   const { handlePress, isSlow } = usePressAction(onPress);
   const isBusy = isLoading || isSlow;
   const isText = variant === 'text';
   const isLarge = size === 'large' && !isText;
-  const { background, foreground } = getVariantColors(colors, isDisabled ? 'muted' : variant);
+  const { background, foreground } = getVariantColors(
+    colors,
+    isDisabled ? 'muted' : variant,
+    cardTone,
+  );
 
   return (
     <Touchable

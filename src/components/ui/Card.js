@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useStyles } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
+import { CardToneContext } from './CardToneContext';
 import { Touchable } from './Touchable';
 
 export function Card({
@@ -20,8 +21,15 @@ export function Card({
     style,
   ];
 
-  if (!onPress) return <View style={cardStyle} {...viewProps} />;
-  return <Touchable onPress={onPress} style={cardStyle} {...viewProps} />;
+  return (
+    <CardToneContext value={tone}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={cardStyle} {...viewProps} />
+      ) : (
+        <View style={cardStyle} {...viewProps} />
+      )}
+    </CardToneContext>
+  );
 }
 
 const createStyles = (colors) => ({

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 
 // Below this width, measured in text-scaled points, trailing content would crush the title.
 const MIN_INLINE_TRAILING_WIDTH = 300;
+// A leading element can be a Plate, which is twice as wide as an icon tile.
+const LEADING_ELEMENT_ALLOWANCE = 40;
 
 export function ListRow({
   title,
@@ -23,7 +25,8 @@ export function ListRow({
 }) {
   const styles = useStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_TRAILING_WIDTH;
+  const usableWidth = width / fontScale - (leading ? LEADING_ELEMENT_ALLOWANCE : 0);
+  const isStacked = usableWidth < MIN_INLINE_TRAILING_WIDTH;
   const rowStyle = [styles.row, isPadded && styles.padded, style];
   const content = (
     <>
