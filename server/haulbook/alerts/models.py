@@ -1,0 +1,85 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Computed, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from haulbook.core.models import TenantModel, build_tenant_foreign_key
+
+
+class AlertKind(StrEnum):
+    FATIGUE = "fatigue"
+    LICENCE = "licence"
+    SERVICE = "service"
+    DEFECT = "defect"
+    REGO = "rego"
+    SHIFT = "shift"
+    SYNC = "sync"
+
+
+class AlertSubjectType(StrEnum):
+    DEFECT = "defect"
+    VEHICLE = "vehicle"
+    DRIVER = "driver"
+    SHIFT = "shift"
+    REJECTED_ITEM = "rejected_item"
+
+
+class AlertSeverity(StrEnum):
+    INFO = "info"
+    WARN = "warn"
+    CRITICAL = "critical"
+
+    @property
+    def rank(self) -> int:
+        return list(AlertSeverity).index(self)
+
+
+class AlertStatus(StrEnum):
+    OPEN = "open"
+    ACKNOWLEDGED = "acknowledged"
+    RESOLVED = "resolved"
+
+
+UNRESOLVED_ALERT_STATUSES = (AlertStatus.OPEN, AlertStatus.ACKNOWLEDGED)
+
+
+class Alert(TenantModel):
+    __tablename__ = "alerts"
+    __table_args__ = (
+        build_tenant_foreign_key("driver_id", "users"),
+        build_tenant_foreign_key("notified_driver_id", "users"),
+        build_tenant_foreign_key("inspection_id", "inspections"),
+        Index(
+            "uq_alerts_current_condition",
+            "operator_id",
+            "subject_id",
+            "condition",
+            unique=True,
+            postgresql_where=text("condition_ended_at IS NULL"),
+        ),
+        Index("ix_alerts_list", "operator_id", "status", "is_critical", "raised_at", "id"),
+        Index("ix_alerts_notified_driver", "notified_driver_id", "status"),
+    )
+    owner_column = "notified_driver_id"
+
+    kind: Mapped[AlertKind]
+    condition: Mapped[str]
+    subject_type: Mapped[AlertSubjectType]
+    subject_id: Mapped[UUID]
+    severity: Mapped[AlertSeverity]
+    is_critical: Mapped[bool] = mapped_column(Computed("severity = 'critical'", persisted=True))
+    status: Mapped[AlertStatus]
+    title: Mapped[str]
+    message: Mapped[str]
+    fingerprint: Mapped[str | None]
+    due_at: Mapped[datetime | None]
+    inspection_id: Mapped[UUID | None]
+    driver_id: Mapped[UUID | None]
+    notified_driver_id: Mapped[UUID | None]
+    raised_at: Mapped[datetime]
+    acknowledged_at: Mapped[datetime | None]
+    resolved_at: Mapped[datetime | None]
+    # Stays null when a manager resolves the alert, so that the same condition cannot raise another.
+    condition_ended_at: Mapped[datetime | None]

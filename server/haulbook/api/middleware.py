@@ -1,0 +1,80 @@
+import logging
+from collections.abc import Mapping
+from dataclasses import dataclass
+
+from starlette.datastructures import Headers, MutableHeaders
+from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from haulbook.api.errors import build_error_response
+from haulbook.core.clock import Clock
+
+logger = logging.getLogger(__name__)
+
+SERVER_TIME_HEADER = "X-Server-Time"
+
+
+@dataclass
+class ServerTimeMiddleware:
+    """Adds the server's time in epoch milliseconds, from which phones correct their clocks."""
+
+    app: ASGIApp
+    clock: Clock
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_time(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                epoch_ms = round(self.clock().timestamp() * 1000)
+                MutableHeaders(scope=message)[SERVER_TIME_HEADER] = str(epoch_ms)
+            await send(message)
+
+        await self.app(scope, receive, send_with_time)
+
+
+@dataclass
+class InternalErrorMiddleware:
+    """Answers 500 inside the other middleware; an exception handler would skip their headers."""
+
+    app: ASGIApp
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        try:
+            await self.app(scope, receive, send)
+        except Exception:
+            if scope["type"] != "http":
+                raise
+            logger.exception("%s %s failed", scope["method"], scope["path"])
+            response = build_error_response(500, "internal_error", "Unexpected server error")
+            await response(scope, receive, send)
+
+
+@dataclass
+class BodyLimitMiddleware:
+    """Limits request bodies. Starlette's own limiter answers in plain text, with no `code`."""
+
+    app: ASGIApp
+    default_max_bytes: int
+    max_bytes_by_path: Mapping[str, int]
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+        path = scope["path"].removeprefix(scope.get("root_path", ""))
+        max_bytes = self.max_bytes_by_path.get(path, self.default_max_bytes)
+        declared_bytes = int(Headers(scope=scope).get("content-length", 0))
+        received_bytes = 0
+
+        def check_size(byte_count: int) -> None:
+            if byte_count > max_bytes:
+                raise HTTPException(413, f"Request body must be <= {max_bytes} bytes")
+
+        async def receive_with_limit() -> Message:
+            nonlocal received_bytes
+            check_size(declared_bytes)
+            message = await receive()
+            received_bytes += len(message.get("body", b""))
+            check_size(received_bytes)
+            return message
+
+        await self.app(scope, receive_with_limit, send)

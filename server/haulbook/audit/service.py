@@ -1,0 +1,26 @@
+from pydantic_core import to_jsonable_python
+
+from haulbook.audit.models import AuditEntry
+from haulbook.core.context import Context
+from haulbook.core.models import RECORD_RETENTION, JsonObject, Model
+
+
+def record_audit_entry(
+    context: Context, action: str, subject: Model, *, details: JsonObject | None = None
+) -> None:
+    """Append `action` ("noun.past_tense") on the flushed row `subject`.
+
+    Entries cannot be erased, so `details` must hold no credentials or contact details.
+    """
+    context.session.add(
+        AuditEntry(
+            operator_id=context.operator.id,
+            actor_id=context.actor.id if context.actor else None,
+            action=action,
+            subject_table=subject.__tablename__,
+            subject_id=subject.id,
+            details=to_jsonable_python(details or {}),
+            occurred_at=context.now,
+            retain_until=context.now + RECORD_RETENTION,
+        )
+    )

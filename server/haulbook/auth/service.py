@@ -1,0 +1,145 @@
+import secrets
+from datetime import timedelta
+from uuid import UUID
+
+from limits import RateLimitItemPerMinute
+from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.orm import joinedload
+
+from haulbook.auth.models import SignIn
+from haulbook.auth.passwords import hash_password, verify_password
+from haulbook.auth.schemas import LoginRequest, PasswordChange
+from haulbook.auth.tokens import decode_access_token, encode_access_token, hash_refresh_token
+from haulbook.core.context import Transaction
+from haulbook.core.errors import ForbiddenError, InvalidInputError, UnauthorizedError
+from haulbook.events.service import queue_access_check
+from haulbook.users.models import Role, User
+
+SIGN_IN_LIFETIME = timedelta(days=60)
+# Only failures count, so that a depot behind one address can all sign in at once.
+FAILURES_PER_ACCOUNT = RateLimitItemPerMinute(10, 15)
+FAILURES_PER_ADDRESS = RateLimitItemPerMinute(100, 15)
+
+
+def verify_credentials(
+    transaction: Transaction, credentials: LoginRequest, *, client_address: str
+) -> User:
+    limiter = transaction.resources.rate_limiter
+    limiter.check_limit(FAILURES_PER_ACCOUNT, "login", credentials.email)
+    limiter.check_limit(FAILURES_PER_ADDRESS, "login", client_address)
+
+    user = transaction.session.scalar(select(User).where(User.email == credentials.email))
+    is_correct = verify_password(credentials.password, user.password_hash if user else None)
+    if user is None or not is_correct:
+        limiter.record_attempt(FAILURES_PER_ACCOUNT, "login", credentials.email)
+        limiter.record_attempt(FAILURES_PER_ADDRESS, "login", client_address)
+        raise UnauthorizedError("wrong_credentials", "Wrong credentials")
+
+    _require_active(user)
+    expires_at = user.one_time_password_expires_at
+    if expires_at and expires_at <= transaction.now:
+        raise UnauthorizedError("one_time_password_expired", "The one-time password has expired")
+    return user
+
+
+def create_sign_in(transaction: Transaction, user: User) -> tuple[SignIn, str]:
+    """Return the sign-in and its refresh token, of which only the hash is stored."""
+    refresh_token = secrets.token_urlsafe(32)
+    sign_in = SignIn(
+        operator_id=user.operator_id,
+        user=user,
+        refresh_token_hash=hash_refresh_token(refresh_token),
+        created_at=transaction.now,
+        # A sign-in made with a one-time password must not outlive that password.
+        expires_at=user.one_time_password_expires_at or transaction.now + SIGN_IN_LIFETIME,
+    )
+    transaction.session.add(sign_in)
+    transaction.session.flush()
+    return sign_in, refresh_token
+
+
+def issue_access_token(transaction: Transaction, sign_in: SignIn) -> str:
+    secret_key = transaction.resources.settings.secret_key
+    return encode_access_token(sign_in.id, now=transaction.now, secret_key=secret_key)
+
+
+def extend_sign_in(transaction: Transaction, refresh_token: str) -> SignIn:
+    token_hash = hash_refresh_token(refresh_token)
+    sign_in = _find_sign_in(transaction, SignIn.refresh_token_hash == token_hash)
+    if sign_in is None:
+        raise UnauthorizedError("session_expired", "refreshToken is expired or revoked")
+    _require_active(sign_in.user)
+    if not sign_in.user.must_change_password:
+        sign_in.expires_at = transaction.now + SIGN_IN_LIFETIME
+    return sign_in
+
+
+def revoke_sign_in(transaction: Transaction, refresh_token: str) -> None:
+    token_hash = hash_refresh_token(refresh_token)
+    sign_in = _find_sign_in(transaction, SignIn.refresh_token_hash == token_hash)
+    if sign_in:
+        transaction.session.execute(delete(SignIn).where(SignIn.id == sign_in.id))
+        queue_access_check(transaction, sign_in.user)
+
+
+def revoke_user_sign_ins(
+    transaction: Transaction, user: User, *, except_id: UUID | None = None
+) -> None:
+    transaction.session.execute(
+        delete(SignIn).where(SignIn.user_id == user.id, SignIn.id.is_distinct_from(except_id))
+    )
+    queue_access_check(transaction, user)
+
+
+def change_password(transaction: Transaction, sign_in: SignIn, change: PasswordChange) -> None:
+    user = sign_in.user
+    limiter = transaction.resources.rate_limiter
+    limiter.check_limit(FAILURES_PER_ACCOUNT, "password", str(user.id))
+    if not verify_password(change.current_password, user.password_hash):
+        limiter.record_attempt(FAILURES_PER_ACCOUNT, "password", str(user.id))
+        raise InvalidInputError("wrong_current_password", "currentPassword is incorrect")
+    if change.new_password == change.current_password:
+        raise InvalidInputError("password_unchanged", "newPassword equals currentPassword")
+
+    user.password_hash = hash_password(change.new_password)
+    user.one_time_password_expires_at = None
+    sign_in.expires_at = transaction.now + SIGN_IN_LIFETIME
+    revoke_user_sign_ins(transaction, user, except_id=sign_in.id)
+
+
+def authenticate_token(transaction: Transaction, token: str) -> SignIn:
+    secret_key = transaction.resources.settings.secret_key
+    sign_in_id = decode_access_token(token, now=transaction.now, secret_key=secret_key)
+    return get_valid_sign_in(transaction, sign_in_id)
+
+
+def get_valid_sign_in(transaction: Transaction, sign_in_id: UUID) -> SignIn:
+    sign_in = _find_sign_in(transaction, SignIn.id == sign_in_id)
+    if sign_in is None:
+        raise UnauthorizedError("token_invalid", "Access token was revoked")
+    _require_active(sign_in.user)
+    return sign_in
+
+
+def require_permanent_password(user: User) -> None:
+    if user.must_change_password:
+        raise ForbiddenError("password_change_required", "Replace the one-time password first")
+
+
+def require_role(user: User, roles: frozenset[Role]) -> None:
+    if user.role not in roles:
+        expected = " or ".join(sorted(roles))
+        raise ForbiddenError("forbidden", f"role must be {expected}, got {user.role}")
+
+
+def _require_active(user: User) -> None:
+    if not user.active:
+        raise ForbiddenError("account_disabled", "Account disabled – contact your operator")
+
+
+def _find_sign_in(transaction: Transaction, criterion: ColumnElement[bool]) -> SignIn | None:
+    return transaction.session.scalar(
+        select(SignIn)
+        .where(criterion, SignIn.expires_at > transaction.now)
+        .options(joinedload(SignIn.user).joinedload(User.operator))
+    )

@@ -1,0 +1,43 @@
+from dataclasses import dataclass
+
+from redis import Redis
+from sqlalchemy import Engine
+
+from haulbook.core.clock import Clock
+from haulbook.core.connections import create_database_engine, create_redis_client
+from haulbook.core.models import load_metadata
+from haulbook.core.rate_limits import RateLimiter
+from haulbook.core.storage import FileStorage
+from haulbook.settings import Settings
+
+
+@dataclass(frozen=True)
+class Resources:
+    """The collaborators of one process. The API, the worker and the CLI all receive them."""
+
+    settings: Settings
+    clock: Clock
+    engine: Engine
+    redis: Redis
+    storage: FileStorage
+    rate_limiter: RateLimiter
+
+    def close(self) -> None:
+        self.engine.dispose()
+        self.redis.close()
+
+
+def create_resources(settings: Settings, *, clock: Clock) -> Resources:
+    """Build the collaborators. No connection is opened until its first use."""
+    load_metadata()
+    redis = create_redis_client(settings.redis_url)
+    return Resources(
+        settings=settings,
+        clock=clock,
+        engine=create_database_engine(settings.database_url),
+        redis=redis,
+        storage=FileStorage(settings.storage_url),
+        rate_limiter=RateLimiter(
+            redis, redis_url=settings.redis_url, namespace=settings.redis_namespace
+        ),
+    )

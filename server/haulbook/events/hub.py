@@ -1,0 +1,96 @@
+import asyncio
+import logging
+from collections import defaultdict
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from uuid import UUID
+
+from pydantic import ValidationError
+from redis import RedisError
+from redis.asyncio import Redis
+from redis.asyncio.client import PubSub
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
+
+from haulbook.core.connections import REDIS_TIMEOUT_SECONDS
+from haulbook.events.messages import EVENT_BATCH_ADAPTER, Event, get_channel_name
+from haulbook.settings import Settings
+
+logger = logging.getLogger(__name__)
+
+HEALTH_CHECK_INTERVAL_SECONDS = 30
+
+# None means that the subscription was lost.
+EventQueue = asyncio.Queue[list[Event] | None]
+
+
+class EventHub:
+    """Shares one Redis subscription among all of this process's WebSockets."""
+
+    def __init__(self, settings: Settings) -> None:
+        # No retries: a silent reconnection would hide lost events from the clients.
+        self._redis = Redis.from_url(
+            settings.redis_url,
+            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+            health_check_interval=HEALTH_CHECK_INTERVAL_SECONDS,
+            socket_keepalive=True,
+            retry=Retry(NoBackoff(), retries=0),
+        )
+        self._channel = get_channel_name(settings.redis_namespace)
+        self._queues: defaultdict[UUID, set[EventQueue]] = defaultdict(set)
+        self._listener: asyncio.Task[None] | None = None
+        self._start_lock = asyncio.Lock()
+
+    @asynccontextmanager
+    async def subscribe(self, operator_id: UUID) -> AsyncIterator[EventQueue]:
+        """Yield a queue of the operator's events. Raises `RedisError` while Redis is down."""
+        async with self._start_lock:
+            if self._listener is None:
+                self._listener = asyncio.create_task(self._relay_events(await self._open_pubsub()))
+        queue = EventQueue()
+        self._queues[operator_id].add(queue)
+        try:
+            yield queue
+        finally:
+            self._queues[operator_id].discard(queue)
+
+    async def close(self) -> None:
+        if listener := self._listener:
+            listener.cancel()
+            await asyncio.wait([listener])
+        await self._redis.aclose()
+
+    async def _open_pubsub(self) -> PubSub:
+        pubsub = self._redis.pubsub()
+        try:
+            await pubsub.subscribe(self._channel)
+            # Events are delivered only once Redis has confirmed the subscription.
+            if await pubsub.get_message(timeout=REDIS_TIMEOUT_SECONDS) is None:
+                raise RedisError(f"SUBSCRIBE {self._channel} was not confirmed")
+        except RedisError:
+            await pubsub.aclose()
+            raise
+        return pubsub
+
+    async def _relay_events(self, pubsub: PubSub) -> None:
+        try:
+            while True:
+                message = await pubsub.get_message(
+                    ignore_subscribe_messages=True, timeout=HEALTH_CHECK_INTERVAL_SECONDS
+                )
+                if message:
+                    self._dispatch_events(EVENT_BATCH_ADAPTER.validate_json(message["data"]))
+        except (RedisError, ValidationError) as error:
+            logger.warning("Subscription to %s ended: %s", self._channel, error)
+        finally:
+            self._listener = None
+            for queues in self._queues.values():
+                for queue in queues:
+                    queue.put_nowait(None)
+            await pubsub.aclose()
+
+    def _dispatch_events(self, events: list[Event]) -> None:
+        for operator_id in {event.operator_id for event in events}:
+            operator_events = [event for event in events if event.operator_id == operator_id]
+            for queue in self._queues.get(operator_id, ()):
+                queue.put_nowait(operator_events)

@@ -1,0 +1,44 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from haulbook.auth.service import authenticate_token, get_valid_sign_in, require_permanent_password
+from haulbook.core.context import open_transaction
+from haulbook.core.errors import UnauthorizedError
+from haulbook.core.resources import Resources
+from haulbook.events.messages import Event, ResourceChanged, ResourceName
+from haulbook.users.models import Role
+
+
+@dataclass(frozen=True)
+class Subscriber:
+    """A socket's identity, copied so that the socket holds no database session."""
+
+    sign_in_id: UUID
+    operator_id: UUID
+    user_id: UUID
+    role: Role
+
+
+def authenticate_subscriber(resources: Resources, token: str) -> Subscriber:
+    with open_transaction(resources) as transaction:
+        sign_in = authenticate_token(transaction, token)
+        require_permanent_password(sign_in.user)
+        return Subscriber(sign_in.id, sign_in.operator_id, sign_in.user_id, sign_in.user.role)
+
+
+def check_subscriber_access(resources: Resources, subscriber: Subscriber) -> None:
+    with open_transaction(resources) as transaction:
+        role = get_valid_sign_in(transaction, subscriber.sign_in_id).user.role
+    if role is not subscriber.role:
+        raise UnauthorizedError("token_invalid", f"role changed from {subscriber.role} to {role}")
+
+
+def get_changed_resources(subscriber: Subscriber, events: list[Event]) -> list[ResourceName]:
+    group = "drivers" if subscriber.role is Role.DRIVER else "managers"
+    return sorted(
+        {
+            event.resource
+            for event in events
+            if isinstance(event, ResourceChanged) and event.audience in (group, subscriber.user_id)
+        }
+    )

@@ -1,0 +1,92 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+
+from haulbook.alerts.router import router as alerts_router
+from haulbook.api.errors import ERROR_RESPONSES, add_error_handlers
+from haulbook.api.middleware import (
+    SERVER_TIME_HEADER,
+    BodyLimitMiddleware,
+    InternalErrorMiddleware,
+    ServerTimeMiddleware,
+)
+from haulbook.auth.router import router as auth_router
+from haulbook.core.resources import Resources
+from haulbook.defects.router import router as defects_router
+from haulbook.driver_overview.router import router as driver_overview_router
+from haulbook.events.hub import EventHub
+from haulbook.events.router import router as events_router
+from haulbook.inspections.router import router as inspections_router
+from haulbook.shifts.router import router as shifts_router
+from haulbook.sync.router import router as sync_router
+from haulbook.today.router import router as today_router
+from haulbook.uploads.images import MAX_PHOTO_BYTES
+from haulbook.uploads.router import router as uploads_router
+from haulbook.vehicles.router import router as vehicles_router
+
+MAX_JSON_BYTES = 2 * 1024 * 1024
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
+
+ROUTERS = [
+    alerts_router,
+    auth_router,
+    defects_router,
+    driver_overview_router,
+    events_router,
+    inspections_router,
+    shifts_router,
+    sync_router,
+    today_router,
+    uploads_router,
+    vehicles_router,
+]
+
+
+def create_api() -> FastAPI:
+    """Return the routes alone, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Haulbook",
+        version=version("haulbook"),
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+        lifespan=_run_event_hub,
+    )
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(resources: Resources) -> FastAPI:
+    app = create_api()
+    app.state.resources = resources
+    # Each middleware wraps those added before it.
+    app.add_middleware(
+        BodyLimitMiddleware,
+        default_max_bytes=MAX_JSON_BYTES,
+        max_bytes_by_path={"/uploads": MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES},
+    )
+    app.add_middleware(InternalErrorMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=5)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=resources.settings.cors_origins,
+        allow_origin_regex=resources.settings.cors_origin_regex,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=[SERVER_TIME_HEADER],
+    )
+    app.add_middleware(ServerTimeMiddleware, clock=resources.clock)
+    return app
+
+
+@asynccontextmanager
+async def _run_event_hub(app: FastAPI) -> AsyncIterator[None]:
+    app.state.event_hub = EventHub(app.state.resources.settings)
+    yield
+    await app.state.event_hub.close()

@@ -1,0 +1,39 @@
+from uuid import UUID
+
+from sqlalchemy import Select, exists
+from sqlalchemy.orm import joinedload, selectinload, with_expression
+
+from haulbook.core.context import Context
+from haulbook.core.errors import NotFoundError
+from haulbook.core.scoping import select_visible
+from haulbook.inspections.models import Inspection, InspectionKind
+from haulbook.shifts import schemas
+from haulbook.shifts.models import Allocation, Shift, ShiftStatus, VehicleUse
+
+# Derived, so that a post-trip counts whether it arrives before or after the close.
+IS_POST_TRIP_SKIPPED = (Shift.status == ShiftStatus.CLOSED) & ~exists().where(
+    Inspection.shift_id.in_([Shift.id, Shift.requested_shift_id]),
+    Inspection.driver_id == Shift.driver_id,
+    Inspection.kind == InspectionKind.POST,
+)
+
+
+def select_shifts(context: Context) -> Select[Shift]:
+    """Select visible shifts with everything that `schemas.Shift` reads."""
+    return (
+        select_visible(context, Shift)
+        .options(
+            joinedload(Shift.driver, innerjoin=True),
+            selectinload(Shift.allocations).joinedload(Allocation.vehicle),
+            selectinload(Shift.uses).joinedload(VehicleUse.vehicle),
+            with_expression(Shift.is_post_trip_skipped, IS_POST_TRIP_SKIPPED),
+        )
+        .execution_options(populate_existing=True)
+    )
+
+
+def get_shift(context: Context, shift_id: UUID) -> schemas.Shift:
+    shift = context.session.scalar(select_shifts(context).where(Shift.id == shift_id))
+    if shift is None:
+        raise NotFoundError("Shift", shift_id)
+    return schemas.Shift.model_validate(shift)

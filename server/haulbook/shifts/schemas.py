@@ -1,0 +1,80 @@
+from datetime import datetime
+from typing import Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from haulbook.core.schemas import Instant, OdometerKm, OptionalNote, RequestSchema, Schema
+from haulbook.shifts.models import ShiftStatus
+from haulbook.sync.schemas import SyncPayload
+from haulbook.users.schemas import PersonSummary
+from haulbook.vehicles.models import MAX_TRAILERS
+
+
+class Combination(RequestSchema):
+    vehicle_id: UUID
+    trailer_ids: list[UUID] = Field(default=[], max_length=MAX_TRAILERS)
+
+    @property
+    def vehicle_ids(self) -> list[UUID]:
+        return [self.vehicle_id, *self.trailer_ids]
+
+    @model_validator(mode="after")
+    def check_distinct_vehicles(self) -> Self:
+        if len(set(self.vehicle_ids)) < len(self.vehicle_ids):
+            raise ValueError("vehicleId and trailerIds must not repeat a vehicle")
+        return self
+
+
+class ShiftPlan(Combination):
+    driver_id: UUID
+    planned_start: Instant
+    planned_end: Instant
+
+    @model_validator(mode="after")
+    def check_period(self) -> Self:
+        if self.planned_end <= self.planned_start:
+            raise ValueError(f"plannedEnd must be after {self.planned_start.isoformat()}")
+        return self
+
+
+class ShiftStart(SyncPayload, Combination):
+    shift_id: UUID
+    started_at: Instant
+    pre_trip_ids: list[UUID] = Field(max_length=1 + MAX_TRAILERS)
+    odometer_km: OdometerKm
+
+
+class VehicleSwap(SyncPayload, Combination):
+    shift_id: UUID
+    swapped_at: Instant
+    pre_trip_ids: list[UUID] = Field(max_length=1 + MAX_TRAILERS)
+    end_odometer_km: OdometerKm | None = None
+    odometer_km: OdometerKm | None = None
+
+
+class ShiftClose(SyncPayload):
+    shift_id: UUID
+    closed_at: Instant
+    odometer_km: OdometerKm
+    post_trip_skip_reason: OptionalNote = None
+
+
+class Shift(Schema):
+    id: UUID
+    requested_shift_id: UUID | None = Field(
+        description="The shiftId of the start. It differs from id when that shift had been "
+        "cancelled, reassigned or closed. Swaps and closes accept either."
+    )
+    driver: PersonSummary
+    vehicle_id: UUID
+    trailer_ids: list[UUID]
+    planned_start: datetime | None
+    planned_end: datetime | None
+    status: ShiftStatus
+    started_at: datetime | None
+    closed_at: datetime | None
+    start_odometer_km: int | None
+    end_odometer_km: int | None
+    is_post_trip_skipped: bool
+    post_trip_skip_reason: str | None

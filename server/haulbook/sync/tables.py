@@ -1,0 +1,39 @@
+"""The writes that a phone can queue. `POST /sync` and the single routes both use this table."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any, Generic, TypeVar
+from uuid import UUID
+
+from haulbook.core.context import Context
+from haulbook.defects.reporting import submit_defect_report
+from haulbook.defects.schemas import DefectReportCreate
+from haulbook.inspections.schemas import WalkAroundCreate
+from haulbook.inspections.service import submit_walk_around
+from haulbook.shifts.schemas import ShiftClose, ShiftStart, VehicleSwap
+from haulbook.shifts.service import close_shift, start_shift, swap_vehicles
+from haulbook.sync.schemas import SyncPayload
+from haulbook.users.models import ALL_ROLES, DRIVER_ROLES, Role
+
+PayloadT = TypeVar("PayloadT", bound=SyncPayload)
+
+
+@dataclass(frozen=True)
+class SyncTable(Generic[PayloadT]):
+    # What managers call the record in an alert.
+    label: str
+    schema: type[PayloadT]
+    # Returns the id of the record that it wrote.
+    apply: Callable[[Context, PayloadT], UUID]
+    roles: frozenset[Role] = DRIVER_ROLES
+
+
+SYNC_TABLES: dict[str, SyncTable[Any]] = {
+    "defect_reports": SyncTable(
+        "defect report", DefectReportCreate, submit_defect_report, ALL_ROLES
+    ),
+    "inspections": SyncTable("inspection", WalkAroundCreate, submit_walk_around),
+    "shift_closes": SyncTable("shift close", ShiftClose, close_shift),
+    "shift_starts": SyncTable("shift start", ShiftStart, start_shift),
+    "vehicle_swaps": SyncTable("vehicle swap", VehicleSwap, swap_vehicles),
+}

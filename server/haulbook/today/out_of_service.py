@@ -1,0 +1,72 @@
+from collections import defaultdict
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy.orm import contains_eager, joinedload
+
+from haulbook.core.context import Context
+from haulbook.core.scoping import select_visible
+from haulbook.defects.models import Defect, DefectEvent, DefectSeverity, DefectStatus
+from haulbook.shifts.models import Allocation, Shift, ShiftStatus
+from haulbook.today.schemas import AffectedShift, OutOfServiceVehicle
+from haulbook.vehicles.models import Vehicle
+
+
+def list_out_of_service_vehicles(context: Context) -> list[OutOfServiceVehicle]:
+    defects = context.session.scalars(
+        select_visible(context, Defect)
+        .join(Defect.vehicle)
+        .options(contains_eager(Defect.vehicle))
+        .where(Defect.status == DefectStatus.OPEN, Defect.severity == DefectSeverity.MAJOR)
+        .where(Vehicle.archived_at.is_(None))
+        .order_by(Defect.out_of_service_since)
+    ).all()
+    defects_by_vehicle = defaultdict(list)
+    for defect in defects:
+        defects_by_vehicle[defect.vehicle_id].append(defect)
+    affected_shifts = _get_affected_shifts(context, defects_by_vehicle.keys())
+    inspection_ids = _get_latest_inspection_ids(context, [defect.id for defect in defects])
+
+    return [
+        OutOfServiceVehicle.model_validate(
+            {
+                "vehicle": oldest.vehicle,
+                "since": oldest.out_of_service_since,
+                "defect_id": oldest.id,
+                "item_code": oldest.item_code,
+                "item_label": oldest.item_label,
+                "note": oldest.note,
+                "inspection_id": inspection_ids.get(oldest.id),
+                "major_defect_count": 1 + len(others),
+                "affected_shifts": affected_shifts[oldest.vehicle_id],
+            }
+        )
+        for oldest, *others in defects_by_vehicle.values()
+    ]
+
+
+def _get_affected_shifts(
+    context: Context, vehicle_ids: Collection[UUID]
+) -> defaultdict[UUID, list[AffectedShift]]:
+    allocations = context.session.scalars(
+        select_visible(context, Allocation)
+        .options(joinedload(Allocation.shift).joinedload(Shift.driver))
+        .where(Allocation.vehicle_id.in_(vehicle_ids), Allocation.planned_end > context.now)
+        .where(Allocation.shift_status == ShiftStatus.PLANNED)
+        .order_by(Allocation.planned_start)
+    )
+    shifts = defaultdict(list)
+    for allocation in allocations:
+        shifts[allocation.vehicle_id].append(AffectedShift.model_validate(allocation.shift))
+    return shifts
+
+
+def _get_latest_inspection_ids(context: Context, defect_ids: list[UUID]) -> dict[UUID, UUID]:
+    rows = context.session.execute(
+        select_visible(context, DefectEvent)
+        .where(DefectEvent.defect_id.in_(defect_ids), DefectEvent.inspection_id.is_not(None))
+        .where(DefectEvent.severity == DefectSeverity.MAJOR)
+        .order_by(DefectEvent.occurred_at)
+        .with_only_columns(DefectEvent.defect_id, DefectEvent.inspection_id)
+    )
+    return {row.defect_id: row.inspection_id for row in rows}

@@ -1,0 +1,63 @@
+import datetime as dt
+from uuid import UUID
+
+from pydantic import Field
+
+from haulbook.core.schemas import Schema
+from haulbook.inspections.schemas import InspectionSummary
+from haulbook.users.schemas import PersonSummary
+from haulbook.vehicles.schemas import VehicleSummary
+
+
+class MissingPreTrip(Schema):
+    """A shift that is due and lacks a pre-trip. `vehicle` is the first one not inspected."""
+
+    shift_id: UUID
+    driver: PersonSummary
+    vehicle: VehicleSummary
+    due_at: dt.datetime
+
+
+class SkippedPostTrip(Schema):
+    shift_id: UUID
+    driver: PersonSummary
+    vehicle: VehicleSummary
+    closed_at: dt.datetime
+    reason: str | None
+
+
+class AffectedShift(Schema):
+    id: UUID
+    driver: PersonSummary
+    planned_start: dt.datetime
+    planned_end: dt.datetime
+
+
+class OutOfServiceVehicle(Schema):
+    """A vehicle with the oldest of its open major defects."""
+
+    vehicle: VehicleSummary
+    since: dt.datetime
+    defect_id: UUID
+    item_code: str
+    item_label: str
+    note: str
+    inspection_id: UUID | None
+    major_defect_count: int
+    affected_shifts: list[AffectedShift]
+
+
+class Today(Schema):
+    date: dt.date
+    pre_trips_signed: int
+    pre_trips_expected: int = Field(description="One per shift that is active or starts today.")
+    on_road_count: int = Field(description="Active shifts.")
+    out_of_service_count: int
+    vehicle_count: int
+    missing_pre_trips: list[MissingPreTrip]
+    skipped_post_trips: list[SkippedPostTrip] = Field(description="Since the start of yesterday.")
+    out_of_service_vehicles: list[OutOfServiceVehicle]
+    flagged_inspections: list[InspectionSummary] = Field(
+        description="Since the start of yesterday."
+    )
+    latest_inspections: list[InspectionSummary]

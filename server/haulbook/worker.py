@@ -1,0 +1,57 @@
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import timedelta
+from pathlib import Path
+
+from celery import Celery
+
+from haulbook.auth.tasks import delete_expired_sign_ins
+from haulbook.core.resources import Resources
+
+
+@dataclass(frozen=True)
+class ScheduledJob:
+    """An idempotent function that beat runs every `interval`."""
+
+    function: Callable[[Resources], None]
+    interval: timedelta
+
+
+SCHEDULED_JOBS = [
+    ScheduledJob(delete_expired_sign_ins, interval=timedelta(hours=1)),
+]
+
+
+def create_worker(resources: Resources) -> Celery:
+    settings = resources.settings
+    worker = Celery("haulbook", broker=settings.redis_url, set_as_current=False)
+    worker.conf.update(
+        broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:"},
+        broker_connection_retry_on_startup=True,
+        task_ignore_result=True,
+        worker_enable_remote_control=False,
+    )
+    for job in SCHEDULED_JOBS:
+        _register_job(worker, resources, job)
+    return worker
+
+
+def run_worker(resources: Resources, *, schedule_path: Path | None) -> None:
+    """Run until interrupted. With `schedule_path`, also run beat and keep its state there."""
+    # The jobs wait on I/O, and threads can share the connection pools that a fork would corrupt.
+    arguments = ["--quiet", "worker", "--pool=threads", "--concurrency=4", "--loglevel=WARNING"]
+    if schedule_path:
+        arguments += ["--beat", f"--schedule={schedule_path}"]
+    create_worker(resources).worker_main(arguments)
+
+
+def _register_job(worker: Celery, resources: Resources, job: ScheduledJob) -> None:
+    name = job.function.__name__
+
+    @worker.task(name=name, shared=False)
+    def run_job() -> None:
+        job.function(resources)
+
+    # Runs that queue up during an outage expire, since the next one does the same work.
+    seconds = job.interval.total_seconds()
+    worker.add_periodic_task(seconds, run_job.s(), name=name, expires=seconds)
