@@ -1,0 +1,22 @@
+const sharedConfig = {
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.js'],
+  modulePathIgnorePatterns: ['<rootDir>/dev/.data', '<rootDir>/dev/dist'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.js'],
+};
+
+module.exports = {
+  // The first render with a cold transform cache exceeds the default timeout.
+  testTimeout: 60_000,
+  projects: [
+    { ...sharedConfig, displayName: 'ios', preset: 'jest-expo/ios' },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      // These layers import nothing from React Native, so one platform covers them.
+      testPathIgnorePatterns: ['<rootDir>/src/(domain|services|sync|utils)/'],
+    },
+  ],
+};
