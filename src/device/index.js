@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { camera } from './camera';
+import { DateTimePicker } from './DateTimePicker';
+import { documents } from './documents';
+import { haptics, toast } from './feedback';
+import { location } from './location';
+import { createNetwork } from './network';
+import { permissions } from './permissions';
+import { photoFiles } from './photoFiles';
+import { secureStore } from './secureStore';
+import { createSplashScreen } from './splashScreen';
+import { telephone } from './telephone';
+
+/** Creates the phone's adapters. The rest of the app reaches the device only through them. */
+export function createDevice() {
+  return {
+    camera,
+    DateTimePicker,
+    documents,
+    haptics,
+    location,
+    network: createNetwork({ apiUrl: process.env.EXPO_PUBLIC_API_URL, isRelease: !__DEV__ }),
+    permissions,
+    photoFiles,
+    secureStore,
+    splashScreen: createSplashScreen(),
+    storage: AsyncStorage,
+    telephone,
+    toast,
+  };
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { MAX_PHOTO_COUNT } from './photo';
+import { isSignatureValid } from './signature';
+import { MAX_ODOMETER_KM } from './vehicle';
+
+export const MAX_NOTE_LENGTH = 4000;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter an e-mail address')
+  .pipe(z.email('Check the e-mail address'));
+
+/** Parses typed kilometres, with or without thousands separators. */
+export const odometerSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter the odometer reading')
+  .regex(/^(\d+|\d{1,3}([, ]\d{3})+)$/, 'Enter whole kilometres, such as 412380')
+  .transform((text) => Number(text.replace(/[, ]/g, '')))
+  .pipe(z.number().max(MAX_ODOMETER_KM, 'Check the odometer reading'));
+
+export function buildNoteSchema(requiredMessage) {
+  return z
+    .string()
+    .trim()
+    .min(1, requiredMessage)
+    .max(MAX_NOTE_LENGTH, 'Keep it under 4,000 characters');
+}
+
+export const signatureSchema = z.custom(isSignatureValid, 'Sign with your finger above the line');
+
+export const defectSchema = z.object({
+  severity: z.enum(['minor', 'major'], 'Choose minor or major'),
+  note: buildNoteSchema('Say what is wrong'),
+  photos: z.array(z.unknown()).min(1, 'Add a photo of the defect').max(MAX_PHOTO_COUNT),
+});
+
+/**
+ * Validates a form whose values live in a stored draft instead of react-hook-form.
+ *
+ * @returns {{data: object | null, errors: Record<string, string>}} The first message per field.
+ */
+export function validateDraft(schema, values) {
+  const result = schema.safeParse(values);
+  if (result.success) return { data: result.data, errors: {} };
+  const { fieldErrors } = z.flattenError(result.error);
+  const entries = Object.entries(fieldErrors).map(([field, [message]]) => [field, message]);
+  return { data: null, errors: Object.fromEntries(entries) };
+}

@@ -1,0 +1,20 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['LoginResponse']>} */
+export function logIn(client, { email, password }) {
+  return client.post('/auth/login', { email, password });
+}
+
+/** @returns {Promise<Schemas['RefreshResponse']>} */
+export function refreshSignIn(client, refreshToken) {
+  return client.post('/auth/refresh', { refreshToken });
+}
+
+export function logOut(client, refreshToken) {
+  return client.post('/auth/logout', { refreshToken });
+}
+
+/** @returns {Promise<Schemas['CurrentUser']>} */
+export function getCurrentUser(client) {
+  return client.get('/me');
+}

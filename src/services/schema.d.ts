@@ -1,0 +1,2677 @@
+export interface paths {
+    "/alerts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Alerts */
+        get: operations["list_alerts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/alerts/counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Alert Counts */
+        get: operations["get_alert_counts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/alerts/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Alert */
+        patch: operations["update_alert"];
+        trace?: never;
+    };
+    "/auth/login": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Log In */
+        post: operations["log_in"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/refresh": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Refresh Access Token */
+        post: operations["refresh_access_token"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/logout": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Log Out */
+        post: operations["log_out"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Current User */
+        get: operations["get_current_user"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/password": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Change Password */
+        post: operations["change_password"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/defects": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Report Defect */
+        post: operations["report_defect"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/driver/overview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Driver Overview */
+        get: operations["get_driver_overview"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/inspections": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Inspections */
+        get: operations["list_inspections"];
+        put?: never;
+        /** Submit Walk Around */
+        post: operations["submit_walk_around"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/inspections/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Inspection */
+        get: operations["get_inspection"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/inspections/{id}/signature": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Inspection Signature */
+        get: operations["get_inspection_signature"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/shifts/start": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Start Shift */
+        post: operations["start_shift"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/shifts/swap": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Swap Vehicles */
+        post: operations["swap_vehicles"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/shifts/close": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Close Shift */
+        post: operations["close_shift"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Sync Items */
+        post: operations["sync_items"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/rejected-items/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Rejected Item */
+        get: operations["get_rejected_item"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/today": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Today */
+        get: operations["get_today"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/uploads": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload Photo */
+        post: operations["upload_photo"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/uploads/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Photo */
+        get: operations["get_photo"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicles": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Vehicles */
+        get: operations["list_vehicles"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicles/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Vehicle */
+        get: operations["get_vehicle"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** AffectedShift */
+        AffectedShift: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            driver: components["schemas"]["PersonSummary"];
+            /**
+             * Plannedstart
+             * Format: date-time
+             */
+            plannedStart: string;
+            /**
+             * Plannedend
+             * Format: date-time
+             */
+            plannedEnd: string;
+        };
+        /** Alert */
+        Alert: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["AlertKind"];
+            /** Condition */
+            condition: string;
+            subjectType: components["schemas"]["AlertSubjectType"];
+            /**
+             * Subjectid
+             * Format: uuid
+             */
+            subjectId: string;
+            severity: components["schemas"]["AlertSeverity"];
+            status: components["schemas"]["AlertStatus"];
+            /** Title */
+            title: string;
+            /** Message */
+            message: string;
+            /** Dueat */
+            dueAt: string | null;
+            /**
+             * Raisedat
+             * Format: date-time
+             */
+            raisedAt: string;
+            /** Acknowledgedat */
+            acknowledgedAt: string | null;
+            /** Resolvedat */
+            resolvedAt: string | null;
+            /** Inspectionid */
+            inspectionId: string | null;
+            /** Driverid */
+            driverId: string | null;
+        };
+        /**
+         * AlertCounts
+         * @description Alerts that nobody has acknowledged, and how many of those are critical.
+         */
+        AlertCounts: {
+            /** Open */
+            open: number;
+            /** Critical */
+            critical: number;
+        };
+        /**
+         * AlertKind
+         * @enum {string}
+         */
+        AlertKind: "fatigue" | "licence" | "service" | "defect" | "rego" | "shift" | "sync";
+        /** AlertPage */
+        AlertPage: {
+            /** Items */
+            items: components["schemas"]["Alert"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /**
+         * AlertSeverity
+         * @enum {string}
+         */
+        AlertSeverity: "info" | "warn" | "critical";
+        /**
+         * AlertStatus
+         * @enum {string}
+         */
+        AlertStatus: "open" | "acknowledged" | "resolved";
+        /**
+         * AlertSubjectType
+         * @enum {string}
+         */
+        AlertSubjectType: "defect" | "vehicle" | "driver" | "shift" | "rejected_item";
+        /** AlertUpdate */
+        AlertUpdate: {
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "acknowledged" | "resolved";
+        };
+        /** Body_upload_photo */
+        Body_upload_photo: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * File
+             * Format: binary
+             */
+            file: string;
+        };
+        /** Checklist */
+        Checklist: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            vehicleType: components["schemas"]["VehicleType"];
+            /** Version */
+            version: number;
+            /** Items */
+            items: components["schemas"]["ChecklistItem"][];
+        };
+        /** ChecklistItem */
+        ChecklistItem: {
+            /** Code */
+            code: string;
+            /** Label */
+            label: string;
+            /** Guidance */
+            guidance: string;
+            /** Commonfaults */
+            commonFaults: string[];
+        };
+        /** CurrentUser */
+        CurrentUser: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Operatorid
+             * Format: uuid
+             */
+            operatorId: string;
+            role: components["schemas"]["Role"];
+            /** Name */
+            name: string;
+            /** Email */
+            email: string;
+            /** Phone */
+            phone: string | null;
+            /** Licenceno */
+            licenceNo: string | null;
+            /** Licenceexpiry */
+            licenceExpiry: string | null;
+            /** Timezone */
+            timeZone: string;
+            /** Mustchangepassword */
+            mustChangePassword: boolean;
+            /** Operator Name */
+            operator_name: string;
+            /** Office Phone */
+            office_phone: string | null;
+        };
+        /** DefectReportCreate */
+        DefectReportCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Idempotency key, generated by the client.
+             */
+            id: string;
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /** Itemcode */
+            itemCode: string;
+            severity: components["schemas"]["DefectSeverity"];
+            /** Note */
+            note: string;
+            /**
+             * Photos
+             * @default []
+             */
+            photos: components["schemas"]["PhotoReference"][];
+            /**
+             * Reportedat
+             * Format: date-time
+             */
+            reportedAt: string;
+            /** Lat */
+            lat?: number | null;
+            /** Lng */
+            lng?: number | null;
+            signature?: components["schemas"]["Signature"] | null;
+        };
+        /** DefectReportResult */
+        DefectReportResult: {
+            /**
+             * Defectid
+             * Format: uuid
+             */
+            defectId: string;
+        };
+        /**
+         * DefectSeverity
+         * @enum {string}
+         */
+        DefectSeverity: "minor" | "major";
+        /**
+         * DefectStatus
+         * @enum {string}
+         */
+        DefectStatus: "open" | "deferred" | "repaired" | "no_repair_needed" | "confirmed";
+        /**
+         * DriverOverview
+         * @description Everything that a driver's phone needs to work offline.
+         */
+        DriverOverview: {
+            /** Shifts */
+            shifts: components["schemas"]["Shift"][];
+            /** Vehicles */
+            vehicles: components["schemas"]["VehicleSummary"][];
+            /** Checklists */
+            checklists: components["schemas"]["Checklist"][];
+            /** Defects */
+            defects: components["schemas"]["KnownDefect"][];
+            /** Inspections */
+            inspections: components["schemas"]["InspectionSummary"][];
+            /** Alerts */
+            alerts: components["schemas"]["Alert"][];
+        };
+        /** ErrorResponse */
+        ErrorResponse: {
+            /** Code */
+            code: string;
+            /** Detail */
+            detail: string;
+        };
+        /** FieldError */
+        FieldError: {
+            /** Path */
+            path: string;
+            /** Message */
+            message: string;
+        };
+        /** Inspection */
+        Inspection: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Walkaroundid
+             * Format: uuid
+             */
+            walkAroundId: string;
+            kind: components["schemas"]["InspectionKind"];
+            /** Shiftid */
+            shiftId: string | null;
+            vehicle: components["schemas"]["VehicleSummary"];
+            driver: components["schemas"]["PersonSummary"];
+            /** Odometerkm */
+            odometerKm: number | null;
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /**
+             * Signedat
+             * Format: date-time
+             */
+            signedAt: string;
+            result: components["schemas"]["InspectionResult"];
+            /** Majordefect */
+            majorDefect: boolean;
+            /** Defectcount */
+            defectCount: number;
+            /** Flags */
+            flags: components["schemas"]["InspectionFlag"][];
+            /** Items */
+            items: components["schemas"]["InspectionItem"][];
+            /** Repairreviews */
+            repairReviews: components["schemas"]["RepairReview"][];
+            signature: components["schemas"]["Signature"];
+            /** Signatureuri */
+            signatureUri: string;
+            /** Fittodrive */
+            fitToDrive: boolean | null;
+            /** Lat */
+            lat: number | null;
+            /** Lng */
+            lng: number | null;
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            /** Contenthash */
+            contentHash: string;
+            /** Checklistversion */
+            checklistVersion: number;
+            /** Driverlicenceno */
+            driverLicenceNo: string | null;
+            /** Otherinspections */
+            otherInspections: components["schemas"]["InspectionSummary"][];
+        };
+        /** InspectionCreate */
+        InspectionCreate: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /**
+             * Checklistid
+             * Format: uuid
+             */
+            checklistId: string;
+            /** Items */
+            items: components["schemas"]["ItemAnswer"][];
+            /**
+             * Repairreviews
+             * @default []
+             */
+            repairReviews: components["schemas"]["RepairReviewCreate"][];
+        };
+        /**
+         * InspectionFlag
+         * @enum {string}
+         */
+        InspectionFlag: "very_quick" | "critical_item_skipped" | "library_photo" | "clock_wrong";
+        /** InspectionItem */
+        InspectionItem: {
+            /** Code */
+            code: string;
+            /** Label */
+            label: string;
+            /** Guidance */
+            guidance: string;
+            result: components["schemas"]["ItemResult"];
+            severity: components["schemas"]["DefectSeverity"] | null;
+            /** Note */
+            note: string | null;
+            /** Photos */
+            photos: components["schemas"]["Photo"][];
+            /** Photouris */
+            photoUris: string[];
+            /** Defectid */
+            defectId: string | null;
+        };
+        /**
+         * InspectionKind
+         * @enum {string}
+         */
+        InspectionKind: "pre" | "post";
+        /** InspectionPage */
+        InspectionPage: {
+            /** Items */
+            items: components["schemas"]["InspectionSummary"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /**
+         * InspectionResult
+         * @enum {string}
+         */
+        InspectionResult: "clear" | "minor" | "major";
+        /** InspectionSummary */
+        InspectionSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Walkaroundid
+             * Format: uuid
+             */
+            walkAroundId: string;
+            kind: components["schemas"]["InspectionKind"];
+            /** Shiftid */
+            shiftId: string | null;
+            vehicle: components["schemas"]["VehicleSummary"];
+            driver: components["schemas"]["PersonSummary"];
+            /** Odometerkm */
+            odometerKm: number | null;
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /**
+             * Signedat
+             * Format: date-time
+             */
+            signedAt: string;
+            result: components["schemas"]["InspectionResult"];
+            /** Majordefect */
+            majorDefect: boolean;
+            /** Defectcount */
+            defectCount: number;
+            /** Flags */
+            flags: components["schemas"]["InspectionFlag"][];
+        };
+        /** ItemAnswer */
+        ItemAnswer: {
+            /** Code */
+            code: string;
+            result: components["schemas"]["ItemResult"];
+            severity?: components["schemas"]["DefectSeverity"] | null;
+            /** Note */
+            note?: string | null;
+            /**
+             * Photos
+             * @default []
+             */
+            photos: components["schemas"]["PhotoReference"][];
+        };
+        /**
+         * ItemResult
+         * @enum {string}
+         */
+        ItemResult: "pass" | "defect" | "na";
+        /**
+         * KnownDefect
+         * @description What any driver may know about a defect: no name, photo, signature or cost.
+         */
+        KnownDefect: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /** Itemcode */
+            itemCode: string;
+            /** Itemlabel */
+            itemLabel: string;
+            severity: components["schemas"]["DefectSeverity"];
+            status: components["schemas"]["DefectStatus"];
+            /** Note */
+            note: string;
+            /**
+             * Reportedat
+             * Format: date-time
+             */
+            reportedAt: string;
+            /** Deferreduntil */
+            deferredUntil: string | null;
+            /** Repairedat */
+            repairedAt: string | null;
+            /** Repairwork */
+            repairWork: string | null;
+        };
+        /** LoginRequest */
+        LoginRequest: {
+            /** Email */
+            email: string;
+            /** Password */
+            password: string;
+        };
+        /** LoginResponse */
+        LoginResponse: {
+            /** Token */
+            token: string;
+            user: components["schemas"]["CurrentUser"];
+            /** Refreshtoken */
+            refreshToken: string;
+        };
+        /**
+         * MissingPreTrip
+         * @description A shift that is due and lacks a pre-trip. `vehicle` is the first one not inspected.
+         */
+        MissingPreTrip: {
+            /**
+             * Shiftid
+             * Format: uuid
+             */
+            shiftId: string;
+            driver: components["schemas"]["PersonSummary"];
+            vehicle: components["schemas"]["VehicleSummary"];
+            /**
+             * Dueat
+             * Format: date-time
+             */
+            dueAt: string;
+        };
+        /**
+         * OutOfServiceVehicle
+         * @description A vehicle with the oldest of its open major defects.
+         */
+        OutOfServiceVehicle: {
+            vehicle: components["schemas"]["VehicleSummary"];
+            /**
+             * Since
+             * Format: date-time
+             */
+            since: string;
+            /**
+             * Defectid
+             * Format: uuid
+             */
+            defectId: string;
+            /** Itemcode */
+            itemCode: string;
+            /** Itemlabel */
+            itemLabel: string;
+            /** Note */
+            note: string;
+            /** Inspectionid */
+            inspectionId: string | null;
+            /** Majordefectcount */
+            majorDefectCount: number;
+            /** Affectedshifts */
+            affectedShifts: components["schemas"]["AffectedShift"][];
+        };
+        /** PasswordChange */
+        PasswordChange: {
+            /** Currentpassword */
+            currentPassword: string;
+            /** Newpassword */
+            newPassword: string;
+        };
+        /** PersonSummary */
+        PersonSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Phone */
+            phone: string | null;
+        };
+        /** Photo */
+        Photo: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Uri */
+            uri: string;
+            source: components["schemas"]["PhotoSource"];
+            /** Isuploaded */
+            isUploaded: boolean;
+        };
+        /** PhotoReference */
+        PhotoReference: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Sha256 */
+            sha256: string;
+            source: components["schemas"]["PhotoSource"];
+        };
+        /**
+         * PhotoSize
+         * @enum {string}
+         */
+        PhotoSize: "full" | "thumbnail";
+        /**
+         * PhotoSource
+         * @enum {string}
+         */
+        PhotoSource: "camera" | "library";
+        /** RefreshRequest */
+        RefreshRequest: {
+            /** Refreshtoken */
+            refreshToken: string;
+        };
+        /** RefreshResponse */
+        RefreshResponse: {
+            /** Token */
+            token: string;
+            user: components["schemas"]["CurrentUser"];
+        };
+        /** RejectedItem */
+        RejectedItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Itemid
+             * Format: uuid
+             */
+            itemId: string;
+            driver: components["schemas"]["PersonSummary"];
+            /** Table */
+            table: string;
+            /** Payload */
+            payload: unknown;
+            /** Status */
+            status: number;
+            /** Code */
+            code: string;
+            /** Detail */
+            detail: string;
+            /**
+             * Rejectedat
+             * Format: date-time
+             */
+            rejectedAt: string;
+            /** Appliedat */
+            appliedAt: string | null;
+        };
+        /** RepairReview */
+        RepairReview: {
+            /**
+             * Defectid
+             * Format: uuid
+             */
+            defectId: string;
+            /** Itemlabel */
+            itemLabel: string;
+            severity: components["schemas"]["DefectSeverity"];
+            /**
+             * Repairedat
+             * Format: date-time
+             */
+            repairedAt: string;
+            outcome: components["schemas"]["ReviewOutcome"];
+            /** Note */
+            note: string | null;
+        };
+        /** RepairReviewCreate */
+        RepairReviewCreate: {
+            /**
+             * Defectid
+             * Format: uuid
+             */
+            defectId: string;
+            /**
+             * Repairedat
+             * Format: date-time
+             */
+            repairedAt: string;
+            outcome: components["schemas"]["ReviewOutcome"];
+            /** Note */
+            note?: string | null;
+        };
+        /**
+         * ReviewOutcome
+         * @enum {string}
+         */
+        ReviewOutcome: "confirmed" | "disputed";
+        /**
+         * Role
+         * @enum {string}
+         */
+        Role: "driver" | "manager" | "admin";
+        /** Shift */
+        Shift: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Requestedshiftid
+             * @description The shiftId of the start. It differs from id when that shift had been cancelled, reassigned or closed. Swaps and closes accept either.
+             */
+            requestedShiftId: string | null;
+            driver: components["schemas"]["PersonSummary"];
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /** Trailerids */
+            trailerIds: string[];
+            /** Plannedstart */
+            plannedStart: string | null;
+            /** Plannedend */
+            plannedEnd: string | null;
+            status: components["schemas"]["ShiftStatus"];
+            /** Startedat */
+            startedAt: string | null;
+            /** Closedat */
+            closedAt: string | null;
+            /** Startodometerkm */
+            startOdometerKm: number | null;
+            /** Endodometerkm */
+            endOdometerKm: number | null;
+            /** Isposttripskipped */
+            isPostTripSkipped: boolean;
+            /** Posttripskipreason */
+            postTripSkipReason: string | null;
+        };
+        /** ShiftClose */
+        ShiftClose: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Idempotency key, generated by the client.
+             */
+            id: string;
+            /**
+             * Shiftid
+             * Format: uuid
+             */
+            shiftId: string;
+            /**
+             * Closedat
+             * Format: date-time
+             */
+            closedAt: string;
+            /** Odometerkm */
+            odometerKm: number;
+            /** Posttripskipreason */
+            postTripSkipReason?: string | null;
+        };
+        /** ShiftStart */
+        ShiftStart: {
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /**
+             * Trailerids
+             * @default []
+             */
+            trailerIds: string[];
+            /**
+             * Id
+             * Format: uuid
+             * @description Idempotency key, generated by the client.
+             */
+            id: string;
+            /**
+             * Shiftid
+             * Format: uuid
+             */
+            shiftId: string;
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /** Pretripids */
+            preTripIds: string[];
+            /** Odometerkm */
+            odometerKm: number;
+        };
+        /**
+         * ShiftStatus
+         * @enum {string}
+         */
+        ShiftStatus: "planned" | "active" | "closed" | "cancelled";
+        /** Signature */
+        Signature: {
+            /** Width */
+            width: number;
+            /** Height */
+            height: number;
+            /** Strokes */
+            strokes: number[][][];
+        };
+        /** SkippedPostTrip */
+        SkippedPostTrip: {
+            /**
+             * Shiftid
+             * Format: uuid
+             */
+            shiftId: string;
+            driver: components["schemas"]["PersonSummary"];
+            vehicle: components["schemas"]["VehicleSummary"];
+            /**
+             * Closedat
+             * Format: date-time
+             */
+            closedAt: string;
+            /** Reason */
+            reason: string | null;
+        };
+        /** SyncItem */
+        SyncItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Table */
+            table: string;
+            /**
+             * Payload
+             * @description Validated per item, by its table's schema.
+             */
+            payload?: unknown;
+            /** Dependsonid */
+            dependsOnId?: string | null;
+        };
+        /** SyncRequest */
+        SyncRequest: {
+            /** Items */
+            items: components["schemas"]["SyncItem"][];
+        };
+        /** SyncResponse */
+        SyncResponse: {
+            /** Results */
+            results: components["schemas"]["SyncResult"][];
+            /** Vehicles */
+            vehicles: components["schemas"]["VehicleState"][];
+        };
+        /** SyncResult */
+        SyncResult: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Status */
+            status: number;
+            /** Code */
+            code: string | null;
+            /** Detail */
+            detail: string | null;
+        };
+        /** Today */
+        Today: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Pretripssigned */
+            preTripsSigned: number;
+            /**
+             * Pretripsexpected
+             * @description One per shift that is active or starts today.
+             */
+            preTripsExpected: number;
+            /**
+             * Onroadcount
+             * @description Active shifts.
+             */
+            onRoadCount: number;
+            /** Outofservicecount */
+            outOfServiceCount: number;
+            /** Vehiclecount */
+            vehicleCount: number;
+            /** Missingpretrips */
+            missingPreTrips: components["schemas"]["MissingPreTrip"][];
+            /**
+             * Skippedposttrips
+             * @description Since the start of yesterday.
+             */
+            skippedPostTrips: components["schemas"]["SkippedPostTrip"][];
+            /** Outofservicevehicles */
+            outOfServiceVehicles: components["schemas"]["OutOfServiceVehicle"][];
+            /**
+             * Flaggedinspections
+             * @description Since the start of yesterday.
+             */
+            flaggedInspections: components["schemas"]["InspectionSummary"][];
+            /** Latestinspections */
+            latestInspections: components["schemas"]["InspectionSummary"][];
+        };
+        /** ValidationErrorResponse */
+        ValidationErrorResponse: {
+            /** Code */
+            code: string;
+            /** Detail */
+            detail: string;
+            /**
+             * Fields
+             * @description Set for code validation_failed.
+             * @default []
+             */
+            fields: components["schemas"]["FieldError"][];
+        };
+        /** Vehicle */
+        Vehicle: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Rego */
+            rego: string;
+            type: components["schemas"]["VehicleType"];
+            /** Make */
+            make: string;
+            /** Model */
+            model: string;
+            status: components["schemas"]["VehicleStatus"];
+            /** Odometerkm */
+            odometerKm: number;
+            /** Regostate */
+            regoState: string | null;
+            /** Regoexpiry */
+            regoExpiry: string | null;
+            /** Heightm */
+            heightM: number | null;
+            /** Widthm */
+            widthM: number | null;
+            /** Lengthm */
+            lengthM: number | null;
+            /** Grossmasskg */
+            grossMassKg: number | null;
+            /** Nextservicekm */
+            nextServiceKm: number | null;
+            /** Nextservicedate */
+            nextServiceDate: string | null;
+            /** Telematicsid */
+            telematicsId: string | null;
+            /** Archivedat */
+            archivedAt: string | null;
+        };
+        /** VehiclePage */
+        VehiclePage: {
+            /** Items */
+            items: components["schemas"]["Vehicle"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** VehicleState */
+        VehicleState: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            status: components["schemas"]["VehicleStatus"];
+        };
+        /**
+         * VehicleStatus
+         * @enum {string}
+         */
+        VehicleStatus: "available" | "in_use" | "out_of_service";
+        /** VehicleSummary */
+        VehicleSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Rego */
+            rego: string;
+            type: components["schemas"]["VehicleType"];
+            /** Make */
+            make: string;
+            /** Model */
+            model: string;
+            status: components["schemas"]["VehicleStatus"];
+            /** Odometerkm */
+            odometerKm: number;
+        };
+        /** VehicleSwap */
+        VehicleSwap: {
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /**
+             * Trailerids
+             * @default []
+             */
+            trailerIds: string[];
+            /**
+             * Id
+             * Format: uuid
+             * @description Idempotency key, generated by the client.
+             */
+            id: string;
+            /**
+             * Shiftid
+             * Format: uuid
+             */
+            shiftId: string;
+            /**
+             * Swappedat
+             * Format: date-time
+             */
+            swappedAt: string;
+            /** Pretripids */
+            preTripIds: string[];
+            /** Endodometerkm */
+            endOdometerKm?: number | null;
+            /** Odometerkm */
+            odometerKm?: number | null;
+        };
+        /**
+         * VehicleType
+         * @enum {string}
+         */
+        VehicleType: "rigid" | "prime_mover" | "trailer";
+        /** WalkAroundCreate */
+        WalkAroundCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Idempotency key, generated by the client.
+             */
+            id: string;
+            kind: components["schemas"]["InspectionKind"];
+            /** Shiftid */
+            shiftId?: string | null;
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /**
+             * Signedat
+             * Format: date-time
+             */
+            signedAt: string;
+            /**
+             * Clockoffsetms
+             * @default 0
+             */
+            clockOffsetMs: number;
+            /** Odometerkm */
+            odometerKm?: number | null;
+            /** Lat */
+            lat?: number | null;
+            /** Lng */
+            lng?: number | null;
+            /** Fittodrive */
+            fitToDrive?: boolean | null;
+            signature: components["schemas"]["Signature"];
+            /** Inspections */
+            inspections: components["schemas"]["InspectionCreate"][];
+        };
+        /** WalkAroundResult */
+        WalkAroundResult: {
+            /** Items */
+            items: components["schemas"]["InspectionSummary"][];
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    list_alerts: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                severity?: components["schemas"]["AlertSeverity"][];
+                kind?: components["schemas"]["AlertKind"][];
+                status?: components["schemas"]["AlertStatus"][];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AlertPage"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_alert_counts: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AlertCounts"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_alert: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AlertUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Alert"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    log_in: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LoginRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LoginResponse"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    refresh_access_token: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefreshRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RefreshResponse"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    log_out: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefreshRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_current_user: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CurrentUser"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    change_password: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PasswordChange"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CurrentUser"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    report_defect: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DefectReportCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DefectReportResult"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_driver_overview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DriverOverview"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_inspections: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                search?: string | null;
+                vehicleId?: string | null;
+                driverId?: string | null;
+                from?: string | null;
+                to?: string | null;
+                kind?: components["schemas"]["InspectionKind"][];
+                result?: components["schemas"]["InspectionResult"][];
+                isFlagged?: boolean | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InspectionPage"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    submit_walk_around: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["WalkAroundCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WalkAroundResult"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_inspection: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Inspection"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_inspection_signature: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/svg+xml": unknown;
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    start_shift: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ShiftStart"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Shift"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    swap_vehicles: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VehicleSwap"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Shift"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    close_shift: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ShiftClose"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Shift"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    sync_items: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SyncRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SyncResponse"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_rejected_item: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RejectedItem"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_today: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Today"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    upload_photo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["Body_upload_photo"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Photo"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_photo: {
+        parameters: {
+            query?: {
+                size?: components["schemas"]["PhotoSize"];
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/*": unknown;
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_vehicles: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                search?: string | null;
+                status?: components["schemas"]["VehicleStatus"][];
+                type?: components["schemas"]["VehicleType"][];
+                isArchived?: boolean;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VehiclePage"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_vehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Vehicle"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+}

@@ -1,0 +1,70 @@
+import { hasSendableWork } from '../domain/outboxItem';
+import { createClient } from '../services/client';
+import { createStore } from '../utils/store';
+import { createCredentials } from './credentials';
+import { createLocalStore } from './localStore';
+import { createLocalValues } from './localValues';
+import { removeOrphanedPhotos } from './orphanedPhotos';
+import { createOutbox } from './outbox';
+import { createRetryLoop } from './retryLoop';
+import { runSyncPass } from './syncPass';
+
+/**
+ * Loads everything that this phone holds for one user. Storage keys, tokens and the HTTP client
+ * are all per user, so one user's records cannot be shown to, or sent as, another.
+ *
+ * @param {object} options
+ * @param {() => Promise<void>} options.onOutboxEmpty Runs, with retries, once nothing is sendable.
+ */
+export async function openAccount({
+  userId,
+  device,
+  clock,
+  connection,
+  publicClient,
+  onUserRefreshed,
+  onSignInEnded,
+  onOutboxEmpty,
+}) {
+  const { network, photoFiles, secureStore, storage } = device;
+  const localStore = createLocalStore(storage, `user/${userId}`);
+  const localValues = createLocalValues(localStore);
+  const outbox = createOutbox({ userId, localStore, photoFiles, clock });
+  const credentials = createCredentials({
+    userId,
+    secureStore,
+    publicClient,
+    onUserRefreshed,
+    onSignInEnded,
+  });
+  const client = createClient({ network, connection, credentials });
+  const vehicleStatuses = createStore({ vehicles: [] });
+
+  const syncLoop = createRetryLoop(async () => {
+    const onVehicleStatuses = (vehicles) => vehicleStatuses.setState({ vehicles });
+    await runSyncPass({ userId, outbox, client, photoFiles, onVehicleStatuses });
+    if (hasSendableWork(outbox.getState().items)) return false;
+    await onOutboxEmpty();
+    return true;
+  });
+
+  await Promise.all([outbox.load(), localValues.load()]);
+  await removeOrphanedPhotos({ userId, photoFiles, outbox, localValues }).catch(console.warn);
+
+  return {
+    userId,
+    client,
+    credentials,
+    localStore,
+    localValues,
+    outbox,
+    syncLoop,
+    vehicleStatuses,
+
+    /** Stores a write durably, then starts sending it without waiting for the network. */
+    async submit(write) {
+      await outbox.add(write);
+      syncLoop.runNow();
+    },
+  };
+}

@@ -1,0 +1,161 @@
+import { getCurrentUser, logIn } from '../services/auth';
+import { createClient } from '../services/client';
+import { createStore } from '../utils/store';
+import { openAccount } from './account';
+import { createClock } from './clock';
+import { createConnection } from './connection';
+import { createLocalStore } from './localStore';
+
+const SIGN_INS_KEY = 'sign-ins';
+export const QUERY_CACHE_KEY = 'query-cache';
+
+/**
+ * Creates the part of the app that works without React: who is signed in, and the sending of every
+ * account's outbox. A user who signs out keeps a refresh token until their last item is sent.
+ */
+export function createRuntime(device) {
+  const localStore = createLocalStore(device.storage, 'app');
+  const clock = createClock(localStore);
+  const connection = createConnection(clock);
+  const publicClient = createClient({ network: device.network, connection });
+  const store = createStore({
+    isRestoring: true,
+    user: null,
+    account: null,
+    signOutCode: null,
+    /** The ids of all users whose tokens are in the keychain, signed in or not. */
+    tokenHolderIds: [],
+  });
+  const accountsByUserId = new Map();
+  let activeStart = null;
+  let unsubscribeFromNetwork = null;
+  let signingInUserId = null;
+
+  const isSignedIn = (userId) => store.getState().user?.id === userId;
+
+  function saveSignIns(changes) {
+    store.setState(changes);
+    const { user, tokenHolderIds } = store.getState();
+    return localStore.write(SIGN_INS_KEY, { user, tokenHolderIds });
+  }
+
+  function updateUser(user) {
+    const isChanged = JSON.stringify(user) !== JSON.stringify(store.getState().user);
+    if (isSignedIn(user.id) && isChanged) saveSignIns({ user }).catch(console.warn);
+  }
+
+  async function clearSignedInUser(signOutCode) {
+    const { account } = store.getState();
+    await saveSignIns({ user: null, account: null, signOutCode });
+    await account.localStore.remove(QUERY_CACHE_KEY);
+  }
+
+  /** Stops sending for a user whose tokens are gone. Unsent items stay for their next sign-in. */
+  async function releaseAccount(userId) {
+    accountsByUserId.get(userId).syncLoop.pause();
+    const { tokenHolderIds } = store.getState();
+    await saveSignIns({ tokenHolderIds: tokenHolderIds.filter((id) => id !== userId) });
+  }
+
+  async function handleSignInEnded(userId, code) {
+    if (isSignedIn(userId)) await clearSignedInUser(code);
+    await releaseAccount(userId);
+  }
+
+  async function handleOutboxEmpty(userId) {
+    const { credentials, outbox } = accountsByUserId.get(userId);
+    const isInUse = () => isSignedIn(userId) || signingInUserId === userId;
+    if (isInUse()) return outbox.pruneDelivered();
+    await outbox.pruneDelivered(0);
+    if (!isInUse()) await credentials.revoke();
+    if (!isInUse()) await releaseAccount(userId);
+  }
+
+  async function getAccount(userId) {
+    if (!accountsByUserId.has(userId)) {
+      const account = await openAccount({
+        userId,
+        device,
+        clock,
+        connection,
+        publicClient,
+        onUserRefreshed: updateUser,
+        onSignInEnded: (code) => handleSignInEnded(userId, code),
+        onOutboxEmpty: () => handleOutboxEmpty(userId),
+      });
+      accountsByUserId.set(userId, account);
+    }
+    return accountsByUserId.get(userId);
+  }
+
+  /** Sends every account's outbox now, whatever its backoff. */
+  async function syncNow() {
+    await Promise.all([...accountsByUserId.values()].map(({ syncLoop }) => syncLoop.runNow()));
+  }
+
+  /** Reloads the signed-in user's details. Offline, the stored ones stay in use. */
+  async function reloadUser() {
+    const { account } = store.getState();
+    if (account) await getCurrentUser(account.client).then(updateUser, () => {});
+  }
+
+  async function restore() {
+    await clock.load();
+    const { user = null, tokenHolderIds = [] } = (await localStore.read(SIGN_INS_KEY)) ?? {};
+    await Promise.all(tokenHolderIds.map(getAccount));
+    const account = user && (await getAccount(user.id));
+    store.setState({ isRestoring: false, user, account, tokenHolderIds });
+
+    unsubscribeFromNetwork = device.network.subscribe((isConnected) => {
+      connection.recordLinkState(isConnected);
+      if (isConnected) syncNow();
+    });
+    reloadUser();
+    syncNow();
+  }
+
+  return {
+    clock,
+    connection,
+    publicClient,
+    getState: store.getState,
+    subscribe: store.subscribe,
+    reloadUser,
+    syncNow,
+    updateUser,
+
+    /** Restores the stored sign-in without waiting for the network. Safe to call repeatedly. */
+    start() {
+      activeStart ??= restore().catch((error) => {
+        activeStart = null;
+        throw error;
+      });
+      return activeStart;
+    },
+
+    stop() {
+      unsubscribeFromNetwork?.();
+      accountsByUserId.forEach(({ syncLoop }) => syncLoop.pause());
+    },
+
+    async signIn({ email, password }) {
+      const { user, ...tokens } = await logIn(publicClient, { email, password });
+      signingInUserId = user.id;
+      try {
+        const account = await getAccount(user.id);
+        await account.credentials.save(tokens);
+        const tokenHolderIds = [...new Set([...store.getState().tokenHolderIds, user.id])];
+        await saveSignIns({ user, account, signOutCode: null, tokenHolderIds });
+        account.syncLoop.resume();
+      } finally {
+        signingInUserId = null;
+      }
+    },
+
+    async signOut() {
+      const { account } = store.getState();
+      await clearSignedInUser(null);
+      account.syncLoop.runNow();
+    },
+  };
+}

@@ -1,0 +1,112 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import {
+  addDaysToKey,
+  DAY_MS,
+  formatInZone,
+  getDayKey,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from './time';
+
+const INTEGER_FORMAT = new Intl.NumberFormat('en-AU', { maximumFractionDigits: 0 });
+const MONEY_FORMAT = new Intl.NumberFormat('en-AU', { style: 'currency', currency: 'AUD' });
+
+/** "5:19 am" */
+export function formatTime(instant, timeZone) {
+  return formatInZone(instant, timeZone, 'h:mm aaa');
+}
+
+/** "5:10 am – 4:00 pm" */
+export function formatTimeRange(start, end, timeZone) {
+  return `${formatTime(start, timeZone)} – ${formatTime(end, timeZone)}`;
+}
+
+/** "11 Jan 2027, 5:19 am" */
+export function formatDateTime(instant, timeZone) {
+  return formatInZone(instant, timeZone, 'd MMM yyyy, h:mm aaa');
+}
+
+/** "6 Feb 2027" */
+export function formatDate(dayKey) {
+  return format(parseISO(dayKey), 'd MMM yyyy');
+}
+
+/** "Mon 11 Jan" */
+export function formatWeekday(dayKey) {
+  return format(parseISO(dayKey), 'EEE d MMM');
+}
+
+/** "Today", "Yesterday", "Tomorrow", "Mon 11 Jan", or the full date in another year. */
+export function formatRelativeDay(dayKey, todayKey) {
+  if (dayKey === todayKey) return 'Today';
+  if (dayKey === addDaysToKey(todayKey, -1)) return 'Yesterday';
+  if (dayKey === addDaysToKey(todayKey, 1)) return 'Tomorrow';
+  const isSameYear = dayKey.slice(0, 4) === todayKey.slice(0, 4);
+  return isSameYear ? formatWeekday(dayKey) : formatDate(dayKey);
+}
+
+/** "Today 5:19 am", "Mon 11 Jan 5:19 am" */
+export function formatRelativeTime(instant, now, timeZone) {
+  const day = formatRelativeDay(getDayKey(instant, timeZone), getDayKey(now, timeZone));
+  return `${day} ${formatTime(instant, timeZone)}`;
+}
+
+/** "45 min", "2 h", "1 h 30 min" */
+export function formatMinutes(totalMinutes) {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "38 s" under a minute, otherwise as formatMinutes. */
+export function formatDuration(durationMs) {
+  if (durationMs < MINUTE_MS) return `${Math.floor(durationMs / SECOND_MS)} s`;
+  return formatMinutes(Math.floor(durationMs / MINUTE_MS));
+}
+
+/** "just now", "12 min ago", "3 h ago", "2 days ago" */
+export function formatAge(ageMs) {
+  if (ageMs < MINUTE_MS) return 'just now';
+  if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
+  if (ageMs < DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} h ago`;
+  return `${formatCount(Math.floor(ageMs / DAY_MS), 'day')} ago`;
+}
+
+/** "412,380" */
+export function formatInteger(value) {
+  return INTEGER_FORMAT.format(value);
+}
+
+/** "412,380 km" */
+export function formatKm(distanceKm) {
+  return `${formatInteger(distanceKm)} km`;
+}
+
+/** "-33.8024, 150.8513", or null for a record with no position. */
+export function formatCoordinates({ lat, lng }) {
+  return lat === null ? null : `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+}
+
+/** "$1,240.50" */
+export function formatMoney(amount) {
+  return MONEY_FORMAT.format(Number(amount));
+}
+
+/** "1 photo", "3 photos" */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "A", "A and B", "A, B and C" */
+export function formatList(names) {
+  if (names.length <= 1) return names.join('');
+  return `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
