@@ -2,18 +2,11 @@ import { act, render } from '@testing-library/react-native';
 import { OverlayProvider } from '../../src/components/ui';
 import { DeviceProvider } from '../../src/context/DeviceContext';
 import { ThemeProvider } from '../../src/context/ThemeContext';
-
-function createStubDevice() {
-  return {
-    haptics: { tap: jest.fn(), success: jest.fn(), warning: jest.fn() },
-    storage: { getItem: async () => null, setItem: async () => {} },
-    DateTimePicker: () => null,
-  };
-}
+import { createTestDevice } from './testDevice';
 
 /** Renders one component with only the providers that the kit needs. */
 export async function renderComponent(element, deviceOverrides) {
-  const device = { ...createStubDevice(), ...deviceOverrides };
+  const device = { ...createTestDevice(), ...deviceOverrides };
 
   function Providers({ children }) {
     return (

@@ -1,0 +1,86 @@
+export function createMemoryStorage() {
+  const values = new Map();
+  return {
+    getItem: jest.fn(async (key) => values.get(key) ?? null),
+    setItem: jest.fn(async (key, value) => void values.set(key, value)),
+    removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
+  };
+}
+
+function createMemoryPhotoFiles() {
+  const paths = new Set();
+  return {
+    paths,
+    async save(_uri, path) {
+      paths.add(path);
+      return 'a'.repeat(64);
+    },
+    readDataUri: async (path) => (paths.has(path) ? 'data:image/jpeg;base64,AAAA' : null),
+    getUploadPart: async (path) => (paths.has(path) ? path : null),
+    listFileNames: async (directoryPath) =>
+      [...paths]
+        .filter((path) => path.startsWith(directoryPath))
+        .map((path) => path.split('/').at(-1)),
+    remove: async (path) => void paths.delete(path),
+  };
+}
+
+function createTestNetwork(api) {
+  const listeners = new Set();
+  const sockets = [];
+  return {
+    apiUrl: 'http://api.test',
+    httpAdapter: api.handleRequest,
+    sockets,
+
+    openSocket() {
+      const socket = { send: jest.fn(), close: jest.fn() };
+      sockets.push(socket);
+      return socket;
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(api.isReachable);
+      return () => listeners.delete(listener);
+    },
+
+    /** Turns airplane mode off (true) or on (false). */
+    setConnected(isConnected) {
+      api.isReachable = isConnected;
+      listeners.forEach((listener) => listener(isConnected));
+    },
+  };
+}
+
+/** Creates in-memory adapters. Reuse one device across two runtimes to simulate a restart. */
+export function createTestDevice(api = {}) {
+  return {
+    camera: {
+      takePhoto: jest.fn(async () => ({ uri: 'file:///cache/camera.jpg' })),
+      pickPhoto: jest.fn(async () => ({ uri: 'file:///cache/library.jpg' })),
+      recoverPhoto: jest.fn(async () => null),
+    },
+    DateTimePicker: jest.fn(() => null),
+    documents: { sharePdf: jest.fn(async () => {}) },
+    haptics: { tap: jest.fn(), success: jest.fn(), warning: jest.fn() },
+    location: {
+      getRecentPosition: jest.fn(async () => null),
+      getCurrentPosition: jest.fn(async () => null),
+    },
+    network: createTestNetwork(api),
+    permissions: {
+      getStatus: jest.fn(async () => 'granted'),
+      request: jest.fn(async () => 'granted'),
+      openSettings: jest.fn(async () => {}),
+    },
+    photoFiles: createMemoryPhotoFiles(),
+    secureStore: createMemoryStorage(),
+    splashScreen: { hide: jest.fn() },
+    storage: createMemoryStorage(),
+    telephone: { call: jest.fn(async () => {}) },
+    toast: { show: jest.fn() },
+  };
+}

@@ -1,0 +1,64 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useConfirm } from '../components/ui';
+import { useDevice } from '../context/DeviceContext';
+
+export const PERMISSION_DETAILS = {
+  camera: {
+    label: 'Camera',
+    icon: 'camera-outline',
+    purpose: 'Photos of defects and deliveries',
+    explainerTitle: 'Use the camera?',
+    explainer: 'A photo shows the office exactly what you found. It stays with the record.',
+  },
+  location: {
+    label: 'Location',
+    icon: 'map-marker-outline',
+    purpose: 'Where each record was signed',
+    explainerTitle: 'Add your location?',
+    explainer: 'Haulbook notes where you sign each record. Everything still works without it.',
+  },
+};
+
+/** Returns 'granted', 'askable', 'blocked', or undefined until known. Rechecks on foregrounding. */
+export function usePermissionStatus(name) {
+  const { permissions } = useDevice();
+  return useQuery({
+    queryKey: ['permissions', name],
+    queryFn: () => permissions.getStatus(name),
+    staleTime: 0,
+  }).data;
+}
+
+/**
+ * Returns a function that explains a permission, then shows the phone's prompt or its settings,
+ * and resolves to whether the permission is granted.
+ */
+export function useRequestPermission() {
+  const { permissions } = useDevice();
+  const queryClient = useQueryClient();
+  const confirm = useConfirm();
+
+  return async (name) => {
+    const status = await permissions.getStatus(name);
+    if (status === 'granted') return true;
+
+    const { icon, label, explainer, explainerTitle } = PERMISSION_DETAILS[name];
+    const isBlocked = status === 'blocked';
+    const isAccepted = await confirm({
+      icon,
+      title: isBlocked ? `${label} is turned off` : explainerTitle,
+      message: isBlocked ? `${explainer} You can turn it on in your phone’s settings.` : explainer,
+      confirmLabel: isBlocked ? 'Open settings' : 'Continue',
+      cancelLabel: 'Not now',
+    });
+    if (!isAccepted) return false;
+    if (isBlocked) {
+      await permissions.openSettings();
+      return false;
+    }
+
+    const newStatus = await permissions.request(name);
+    queryClient.setQueryData(['permissions', name], newStatus);
+    return newStatus === 'granted';
+  };
+}

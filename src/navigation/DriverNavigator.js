@@ -1,0 +1,43 @@
+import { useVehicleStatusUpdates } from '../hooks/useDriverOverview';
+import { HomeScreen } from '../screens/driver/home/HomeScreen';
+import { InspectScreen } from '../screens/driver/inspection/InspectScreen';
+import { DriverMoreScreen } from '../screens/driver/more/DriverMoreScreen';
+import { SCREEN_OPTIONS, Stack, Tabs } from './navigators';
+import { commonScreens } from './screens/commonScreens';
+import { driverInspectionScreens } from './screens/driverInspectionScreens';
+import { TabBar } from './TabBar';
+
+const renderTabBar = (props) => <TabBar variant="floating" {...props} />;
+
+function DriverTabs() {
+  return (
+    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{ title: 'Home', tabBarIconName: 'home-outline' }}
+      />
+      <Tabs.Screen
+        name="Inspect"
+        component={InspectScreen}
+        options={{ title: 'Inspect', tabBarIconName: 'clipboard-check-outline' }}
+      />
+      <Tabs.Screen
+        name="More"
+        component={DriverMoreScreen}
+        options={{ title: 'More', tabBarIconName: 'view-grid-outline' }}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+export function DriverNavigator() {
+  useVehicleStatusUpdates();
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={DriverTabs} />
+      {driverInspectionScreens}
+      {commonScreens}
+    </Stack.Navigator>
+  );
+}

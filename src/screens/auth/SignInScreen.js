@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Banner, Button, FormTextField } from '../../components/ui';
+import { useAuth } from '../../context/AuthContext';
+import { emailSchema } from '../../domain/validation';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { AuthLayout } from './AuthLayout';
+
+const signInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1, 'Enter your password'),
+});
+
+export function SignInScreen() {
+  const { signIn, signOutCode } = useAuth();
+  const [error, setError] = useState(signOutCode && { code: signOutCode });
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+
+  const submit = handleSubmit(async (values) => {
+    setError(null);
+    await signIn(values).catch(setError);
+  });
+
+  return (
+    <AuthLayout
+      title="Haulbook"
+      message="Inspections, work diary and deliveries for your fleet."
+      footnote="No login yet? Your operator issues it."
+    >
+      <FormTextField
+        control={control}
+        name="email"
+        label="E-mail"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="username"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label="Password"
+        isPassword
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      {error ? <Banner tone="danger" message={getErrorMessage(error)} /> : null}
+      <Button label="Sign in" isLoading={formState.isSubmitting} onPress={submit} />
+    </AuthLayout>
+  );
+}

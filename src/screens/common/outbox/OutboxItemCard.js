@@ -1,0 +1,99 @@
+import { StyleSheet } from 'react-native';
+import {
+  Banner,
+  Button,
+  Card,
+  ListRow,
+  Pill,
+  Row,
+  Stack,
+  useConfirm,
+} from '../../../components/ui';
+import { useUser } from '../../../context/AccountContext';
+import { countPhotos, hasFailure } from '../../../domain/outboxItem';
+import { useNow } from '../../../hooks/useClock';
+import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
+import { useOutboxActions } from '../../../hooks/useOutbox';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { formatCount, formatRelativeTime, joinDetails } from '../../../utils/format';
+
+function getBadge(item, isBlocked) {
+  if (hasFailure(item)) return { label: 'Not accepted', tone: 'danger' };
+  if (isBlocked) return { label: 'On hold', tone: 'warning' };
+  if (item.status === 'sent') {
+    return {
+      label: formatCount(countPhotos(item, 'queued'), 'photo'),
+      tone: 'neutral',
+      icon: 'clock-outline',
+    };
+  }
+  return { label: 'Waiting', tone: 'neutral', icon: 'clock-outline' };
+}
+
+function FailureActions({ item }) {
+  const { retryItem, discardItem } = useOutboxActions();
+  const confirm = useConfirm();
+  const runWithErrorDialog = useRunWithErrorDialog();
+  const failedPart = [item, ...item.photos].find((part) => part.status === 'failed');
+  const unsentPhotoCount = item.photos.length - countPhotos(item, 'sent');
+
+  async function handleRemove() {
+    const photoWarning = ` Its ${formatCount(unsentPhotoCount, 'unsent photo')} will be lost.`;
+    const isConfirmed = await confirm({
+      icon: 'delete-outline',
+      tone: 'danger',
+      title: 'Remove from this phone?',
+      message: `The office keeps a copy of this record.${unsentPhotoCount > 0 ? photoWarning : ''}`,
+      confirmLabel: 'Remove',
+    });
+    if (isConfirmed) await runWithErrorDialog('Could not remove it', () => discardItem(item.id));
+  }
+
+  return (
+    <>
+      <Banner tone="danger" message={getErrorMessage({ code: failedPart.errorCode })} />
+      <Row gap="sm">
+        <Button
+          label="Remove"
+          variant="secondary"
+          size="small"
+          style={styles.action}
+          onPress={handleRemove}
+        />
+        <Button
+          label="Try again"
+          size="small"
+          style={styles.action}
+          onPress={() => runWithErrorDialog('Could not try again', () => retryItem(item.id))}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function OutboxItemCard({ item, isBlocked }) {
+  const { timeZone } = useUser();
+  const now = useNow();
+  return (
+    <Card>
+      <Stack>
+        <ListRow
+          isPadded={false}
+          icon={item.summary.icon}
+          title={item.summary.title}
+          subtitle={joinDetails(
+            item.summary.subtitle,
+            formatRelativeTime(item.createdAt, now, timeZone),
+          )}
+          trailing={<Pill {...getBadge(item, isBlocked)} />}
+        />
+        {isBlocked ? (
+          <Banner tone="warning" message="This waits for a record that was not accepted." />
+        ) : null}
+        {hasFailure(item) ? <FailureActions item={item} /> : null}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flex: 1 } });

@@ -1,0 +1,72 @@
+import { OfflineSessionBanner } from '../../../components/OfflineSessionBanner';
+import { SyncStatusPill } from '../../../components/SyncStatusPill';
+import { Header, QueryState, Screen, Skeleton, Stack } from '../../../components/ui';
+import { isDraftFor } from '../../../domain/inspectionDraft';
+import { getInspectionTarget } from '../../../domain/shift';
+import { useAssignment, useDriverOverview } from '../../../hooks/useDriverOverview';
+import { useInspectionDraft } from '../../../hooks/useInspectionDraft';
+import { DraftCard } from '../inspection/DraftCard';
+import { ActiveShiftCard } from './ActiveShiftCard';
+import { DriverAlerts } from './DriverAlerts';
+import { Greeting } from './Greeting';
+import { NoShiftCard } from './NoShiftCard';
+import { PreTripGateCard } from './PreTripGateCard';
+import { Shortcuts } from './Shortcuts';
+
+function HomeSkeleton() {
+  return (
+    <Stack>
+      <Skeleton width="55%" height={44} />
+      <Skeleton height={340} />
+      <Skeleton height={88} />
+    </Stack>
+  );
+}
+
+function HomeContent({ overview }) {
+  const { assignment, gate, now } = useAssignment(overview);
+  const [draft] = useInspectionDraft();
+  const { isActive, swap, vehicles } = assignment;
+  const isAtGate = Boolean(swap) || (!isActive && vehicles.length > 0);
+  const preTripTarget = getInspectionTarget({ overview, assignment, kind: 'pre' });
+  const isGateDraft =
+    draft !== null &&
+    isAtGate &&
+    gate.status === 'pre_trip_missing' &&
+    isDraftFor(draft, { kind: 'pre', ...preTripTarget });
+
+  return (
+    <>
+      <Greeting assignment={assignment} now={now} />
+      {draft && !isGateDraft ? <DraftCard draft={draft} /> : null}
+      {isAtGate ? (
+        <PreTripGateCard
+          overview={overview}
+          assignment={assignment}
+          gate={gate}
+          hasDraft={isGateDraft}
+        />
+      ) : null}
+      {isActive && !swap ? (
+        <ActiveShiftCard overview={overview} assignment={assignment} now={now} />
+      ) : null}
+      {vehicles.length === 0 ? <NoShiftCard overview={overview} assignment={assignment} /> : null}
+      <Shortcuts />
+      <DriverAlerts alerts={overview.alerts} />
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const query = useDriverOverview();
+  return (
+    <Screen header={<Header isBrand trailing={<SyncStatusPill />} />} onRefresh={query.refetch}>
+      <OfflineSessionBanner />
+      {query.data ? (
+        <HomeContent overview={query.data} />
+      ) : (
+        <QueryState query={query} skeleton={<HomeSkeleton />} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { ListCard, ListRow } from '../../../components/ui';
+import { getProgress } from '../../../domain/inspectionDraft';
+import { joinDetails } from '../../../utils/format';
+import { INSPECTION_KIND_LABELS } from '../../../utils/labels';
+import { useResumeDraft } from './useOpenInspection';
+
+export function DraftCard({ draft }) {
+  const resumeDraft = useResumeDraft();
+  const section = draft.sections[draft.activeIndex];
+  const { answeredCount, totalCount } = getProgress(section);
+  return (
+    <ListCard>
+      <ListRow
+        icon="clipboard-edit-outline"
+        tone="warning"
+        title={`Resume ${INSPECTION_KIND_LABELS[draft.kind].toLowerCase()}`}
+        subtitle={joinDetails(section.vehicle.rego, `${answeredCount} of ${totalCount} checked`)}
+        onPress={resumeDraft}
+      />
+    </ListCard>
+  );
+}

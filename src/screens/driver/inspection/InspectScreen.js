@@ -1,0 +1,108 @@
+import { StyleSheet } from 'react-native';
+import { InspectionRow } from '../../../components/InspectionRow';
+import { SyncStatusPill } from '../../../components/SyncStatusPill';
+import {
+  Card,
+  EmptyState,
+  Header,
+  IconTile,
+  ListCard,
+  ListRow,
+  ListScreen,
+  QueryState,
+  Row,
+  Section,
+  Skeleton,
+  Stack,
+  Text,
+} from '../../../components/ui';
+import { useAssignment, useDriverOverview } from '../../../hooks/useDriverOverview';
+import { useInspectionDraft } from '../../../hooks/useInspectionDraft';
+import { useInspectionHistory } from '../../../hooks/useInspections';
+import { DraftCard } from './DraftCard';
+import { useOpenInspection } from './useOpenInspection';
+
+function KindCard({ icon, title, description, isSuggested, onPress }) {
+  return (
+    <Card tone={isSuggested ? 'primary' : undefined} onPress={onPress} style={styles.kindCard}>
+      <Stack>
+        <IconTile icon={icon} />
+        <Stack gap="xs">
+          <Text variant="heading" color={isSuggested ? 'onPrimary' : 'text'}>
+            {title}
+          </Text>
+          <Text variant="meta" color={isSuggested ? 'onPrimarySecondary' : 'secondary'}>
+            {description}
+          </Text>
+        </Stack>
+      </Stack>
+    </Card>
+  );
+}
+
+function KindChoice({ overview }) {
+  const { assignment } = useAssignment(overview);
+  const openInspection = useOpenInspection({ overview, assignment });
+  const isPostTripNext = assignment.isActive && !assignment.swap;
+  return (
+    <Row align="stretch">
+      <KindCard
+        icon="clipboard-check-outline"
+        title="Pre-trip"
+        description="Before you drive"
+        isSuggested={!isPostTripNext}
+        onPress={() => openInspection('pre')}
+      />
+      <KindCard
+        icon="flag-checkered"
+        title="Post-trip"
+        description="When you park up"
+        isSuggested={isPostTripNext}
+        onPress={() => openInspection('post')}
+      />
+    </Row>
+  );
+}
+
+export function InspectScreen({ navigation }) {
+  const overviewQuery = useDriverOverview();
+  const { query, items } = useInspectionHistory();
+  const [draft] = useInspectionDraft();
+
+  return (
+    <ListScreen
+      header={<Header title="Inspections" trailing={<SyncStatusPill />} />}
+      query={query}
+      items={items}
+      renderItem={({ item }) => <InspectionRow inspection={item} />}
+      listHeader={
+        <>
+          {draft ? <DraftCard draft={draft} /> : null}
+          {overviewQuery.data ? (
+            <KindChoice overview={overviewQuery.data} />
+          ) : (
+            <QueryState query={overviewQuery} skeleton={<Skeleton height={132} />} />
+          )}
+          <ListCard>
+            <ListRow
+              icon="car-wrench"
+              tone="warning"
+              title="Report a defect"
+              subtitle="Found something between inspections"
+              onPress={() => navigation.navigate('ReportDefect')}
+            />
+          </ListCard>
+          <Section title="History" />
+        </>
+      }
+      empty={
+        <EmptyState
+          title="No inspections yet"
+          message="Each one that you sign is kept here, ready to share as a PDF."
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ kindCard: { flex: 1 } });
