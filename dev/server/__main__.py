@@ -1,0 +1,98 @@
+"""Development entry point: `server/.venv/bin/python -m dev.server <command>`."""
+
+from datetime import UTC, datetime
+
+import click
+import uvicorn
+
+from dev.server.clock import AdjustableClock
+from dev.server.controls import create_controls_router
+from dev.server.database import create_database, delete_database, has_operators
+from dev.server.seed import DEMO_LOGINS, seed_demo
+from dev.server.settings import get_data_directory, load_settings
+from dev.server.users import DEMO_PASSWORD
+from haulbook.cli import MAX_SOCKET_MESSAGE_BYTES, CommandGroup
+from haulbook.core.clock import Clock, get_system_time
+from haulbook.core.connections import check_database, check_redis
+from haulbook.core.resources import Resources, create_resources
+from haulbook.main import create_app
+from haulbook.migrations.runner import upgrade_database
+from haulbook.worker import run_worker
+
+
+@click.group(cls=CommandGroup)
+def cli() -> None:
+    """Run the Haulbook server with development settings."""
+
+
+@cli.command("prepare")
+@click.option("--reset", is_flag=True, help="Delete the database and its files first.")
+@click.option("--seed/--no-seed", default=True, help="Add the demo fleet to an empty database.")
+@click.option(
+    "--now",
+    type=click.DateTime(["%Y-%m-%dT%H:%M:%S%z", "%Y-%m-%dT%H:%M:%S.%f%z"]),
+    help="Date the demo fleet relative to this instant instead of the present.",
+)
+def prepare_database(reset: bool, seed: bool, now: datetime | None) -> None:
+    """Create, migrate and seed the database."""
+    resources = _create_resources(get_system_time)
+    check_redis(resources.redis)
+    if reset:
+        delete_database(resources)
+    create_database(resources)
+    upgrade_database(resources.engine)
+    if not seed:
+        return
+    if not has_operators(resources):
+        click.echo("Seeding the demo fleet...")
+        try:
+            seed_demo(resources, now=(now or resources.clock()).astimezone(UTC))
+        except BaseException:
+            # The next run would take a partial fleet for a complete one.
+            delete_database(resources)
+            raise
+    click.echo(f"Demo logins (password {DEMO_PASSWORD}):")
+    for email, description in DEMO_LOGINS.items():
+        click.echo(f"  {email:<24}{description}")
+
+
+@cli.command("api")
+@click.option("--host", default="127.0.0.1", show_default=True)
+@click.option("--port", default=8000, show_default=True)
+@click.option("--test-controls", is_flag=True, help="Add the unauthenticated /test/ routes.")
+def serve_api(host: str, port: int, test_controls: bool) -> None:
+    """Run the API."""
+    clock = AdjustableClock()
+    resources = _connect_resources(clock)
+    app = create_app(resources)
+    if test_controls:
+        app.include_router(create_controls_router(clock))
+    uvicorn.run(
+        app, host=host, port=port, log_level="warning", ws_max_size=MAX_SOCKET_MESSAGE_BYTES
+    )
+
+
+@cli.command("worker")
+def start_worker() -> None:
+    """Run the Celery worker with beat."""
+    resources = _connect_resources(get_system_time)
+    data_directory = get_data_directory(resources.settings.database_url)
+    data_directory.mkdir(parents=True, exist_ok=True)
+    run_worker(resources, schedule_path=data_directory / "beat-schedule")
+
+
+def _create_resources(clock: Clock) -> Resources:
+    resources = create_resources(load_settings(), clock=clock)
+    click.get_current_context().call_on_close(resources.close)
+    return resources
+
+
+def _connect_resources(clock: Clock) -> Resources:
+    resources = _create_resources(clock)
+    check_database(resources.engine)
+    check_redis(resources.redis)
+    return resources
+
+
+if __name__ == "__main__":
+    cli()

@@ -1,0 +1,33 @@
+"""The demo data. A feature adds a module with one step, and lists it in `SEED_STEPS`."""
+
+from datetime import datetime
+
+from dev.server.seed.fleet import seed_fleet
+from dev.server.seed.history import seed_history
+from dev.server.seed.roster import seed_roster
+from dev.server.seed.second_operator import seed_second_operator
+from dev.server.seed.workshop import seed_workshop
+from haulbook.core.resources import Resources
+
+SEED_STEPS = [
+    seed_roster,
+    seed_history,
+    seed_workshop,
+    seed_second_operator,
+]
+
+DEMO_LOGINS = {
+    "mia@example.com": "Driver: prime mover and trailer today, pre-trip still to do",
+    "priya@example.com": "Driver: rigid today, pre-trip still to do",
+    "tom@example.com": "Driver: on shift",
+    "manager@example.com": "Manager",
+    "admin@example.com": "Admin",
+    "disabled@example.com": "Driver with a disabled account",
+    "coastal@example.com": "Admin of a second operator",
+}
+
+
+def seed_demo(resources: Resources, *, now: datetime) -> None:
+    demo = seed_fleet(resources, now=now)
+    for step in SEED_STEPS:
+        step(demo)
