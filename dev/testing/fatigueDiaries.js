@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DAY_MS, MINUTE_MS, SECOND_MS, toEpochMs, toIsoString } from '../../src/utils/time';
 import { evaluateFatigue } from '../../src/domain/fatigue';

@@ -69,6 +69,6 @@ def evaluate_fatigue(
         alert_severity=_get_alert_severity(timeline, rest_due),
         is_history_unknown=any(limit.is_history_unknown for limit in limits.by_rule),
         next_evaluation_at=find_next_evaluation(
-            entries=entries, now=now, timeline=timeline, rest_due=rest_due, work_starts=work_starts
+            entries=entries, timeline=timeline, rest_due=rest_due, work_starts=work_starts
         ),
     )

@@ -18,7 +18,7 @@ class Constraint(NamedTuple):
     get_release: Callable[[], int]
 
 
-def _get_period_constraints(period: Period, timeline: Timeline) -> list[Constraint]:
+def _get_period_constraints(period: Period, timeline: Timeline, horizon: int) -> list[Constraint]:
     rule = period.rule
     requirement = get_rest_requirement(rule)
     if period.has_ended:
@@ -33,14 +33,14 @@ def _get_period_constraints(period: Period, timeline: Timeline) -> list[Constrai
     if not period.rest_taken.is_met:
         constraints.append(
             Constraint(
-                max(0, requirement.get_deadline(period, timeline) - timeline.now),
+                max(0, requirement.get_deadline(period, timeline, horizon) - timeline.now),
                 lambda: min(period.end, requirement.get_next_gain(period, timeline)),
             )
         )
     return constraints
 
 
-def _get_rule_constraints(rule: Rule, timeline: Timeline) -> list[Constraint]:
+def _get_constraining_periods(rule: Rule, timeline: Timeline) -> list[Period]:
     requirement = get_rest_requirement(rule)
     # A breach stops work until a rest of the rule's minimum follows it, so the periods that ended
     # by the end of the last such rest no longer matter.
@@ -49,17 +49,16 @@ def _get_rule_constraints(rule: Rule, timeline: Timeline) -> list[Constraint]:
         for rest in reversed(timeline.rests)
         if requirement.holds_minimum(rule, rest, timeline.time_zone)
     )
-    return [
-        constraint
-        for period in get_periods(rule, timeline, recovery_rest.end)
-        for constraint in _get_period_constraints(period, timeline)
-    ]
+    return get_periods(rule, timeline, recovery_rest.end)
 
 
 def get_rule_minutes_remaining(rule: Rule, timeline: Timeline) -> int:
     """Return the longest continuous work that, followed by rest, does not breach the rule."""
-    constraints = _get_rule_constraints(rule, timeline)
-    return min([rule.max_work_minutes, *(constraint.minutes for constraint in constraints)])
+    minutes = rule.max_work_minutes
+    for period in _get_constraining_periods(rule, timeline):
+        constraints = _get_period_constraints(period, timeline, timeline.now + minutes)
+        minutes = min([minutes, *(constraint.minutes for constraint in constraints)])
+    return minutes
 
 
 def find_lawful_work_start(timeline: Timeline, from_minute: int) -> int:
@@ -71,7 +70,8 @@ def find_lawful_work_start(timeline: Timeline, from_minute: int) -> int:
     for rule in RULES:
         releases = [
             constraint.get_release()
-            for constraint in _get_rule_constraints(rule, rested)
+            for period in _get_constraining_periods(rule, rested)
+            for constraint in _get_period_constraints(period, rested, from_minute + 1)
             if constraint.minutes == 0
         ]
         if releases:

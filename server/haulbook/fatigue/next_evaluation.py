@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 
 from haulbook.fatigue.breaches import has_work_breach
-from haulbook.fatigue.intervals import to_datetime
+from haulbook.fatigue.intervals import to_datetime, to_epoch_ms
 from haulbook.fatigue.limits import RestDue, WorkStarts
 from haulbook.fatigue.periods import get_periods
 from haulbook.fatigue.rest_requirements import Period
@@ -28,7 +28,6 @@ def _get_breach_minutes(period: Period, timeline: Timeline) -> list[int]:
 def find_next_evaluation(
     *,
     entries: Sequence[FatigueEntry],
-    now: datetime,
     timeline: Timeline,
     rest_due: RestDue,
     work_starts: WorkStarts,
@@ -48,4 +47,5 @@ def find_next_evaluation(
     # A phone's clock can run slightly ahead, so an entry can begin or end after now.
     boundaries = [instant for entry in entries for instant in (entry.start, entry.end) if instant]
     instants = [*map(to_datetime, minutes), *boundaries]
-    return min((instant for instant in instants if instant > now), default=None)
+    future_instants = (instant for instant in instants if to_epoch_ms(instant) > timeline.now_ms)
+    return min(future_instants, key=to_epoch_ms, default=None)

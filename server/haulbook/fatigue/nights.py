@@ -63,17 +63,33 @@ def has_enough_night_rests(rule: Rule, night_indexes: Set[int]) -> bool:
     return len(night_indexes) >= rule.min_night_rest_count and has_consecutive_pair
 
 
-def get_next_night_rest_completion(block: Block, time_zone: str) -> int:
-    """Return the first whole minute at which an open stationary block gains another night rest."""
-    first_whole_minute = ceil_to_minute(block.start_ms)
+def _find_next_attainable_night(block: Block, time_zone: str) -> Night:
     search_window = Interval(block.end - 1, block.end + 2 * DAY_MINUTES)
-    next_night = next(
+    return next(
         night
         for night in _get_overlapping_nights(search_window, time_zone)
         if get_rest_minutes(block, night) < NIGHT_REST.minutes
         and max(block.start, night.start) + NIGHT_REST.minutes <= night.end
     )
+
+
+def get_next_night_rest_completion(block: Block, time_zone: str) -> int:
+    """Return the first whole minute at which an open stationary block gains another night rest."""
+    first_whole_minute = ceil_to_minute(block.start_ms)
+    next_night = _find_next_attainable_night(block, time_zone)
     completion = max(first_whole_minute, next_night.start) + NIGHT_REST.minutes
     if get_night_rests(block, block, time_zone):
         return completion
     return min(completion, first_whole_minute + NIGHT_REST.substitute_minutes)
+
+
+def get_next_night_rest_change(block: Block, time_zone: str) -> int:
+    """Return the first whole minute at which an open stationary block can count on other nights."""
+    completion = get_next_night_rest_completion(block, time_zone)
+    if block.minutes < NIGHT_REST.substitute_minutes:
+        return completion
+    # A 24 h rest that holds no night rest moves to the next night once it overlaps that one more.
+    next_night = _find_next_attainable_night(block, time_zone)
+    previous_night = _get_night(next_night.index - 1, time_zone)
+    move_minute = next_night.start + get_overlap_minutes(block, previous_night) + 1
+    return min(move_minute, completion) if move_minute > block.end else completion

@@ -12,6 +12,7 @@ from haulbook.fatigue.intervals import (
     select_overlapping,
 )
 from haulbook.fatigue.nights import (
+    get_next_night_rest_change,
     get_next_night_rest_completion,
     get_night_rests,
     has_enough_night_rests,
@@ -52,8 +53,11 @@ class RestRequirement(Protocol):
     def measure(self, rule: Rule, window: Interval, timeline: Timeline) -> RestTaken:
         """How much qualifying rest lies in the window, and is it enough?"""
 
-    def get_deadline(self, period: Period, timeline: Timeline) -> int:
-        """By which minute must rest start, to meet an unmet period?"""
+    def get_deadline(self, period: Period, timeline: Timeline, horizon: int) -> int:
+        """By which minute must rest start, to meet an unmet period?
+
+        A deadline later than horizon may be given as horizon.
+        """
 
     def get_next_gain(self, period: Period, timeline: Timeline) -> int:
         """From which minute can the open rest give back working time?"""
@@ -79,7 +83,7 @@ class BlocksRequirement:
         minutes = sum(length for length in block_lengths if length >= MIN_REST_BLOCK_MINUTES)
         return RestTaken(minutes=minutes, is_met=minutes >= rule.min_rest_minutes)
 
-    def get_deadline(self, period: Period, timeline: Timeline) -> int:
+    def get_deadline(self, period: Period, timeline: Timeline, horizon: int) -> int:
         shortfall_minutes = period.rule.min_rest_minutes - period.rest_taken.minutes
         return period.end - max(shortfall_minutes, MIN_REST_BLOCK_MINUTES)
 
@@ -106,7 +110,7 @@ class StationaryRequirement:
         minutes = max((get_rest_minutes(block, window) for block in blocks), default=0)
         return RestTaken(minutes=minutes, is_met=minutes >= rule.min_rest_minutes)
 
-    def get_deadline(self, period: Period, timeline: Timeline) -> int:
+    def get_deadline(self, period: Period, timeline: Timeline, horizon: int) -> int:
         return period.end - period.rule.min_rest_minutes
 
     def get_next_gain(self, period: Period, timeline: Timeline) -> int:
@@ -133,7 +137,7 @@ class NightsRequirement:
         is_met = has_enough_night_rests(rule, night_indexes)
         return RestTaken(night_indexes=night_indexes, is_met=is_met)
 
-    def get_deadline(self, period: Period, timeline: Timeline) -> int:
+    def get_deadline(self, period: Period, timeline: Timeline, horizon: int) -> int:
         def is_too_late(rest_start: int) -> bool:
             block = create_block(rest_start * MINUTE_MS, period.end * MINUTE_MS)
             future_nights = get_night_rests(block, period, timeline.time_zone)
@@ -143,12 +147,14 @@ class NightsRequirement:
         # A rest of one day more than the required count of nights always holds them all.
         sufficient_start = period.end - (period.rule.min_night_rest_count + 1) * DAY_MINUTES
         search_start = max(timeline.now, sufficient_start)
+        if search_start >= horizon:
+            return horizon
         if is_too_late(search_start):
             return search_start
-        return find_first_integer(search_start, period.end, is_too_late) - 1
+        return find_first_integer(search_start + 1, min(period.end, horizon + 1), is_too_late) - 1
 
     def get_next_gain(self, period: Period, timeline: Timeline) -> int:
-        return self.get_minimum_completion(period.rule, timeline)
+        return get_next_night_rest_change(get_last_stationary_block(timeline), timeline.time_zone)
 
 
 _REQUIREMENTS_BY_KIND: dict[RestKind, RestRequirement] = {

@@ -9,9 +9,9 @@ from haulbook.fatigue.intervals import (
     DAY_MINUTES,
     MINUTE_MS,
     Interval,
+    find_first_integer,
     floor_to_minute,
     get_overlap_minutes,
-    select_overlapping,
     to_epoch_ms,
 )
 
@@ -55,13 +55,20 @@ class Rest(Block):
 
 
 @dataclass(frozen=True)
+class Work(Interval):
+    """total_minutes includes all earlier work, so the work in any window is one subtraction."""
+
+    total_minutes: int
+
+
+@dataclass(frozen=True)
 class Timeline:
     time_zone: str
     now_ms: int
     now: int
     history_start: int
     is_working: bool
-    works: list[Interval]
+    works: list[Work]
     rests: list[Rest]
 
 
@@ -127,6 +134,11 @@ def _create_rest(rest_span: Span, non_stationary_spans: Sequence[Span]) -> Rest:
     return _attach_stationary_blocks(create_block(*rest_span), stationary_blocks)
 
 
+def _create_work(start: int, end: int, earlier_works: Sequence[Work]) -> Work:
+    earlier_minutes = earlier_works[-1].total_minutes if earlier_works else 0
+    return Work(start, end, earlier_minutes + end - start)
+
+
 def build_timeline(*, entries: Iterable[FatigueEntry], now: datetime, time_zone: str) -> Timeline:
     now_ms = to_epoch_ms(now)
     parsed_entries = (_parse_entry(entry, now_ms) for entry in entries)
@@ -140,6 +152,9 @@ def build_timeline(*, entries: Iterable[FatigueEntry], now: datetime, time_zone:
     rest_spans = _get_gaps(Span(history_start_ms - REST_BEFORE_HISTORY_MS, now_ms), work_spans)
     if is_working:
         rest_spans.pop()
+    works: list[Work] = []
+    for start_ms, end_ms in work_spans:
+        works.append(_create_work(floor_to_minute(start_ms), floor_to_minute(end_ms), works))
 
     return Timeline(
         time_zone=time_zone,
@@ -147,10 +162,7 @@ def build_timeline(*, entries: Iterable[FatigueEntry], now: datetime, time_zone:
         now=floor_to_minute(now_ms),
         history_start=floor_to_minute(history_start_ms),
         is_working=is_working,
-        works=[
-            Interval(floor_to_minute(span.start_ms), floor_to_minute(span.end_ms))
-            for span in work_spans
-        ],
+        works=works,
         rests=[_create_rest(span, non_stationary_spans) for span in rest_spans],
     )
 
@@ -164,7 +176,7 @@ def project_work(timeline: Timeline, until: int) -> Timeline:
         now_ms=until * MINUTE_MS,
         now=until,
         is_working=True,
-        works=[*earlier_works, Interval(start, until)],
+        works=[*earlier_works, _create_work(start, until, earlier_works)],
     )
 
 
@@ -187,9 +199,19 @@ def project_rest(timeline: Timeline, until_ms: int) -> Timeline:
     )
 
 
+def _get_work_minutes_before(works: Sequence[Work], minute: int) -> int:
+    started_count = find_first_integer(0, len(works), lambda index: works[index].start >= minute)
+    if started_count == 0:
+        return 0
+    work = works[started_count - 1]
+    return work.total_minutes - max(0, work.end - minute)
+
+
 def get_work_minutes(timeline: Timeline, window: Interval) -> int:
-    works = select_overlapping(timeline.works, window)
-    return sum(get_overlap_minutes(work, window) for work in works)
+    works = timeline.works
+    return _get_work_minutes_before(works, window.end) - _get_work_minutes_before(
+        works, window.start
+    )
 
 
 def get_rest_minutes(block: Block, window: Interval) -> int:

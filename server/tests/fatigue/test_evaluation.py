@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 
@@ -43,6 +43,19 @@ def test_rolling_limit_is_effective_when_it_comes_first():
     result = build_twelve_hour_shift().add("rest", 660).evaluate()
 
     assert (result.effective_rule, result.effective_minutes_remaining) == ("rolling24h", 300)
+
+
+def test_earliest_start_comes_when_a_24_h_rest_moves_to_the_night_that_makes_a_pair():
+    diary = Diary(now=datetime.fromisoformat("2026-11-03T00:00:00+10:00"))
+    for day in range(1, 12):
+        is_day_off = day in (3, 5)
+        diary = (
+            diary.advance(DAY_MINUTES) if is_day_off else diary.add("drive", 240).add("rest", 1200)
+        )
+
+    result = diary.add("drive", 150).evaluate()
+
+    assert result.earliest_work_start == datetime.fromisoformat("2026-11-15T03:31:00+10:00")
 
 
 @pytest.mark.parametrize("start_second", [0, 1, 30, 59])

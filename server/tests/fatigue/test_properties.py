@@ -12,6 +12,11 @@ FINAL_REST_MINUTES = 15 * 24 * 60
 FRACTIONS = st.floats(0, 1)
 
 
+def find_existing_breaches(diary):
+    # A period that has just ended is assessed once the running minute of rest is complete.
+    return set(diary.add("rest", 1).evaluate().breaches)
+
+
 def find_breaches_after_work(diary, minutes):
     return set(diary.add("drive", minutes).add("rest", FINAL_REST_MINUTES).evaluate().breaches)
 
@@ -42,7 +47,7 @@ def test_working_the_time_remaining_then_resting_adds_no_breach(diary):
 
     breaches = find_breaches_after_work(diary, result.work_minutes_remaining)
 
-    assert breaches == set(result.breaches)
+    assert breaches == find_existing_breaches(diary)
 
 
 @PROPERTY_SETTINGS
@@ -53,7 +58,7 @@ def test_working_one_more_minute_breaches_the_limiting_rules(diary):
 
     breaches = find_breaches_after_work(diary, result.work_minutes_remaining + 1)
 
-    new_breaches = breaches - set(result.breaches)
+    new_breaches = breaches - find_existing_breaches(diary)
     assert {breach.rule for breach in new_breaches} == set(result.limiting_rules)
 
 

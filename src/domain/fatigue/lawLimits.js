@@ -8,7 +8,7 @@ import { getRestRequirement } from './restRequirements';
 import { RULES } from './rules';
 import { projectRest } from './timeline';
 
-function getPeriodConstraints(period, timeline) {
+function getPeriodConstraints(period, timeline, horizon) {
   const { rule } = period;
   const requirement = getRestRequirement(rule);
   if (period.hasEnded) {
@@ -23,29 +23,31 @@ function getPeriodConstraints(period, timeline) {
   }
   if (!period.restTaken.isMet) {
     constraints.push({
-      minutes: Math.max(0, requirement.getDeadline(period, timeline) - timeline.now),
+      minutes: Math.max(0, requirement.getDeadline(period, timeline, horizon) - timeline.now),
       getRelease: () => Math.min(period.end, requirement.getNextGain(period, timeline)),
     });
   }
   return constraints;
 }
 
-function getRuleConstraints(rule, timeline) {
+function getConstrainingPeriods(rule, timeline) {
   const requirement = getRestRequirement(rule);
   // A breach stops work until a rest of the rule's minimum follows it, so the periods that ended
   // by the end of the last such rest no longer matter.
   const recoveryRest = getLast(
     timeline.rests.filter((rest) => requirement.holdsMinimum(rule, rest, timeline.timeZone)),
   );
-  return getPeriods(rule, timeline, recoveryRest.end).flatMap((period) =>
-    getPeriodConstraints(period, timeline),
-  );
+  return getPeriods(rule, timeline, recoveryRest.end);
 }
 
 /** Returns the longest continuous work that, followed by rest, does not breach the rule. */
 export function getRuleMinutesRemaining(rule, timeline) {
-  const constraints = getRuleConstraints(rule, timeline);
-  return Math.min(rule.maxWorkMinutes, ...constraints.map((constraint) => constraint.minutes));
+  let minutes = rule.maxWorkMinutes;
+  for (const period of getConstrainingPeriods(rule, timeline)) {
+    const constraints = getPeriodConstraints(period, timeline, timeline.now + minutes);
+    minutes = Math.min(minutes, ...constraints.map((constraint) => constraint.minutes));
+  }
+  return minutes;
 }
 
 /**
@@ -55,7 +57,8 @@ export function getRuleMinutesRemaining(rule, timeline) {
 export function findLawfulWorkStart(timeline, from) {
   const rested = projectRest(timeline, Math.max(timeline.nowMs, from * MINUTE_MS));
   for (const rule of RULES) {
-    const releases = getRuleConstraints(rule, rested)
+    const releases = getConstrainingPeriods(rule, rested)
+      .flatMap((period) => getPeriodConstraints(period, rested, from + 1))
       .filter((constraint) => constraint.minutes === 0)
       .map((constraint) => constraint.getRelease());
     if (releases.length > 0) return findLawfulWorkStart(timeline, Math.max(from + 1, ...releases));

@@ -58,16 +58,31 @@ export function hasEnoughNightRests(rule, nightIndexes) {
   return nights.size >= rule.minNightRestCount && hasConsecutivePair;
 }
 
-/** Returns the first whole minute at which an open stationary block gains another night rest. */
-export function getNextNightRestCompletion(block, timeZone) {
-  const firstWholeMinute = ceilToMinute(block.startMs);
+function findNextAttainableNight(block, timeZone) {
   const searchWindow = { start: block.end - 1, end: block.end + 2 * DAY_MINUTES };
-  const nextNight = getOverlappingNights(searchWindow, timeZone).find(
+  return getOverlappingNights(searchWindow, timeZone).find(
     (night) =>
       getRestMinutes(block, night) < NIGHT_REST.minutes &&
       Math.max(block.start, night.start) + NIGHT_REST.minutes <= night.end,
   );
+}
+
+/** Returns the first whole minute at which an open stationary block gains another night rest. */
+export function getNextNightRestCompletion(block, timeZone) {
+  const firstWholeMinute = ceilToMinute(block.startMs);
+  const nextNight = findNextAttainableNight(block, timeZone);
   const completion = Math.max(firstWholeMinute, nextNight.start) + NIGHT_REST.minutes;
   if (getNightRests(block, block, timeZone).length > 0) return completion;
   return Math.min(completion, firstWholeMinute + NIGHT_REST.substituteMinutes);
+}
+
+/** Returns the first whole minute at which an open stationary block can count on other nights. */
+export function getNextNightRestChange(block, timeZone) {
+  const completion = getNextNightRestCompletion(block, timeZone);
+  if (block.minutes < NIGHT_REST.substituteMinutes) return completion;
+  // A 24 h rest that holds no night rest moves to the next night once it overlaps that one more.
+  const nextNight = findNextAttainableNight(block, timeZone);
+  const previousNight = getNight(nextNight.index - 1, timeZone);
+  const moveMinute = nextNight.start + getOverlapMinutes(block, previousNight) + 1;
+  return moveMinute > block.end ? Math.min(moveMinute, completion) : completion;
 }

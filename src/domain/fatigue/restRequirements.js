@@ -2,7 +2,8 @@
 //   holdsMinimum(rule, rest, timeZone)  Does this one rest hold the rule's minimum, continuously?
 //   getMinimumCompletion(rule, timeline)  At which minute will the open rest hold it?
 //   measure(rule, window, timeline)  How much qualifying rest lies in the window, and is it enough?
-//   getDeadline(period, timeline)  By which minute must rest start, to meet an unmet period?
+//   getDeadline(period, timeline, horizon)  By which minute must rest start, to meet an unmet
+//     period? A deadline later than horizon may be given as horizon.
 //   getNextGain(period, timeline)  From which minute can the open rest give back working time?
 import { MINUTE_MS } from '../../utils/time';
 import {
@@ -12,13 +13,14 @@ import {
   getLast,
   selectOverlapping,
 } from './intervals';
-import { getNextNightRestCompletion, getNightRests, hasEnoughNightRests } from './nights';
+import {
+  getNextNightRestChange,
+  getNextNightRestCompletion,
+  getNightRests,
+  hasEnoughNightRests,
+} from './nights';
 import { MIN_REST_BLOCK_MINUTES } from './rules';
 import { createBlock, getLastStationaryBlock, getRestMinutes } from './timeline';
-
-function selectStationaryBlocks(timeline, window) {
-  return selectOverlapping(timeline.rests, window).flatMap((rest) => rest.stationaryBlocks);
-}
 
 /** A total of rest, in blocks of 15 minutes or more. */
 const blocksRequirement = {
@@ -57,8 +59,12 @@ const stationaryRequirement = {
     return ceilToMinute(getLastStationaryBlock(timeline).startMs) + rule.minRestMinutes;
   },
   measure(rule, window, timeline) {
-    const blocks = selectStationaryBlocks(timeline, window);
-    const minutes = Math.max(0, ...blocks.map((block) => getRestMinutes(block, window)));
+    let minutes = 0;
+    for (const rest of selectOverlapping(timeline.rests, window)) {
+      for (const block of rest.stationaryBlocks) {
+        if (block.minutes > minutes) minutes = Math.max(minutes, getRestMinutes(block, window));
+      }
+    }
     return { minutes, isMet: minutes >= rule.minRestMinutes };
   },
   getDeadline({ rule, end }) {
@@ -78,12 +84,13 @@ const nightsRequirement = {
     return getNextNightRestCompletion(getLastStationaryBlock(timeline), timeline.timeZone);
   },
   measure(rule, window, timeline) {
-    const nightIndexes = selectStationaryBlocks(timeline, window)
-      .filter((block) => block.minutes >= rule.minRestMinutes)
+    const nightIndexes = selectOverlapping(timeline.rests, window)
+      .filter((rest) => rest.minutes >= rule.minRestMinutes)
+      .flatMap((rest) => rest.stationaryBlocks)
       .flatMap((block) => getNightRests(block, window, timeline.timeZone));
     return { nightIndexes, isMet: hasEnoughNightRests(rule, nightIndexes) };
   },
-  getDeadline(period, timeline) {
+  getDeadline(period, timeline, horizon) {
     const isTooLate = (restStart) => {
       const block = createBlock(restStart * MINUTE_MS, period.end * MINUTE_MS);
       const futureNights = getNightRests(block, period, timeline.timeZone);
@@ -92,11 +99,12 @@ const nightsRequirement = {
     // A rest of one day more than the required count of nights always holds them all.
     const sufficientStart = period.end - (period.rule.minNightRestCount + 1) * DAY_MINUTES;
     const searchStart = Math.max(timeline.now, sufficientStart);
+    if (searchStart >= horizon) return horizon;
     if (isTooLate(searchStart)) return searchStart;
-    return findFirstInteger(searchStart, period.end, isTooLate) - 1;
+    return findFirstInteger(searchStart + 1, Math.min(period.end, horizon + 1), isTooLate) - 1;
   },
-  getNextGain({ rule }, timeline) {
-    return nightsRequirement.getMinimumCompletion(rule, timeline);
+  getNextGain(period, timeline) {
+    return getNextNightRestChange(getLastStationaryBlock(timeline), timeline.timeZone);
   },
 };
 

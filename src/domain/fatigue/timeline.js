@@ -1,7 +1,7 @@
 // A timeline holds a diary as alternating rests and work, up to `now`. It starts with a rest.
 // Names that end in Ms are epoch milliseconds; other instants are epoch minutes.
 import { DAY_MS, MINUTE_MS, toEpochMs } from '../../utils/time';
-import { floorToMinute, getLast, getOverlapMinutes, selectOverlapping } from './intervals';
+import { findFirstInteger, floorToMinute, getLast, getOverlapMinutes } from './intervals';
 
 // Unrecorded time is stationary rest. One day of it makes the first work start every period.
 const REST_BEFORE_HISTORY_MS = DAY_MS;
@@ -68,6 +68,11 @@ function createRest({ startMs, endMs }, nonStationarySpans) {
   return { ...createBlock(startMs, endMs), stationaryBlocks };
 }
 
+/** totalMinutes includes all earlier work, so that the work in any window is one subtraction. */
+function createWork(start, end, earlierWorks) {
+  return { start, end, totalMinutes: (getLast(earlierWorks)?.totalMinutes ?? 0) + end - start };
+}
+
 export function buildTimeline({ entries, now, timeZone }) {
   const nowMs = parseInstant('now', now);
   const spans = entries
@@ -80,6 +85,10 @@ export function buildTimeline({ entries, now, timeZone }) {
   const isWorking = spans.some((span) => span.isWork && span.isOpen);
   const restSpans = getGaps(historyStartMs - REST_BEFORE_HISTORY_MS, nowMs, workSpans);
   if (isWorking) restSpans.pop();
+  const works = [];
+  for (const span of workSpans) {
+    works.push(createWork(floorToMinute(span.startMs), floorToMinute(span.endMs), works));
+  }
 
   return {
     timeZone,
@@ -88,10 +97,7 @@ export function buildTimeline({ entries, now, timeZone }) {
     historyStart: floorToMinute(historyStartMs),
     isWorking,
     isStationary: !spans.some((span) => span.isOpen && (span.isWork || !span.isStationary)),
-    works: workSpans.map((span) => ({
-      start: floorToMinute(span.startMs),
-      end: floorToMinute(span.endMs),
-    })),
+    works,
     rests: restSpans.map((span) => createRest(span, nonStationarySpans)),
   };
 }
@@ -107,7 +113,7 @@ export function projectWork(timeline, until) {
     now: until,
     isWorking: true,
     isStationary: false,
-    works: [...earlierWorks, { start, end: until }],
+    works: [...earlierWorks, createWork(start, until, earlierWorks)],
   };
 }
 
@@ -130,11 +136,15 @@ export function projectRest(timeline, untilMs) {
   };
 }
 
-export function getWorkMinutes(timeline, window) {
-  return selectOverlapping(timeline.works, window).reduce(
-    (total, work) => total + getOverlapMinutes(work, window),
-    0,
-  );
+function getWorkMinutesBefore(works, minute) {
+  const startedCount = findFirstInteger(0, works.length, (index) => works[index].start >= minute);
+  if (startedCount === 0) return 0;
+  const work = works[startedCount - 1];
+  return work.totalMinutes - Math.max(0, work.end - minute);
+}
+
+export function getWorkMinutes({ works }, window) {
+  return getWorkMinutesBefore(works, window.end) - getWorkMinutesBefore(works, window.start);
 }
 
 /** Returns the minutes of a rest block inside window, at most its whole elapsed minutes. */
