@@ -13,7 +13,7 @@ ALGORITHM = "HS256"
 
 def encode_access_token(sign_in_id: UUID, *, now: datetime, secret_key: SecretStr) -> str:
     claims = {"sub": str(sign_in_id), "exp": now + ACCESS_TOKEN_LIFETIME}
-    return jwt.encode(claims, secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, _load_key(secret_key), ALGORITHM)
 
 
 def decode_access_token(token: str, *, now: datetime, secret_key: SecretStr) -> UUID:
@@ -22,7 +22,7 @@ def decode_access_token(token: str, *, now: datetime, secret_key: SecretStr) -> 
         # PyJWT would compare exp with the system clock instead of `now`.
         claims = jwt.decode(
             token,
-            secret_key.get_secret_value(),
+            _load_key(secret_key),
             [ALGORITHM],
             options={"require": ["sub", "exp"], "verify_exp": False},
         )
@@ -35,3 +35,7 @@ def decode_access_token(token: str, *, now: datetime, secret_key: SecretStr) -> 
 
 def hash_refresh_token(refresh_token: str) -> str:
     return hashlib.sha256(refresh_token.encode()).hexdigest()
+
+
+def _load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)

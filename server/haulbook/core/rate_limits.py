@@ -1,5 +1,4 @@
 from contextlib import suppress
-from typing import Any
 
 from limits import RateLimitItem
 from limits.storage import MemoryStorage, RedisStorage
@@ -12,10 +11,11 @@ from haulbook.core.errors import RateLimitedError
 class RateLimiter:
     """Counts attempts in Redis, and in this process's memory while Redis is unreachable."""
 
-    def __init__(self, redis: Redis, *, redis_url: str, namespace: str) -> None:
-        # RedisStorage's annotation admits only scalar options, although it documents this one.
-        options: dict[str, Any] = {"connection_pool": redis.connection_pool}
-        storage = RedisStorage(redis_url, key_prefix=f"{namespace}:limits", **options)
+    def __init__(self, redis: Redis, *, namespace: str) -> None:
+        # The URI only selects the storage type: connections come from the pool.
+        storage = RedisStorage(
+            "redis://", key_prefix=f"{namespace}:limits", connection_pool=redis.connection_pool
+        )
         self._shared = FixedWindowRateLimiter(storage)
         self._fallback = FixedWindowRateLimiter(MemoryStorage())
 

@@ -37,7 +37,5 @@ def create_resources(settings: Settings, *, clock: Clock) -> Resources:
         engine=create_database_engine(settings.database_url),
         redis=redis,
         storage=FileStorage(settings.storage_url),
-        rate_limiter=RateLimiter(
-            redis, redis_url=settings.redis_url, namespace=settings.redis_namespace
-        ),
+        rate_limiter=RateLimiter(redis, namespace=settings.redis_namespace),
     )

@@ -28,15 +28,15 @@ class EventHub:
     """Shares one Redis subscription among all of this process's WebSockets."""
 
     def __init__(self, settings: Settings) -> None:
+        self._channel = get_channel_name(settings.redis_namespace)
         # No retries: a silent reconnection would hide lost events from the clients.
         self._redis = Redis.from_url(
             settings.redis_url,
+            client_name=self._channel,
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
             health_check_interval=HEALTH_CHECK_INTERVAL_SECONDS,
-            socket_keepalive=True,
             retry=Retry(NoBackoff(), retries=0),
         )
-        self._channel = get_channel_name(settings.redis_namespace)
         self._queues: defaultdict[UUID, set[EventQueue]] = defaultdict(set)
         self._listener: asyncio.Task[None] | None = None
         self._start_lock = asyncio.Lock()

@@ -1,0 +1,3 @@
+from tests.access.matrix import DRIVERS, Route
+
+ROUTES = [Route("GET /driver/overview", DRIVERS)]

@@ -1,0 +1,23 @@
+from sqlalchemy import select
+
+from haulbook.auth.models import SignIn
+from haulbook.worker import SCHEDULED_JOBS, create_worker
+
+
+def test_beat_schedules_every_job(resources):
+    worker = create_worker(resources)
+
+    scheduled_tasks = {entry["task"] for entry in worker.conf.beat_schedule.values()}
+
+    assert scheduled_tasks == {job.function.__name__ for job in SCHEDULED_JOBS}
+
+
+def test_only_expired_sign_ins_are_deleted(resources, clock, fleet, create_client):
+    create_client(fleet.driver)
+    clock.advance(days=61)
+    current_client = create_client(fleet.driver)
+
+    create_worker(resources).tasks["delete_expired_sign_ins"].apply(throw=True)
+
+    with resources.engine.connect() as connection:
+        assert connection.scalars(select(SignIn.id)).all() == [current_client.sign_in_id]
