@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, Sheet } from '../../src/components/ui';
-import { formatInZone, getDayKey, getInstant } from '../../src/utils/time';
+import { getDayKey, getInstant, getWallClock } from '../../src/utils/time';
 
 const INPUT_STYLE = {
   height: 54,
@@ -21,8 +21,7 @@ export function DateTimePicker({
   onDismiss,
 }) {
   const isDate = mode === 'date';
-  const dayKey = getDayKey(value, timeZone);
-  const timeOfDay = formatInZone(value, timeZone, 'HH:mm');
+  const { dayKey, timeOfDay } = getWallClock(value, timeZone);
   const [text, setText] = useState(isDate ? dayKey : timeOfDay);
   const toLimit = (date) => (isDate && date ? getDayKey(date, timeZone) : undefined);
 

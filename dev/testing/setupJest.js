@@ -18,4 +18,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 
 setUpTests();
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 4000 });

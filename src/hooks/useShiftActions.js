@@ -1,14 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useAccount, useUser } from '../context/AccountContext';
 import { useRuntime } from '../context/AuthContext';
-import { applyItemsToOverview } from '../domain/overview';
 import { checkPreTripGate, getAssignment, getStartOdometerKm } from '../domain/shift';
+import { readOfflineResource } from '../sync/offlineResource';
+import { OVERVIEW_RESOURCE } from '../sync/overviewResource';
 import { createId } from '../utils/ids';
 import { joinDetails } from '../utils/format';
 import { SECOND_MS, toIsoString } from '../utils/time';
-import { OVERVIEW_QUERY_KEY, VEHICLE_SELECTION_NAME } from './useDriverOverview';
+import { VEHICLE_SELECTION_NAME } from './useDriverOverview';
 import { useSetLocalValue } from './useLocalValue';
-import { readOfflineQuery } from './useOfflineQuery';
 
 // A weak signal must not hold a driver at the depot gate.
 const STATUS_REFRESH_TIMEOUT_MS = 3 * SECOND_MS;
@@ -25,18 +25,14 @@ function splitCombination([vehicle, ...trailers]) {
 export function useShiftActions() {
   const { timeZone } = useUser();
   const { clock, connection } = useRuntime();
-  const { localValues, outbox, submit } = useAccount();
+  const account = useAccount();
+  const { localValues, outbox, submit } = account;
   const queryClient = useQueryClient();
   const setSelection = useSetLocalValue(VEHICLE_SELECTION_NAME);
 
   /** Reads the stores directly, because a refresh may have landed since the last render. */
   function readAssignment() {
-    const overview = readOfflineQuery({
-      queryClient,
-      outbox,
-      queryKey: OVERVIEW_QUERY_KEY,
-      applyItems: applyItemsToOverview,
-    });
+    const overview = readOfflineResource(account, OVERVIEW_RESOURCE);
     const selection = localValues.getState()[VEHICLE_SELECTION_NAME];
     const now = clock.now();
     const assignment = getAssignment({ overview, selection, now, timeZone });
@@ -58,7 +54,7 @@ export function useShiftActions() {
     if (!connection.getState().isOnline) return;
     let timer;
     await Promise.race([
-      queryClient.refetchQueries({ queryKey: OVERVIEW_QUERY_KEY }),
+      queryClient.refetchQueries({ queryKey: [OVERVIEW_RESOURCE.name] }),
       new Promise((resolve) => {
         timer = setTimeout(resolve, STATUS_REFRESH_TIMEOUT_MS);
       }),

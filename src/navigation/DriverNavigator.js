@@ -1,9 +1,12 @@
-import { useVehicleStatusUpdates } from '../hooks/useDriverOverview';
+import { DiaryScreen } from '../screens/driver/diary/DiaryScreen';
 import { HomeScreen } from '../screens/driver/home/HomeScreen';
 import { InspectScreen } from '../screens/driver/inspection/InspectScreen';
 import { DriverMoreScreen } from '../screens/driver/more/DriverMoreScreen';
 import { SCREEN_OPTIONS, Stack, Tabs } from './navigators';
+import { accountScreens } from './screens/accountScreens';
 import { commonScreens } from './screens/commonScreens';
+import { diaryViewScreens } from './screens/diaryViewScreens';
+import { driverDiaryScreens } from './screens/driverDiaryScreens';
 import { driverInspectionScreens } from './screens/driverInspectionScreens';
 import { TabBar } from './TabBar';
 
@@ -16,6 +19,11 @@ function DriverTabs() {
         name="Home"
         component={HomeScreen}
         options={{ title: 'Home', tabBarIconName: 'home-outline' }}
+      />
+      <Tabs.Screen
+        name="Diary"
+        component={DiaryScreen}
+        options={{ title: 'Diary', tabBarIconName: 'timer-outline', isRaised: true }}
       />
       <Tabs.Screen
         name="Inspect"
@@ -32,11 +40,13 @@ function DriverTabs() {
 }
 
 export function DriverNavigator() {
-  useVehicleStatusUpdates();
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={DriverTabs} />
       {driverInspectionScreens}
+      {driverDiaryScreens}
+      {diaryViewScreens}
+      {accountScreens}
       {commonScreens}
     </Stack.Navigator>
   );

@@ -1,10 +1,65 @@
-import { SCREEN_OPTIONS, Stack } from './navigators';
+import { useUser } from '../context/AccountContext';
+import { useOpenAlertCount } from '../hooks/useAlerts';
+import { AlertsScreen } from '../screens/manager/alerts/AlertsScreen';
+import { ManagerMoreScreen } from '../screens/manager/more/ManagerMoreScreen';
+import { TodayScreen } from '../screens/manager/today/TodayScreen';
+import { SCREEN_OPTIONS, Stack, Tabs } from './navigators';
+import { accountScreens } from './screens/accountScreens';
+import { adminSettingsScreens } from './screens/adminSettingsScreens';
+import { adminUserScreens } from './screens/adminUserScreens';
 import { commonScreens } from './screens/commonScreens';
+import { diaryViewScreens } from './screens/diaryViewScreens';
+import { managerDefectScreens } from './screens/managerDefectScreens';
+import { managerFatigueScreens } from './screens/managerFatigueScreens';
+import { managerFleetScreens } from './screens/managerFleetScreens';
+import { TabBar } from './TabBar';
+
+const renderTabBar = (props) => <TabBar variant="docked" {...props} />;
+
+function ManagerTabs() {
+  const openAlertCount = useOpenAlertCount();
+  return (
+    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="Today"
+        component={TodayScreen}
+        options={{ title: 'Today', tabBarIconName: 'home-outline' }}
+      />
+      <Tabs.Screen
+        name="Alerts"
+        component={AlertsScreen}
+        options={{
+          title: 'Alerts',
+          tabBarIconName: 'bell-outline',
+          tabBarBadge: openAlertCount || undefined,
+        }}
+      />
+      <Tabs.Screen
+        name="More"
+        component={ManagerMoreScreen}
+        options={{ title: 'More', tabBarIconName: 'view-grid-outline' }}
+      />
+    </Tabs.Navigator>
+  );
+}
 
 export function ManagerNavigator() {
+  const isAdmin = useUser().role === 'admin';
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS} initialRouteName="Outbox">
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={ManagerTabs} />
+      {managerDefectScreens}
+      {managerFleetScreens}
+      {managerFatigueScreens}
+      {diaryViewScreens}
+      {accountScreens}
       {commonScreens}
+      {isAdmin ? (
+        <>
+          {adminSettingsScreens}
+          {adminUserScreens}
+        </>
+      ) : null}
     </Stack.Navigator>
   );
 }

@@ -1,11 +1,11 @@
 import { hasSendableWork } from '../domain/outboxItem';
 import { createClient } from '../services/client';
-import { createStore } from '../utils/store';
 import { createCredentials } from './credentials';
 import { createLocalStore } from './localStore';
 import { createLocalValues } from './localValues';
 import { removeOrphanedPhotos } from './orphanedPhotos';
 import { createOutbox } from './outbox';
+import { storeVehicleStatuses } from './overviewResource';
 import { createRetryLoop } from './retryLoop';
 import { runSyncPass } from './syncPass';
 
@@ -28,7 +28,8 @@ export async function openAccount({
 }) {
   const { network, photoFiles, secureStore, storage } = device;
   const localStore = createLocalStore(storage, `user/${userId}`);
-  const localValues = createLocalValues(localStore);
+  const localValues = createLocalValues(localStore, 'values/');
+  const offlineCopies = createLocalValues(localStore, 'copies/');
   const outbox = createOutbox({ userId, localStore, photoFiles, clock });
   const credentials = createCredentials({
     userId,
@@ -38,17 +39,16 @@ export async function openAccount({
     onSignInEnded,
   });
   const client = createClient({ network, connection, credentials });
-  const vehicleStatuses = createStore({ vehicles: [] });
 
   const syncLoop = createRetryLoop(async () => {
-    const onVehicleStatuses = (vehicles) => vehicleStatuses.setState({ vehicles });
+    const onVehicleStatuses = (statuses) => storeVehicleStatuses(offlineCopies, statuses);
     await runSyncPass({ userId, outbox, client, photoFiles, onVehicleStatuses });
     if (hasSendableWork(outbox.getState().items)) return false;
     await onOutboxEmpty();
     return true;
   });
 
-  await Promise.all([outbox.load(), localValues.load()]);
+  await Promise.all([outbox.load(), localValues.load(), offlineCopies.load()]);
   await removeOrphanedPhotos({ userId, photoFiles, outbox, localValues }).catch(console.warn);
 
   return {
@@ -57,9 +57,9 @@ export async function openAccount({
     credentials,
     localStore,
     localValues,
+    offlineCopies,
     outbox,
     syncLoop,
-    vehicleStatuses,
 
     /** Stores a write durably, then starts sending it without waiting for the network. */
     async submit(write) {

@@ -7,7 +7,6 @@ import { createConnection } from './connection';
 import { createLocalStore } from './localStore';
 
 const SIGN_INS_KEY = 'sign-ins';
-export const QUERY_CACHE_KEY = 'query-cache';
 
 /**
  * Creates the part of the app that works without React: who is signed in, and the sending of every
@@ -47,7 +46,7 @@ export function createRuntime(device) {
   async function clearSignedInUser(signOutCode) {
     const { account } = store.getState();
     await saveSignIns({ user: null, account: null, signOutCode });
-    await account.localStore.remove(QUERY_CACHE_KEY);
+    await account.offlineCopies.clear();
   }
 
   /** Stops sending for a user whose tokens are gone. Unsent items stay for their next sign-in. */

@@ -44,7 +44,7 @@ export async function runSyncPass({ userId, outbox, client, photoFiles, onVehicl
     batch.forEach((item) => attemptedIds.add(item.id));
     const { results, vehicles } = await syncItems(client, batch);
     await outbox.recordOutcomes(results.map(toOutcome));
-    onVehicleStatuses(vehicles);
+    await onVehicleStatuses(vehicles);
   }
 
   async function sendPhoto({ itemId, photoId }) {

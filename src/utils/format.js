@@ -3,8 +3,8 @@ import { parseISO } from 'date-fns/parseISO';
 import {
   addDaysToKey,
   DAY_MS,
-  formatInZone,
   getDayKey,
+  getWallClock,
   HOUR_MS,
   MINUTE_MS,
   SECOND_MS,
@@ -13,9 +13,16 @@ import {
 const INTEGER_FORMAT = new Intl.NumberFormat('en-AU', { maximumFractionDigits: 0 });
 const MONEY_FORMAT = new Intl.NumberFormat('en-AU', { style: 'currency', currency: 'AUD' });
 
+/** "5:19 am", from HH:mm. */
+export function formatTimeOfDay(timeOfDay) {
+  const [hourText, minuteText] = timeOfDay.split(':');
+  const hour = Number(hourText);
+  return `${hour % 12 || 12}:${minuteText} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
 /** "5:19 am" */
 export function formatTime(instant, timeZone) {
-  return formatInZone(instant, timeZone, 'h:mm aaa');
+  return formatTimeOfDay(getWallClock(instant, timeZone).timeOfDay);
 }
 
 /** "5:10 am – 4:00 pm" */
@@ -25,7 +32,8 @@ export function formatTimeRange(start, end, timeZone) {
 
 /** "11 Jan 2027, 5:19 am" */
 export function formatDateTime(instant, timeZone) {
-  return formatInZone(instant, timeZone, 'd MMM yyyy, h:mm aaa');
+  const { dayKey, timeOfDay } = getWallClock(instant, timeZone);
+  return `${formatDate(dayKey)}, ${formatTimeOfDay(timeOfDay)}`;
 }
 
 /** "6 Feb 2027" */

@@ -1,5 +1,4 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
+import { tzOffset } from '@date-fns/tz';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -15,14 +14,19 @@ export function toIsoString(instant) {
   return new Date(instant).toISOString();
 }
 
-/** Formats an instant with a date-fns pattern, as a wall clock in timeZone shows it. */
-export function formatInZone(instant, timeZone, pattern) {
-  return format(new TZDate(toEpochMs(instant), timeZone), pattern);
+function getOffsetMs(instant, timeZone) {
+  return tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+}
+
+/** Returns what a wall clock in timeZone shows at an instant: YYYY-MM-DD and HH:mm. */
+export function getWallClock(instant, timeZone) {
+  const isoString = toIsoString(toEpochMs(instant) + getOffsetMs(instant, timeZone));
+  return { dayKey: isoString.slice(0, 10), timeOfDay: isoString.slice(11, 16) };
 }
 
 /** Returns the calendar day of an instant in timeZone, as YYYY-MM-DD. */
 export function getDayKey(instant, timeZone) {
-  return formatInZone(instant, timeZone, 'yyyy-MM-dd');
+  return getWallClock(instant, timeZone).dayKey;
 }
 
 export function addDaysToKey(dayKey, dayCount) {
@@ -33,9 +37,16 @@ export function countDaysBetween(fromDayKey, toDayKey) {
   return Math.round((Date.parse(toDayKey) - Date.parse(fromDayKey)) / DAY_MS);
 }
 
-/** Returns the epoch milliseconds at which a wall clock in timeZone shows dayKey and HH:mm. */
+/**
+ * Returns the epoch milliseconds at which a wall clock in timeZone shows dayKey and HH:mm. A time
+ * that daylight saving repeats is its first occurrence; one that it skips moves forward.
+ */
 export function getInstant(dayKey, timeOfDay, timeZone) {
-  const [year, month, day] = dayKey.split('-').map(Number);
-  const [hour, minute] = timeOfDay.split(':').map(Number);
-  return new TZDate(year, month - 1, day, hour, minute, timeZone).getTime();
+  const wallClockMs = Date.parse(`${dayKey}T${timeOfDay}:00Z`);
+  const [offsetBeforeMs, offsetAfterMs] = [-DAY_MS, DAY_MS].map((shiftMs) =>
+    getOffsetMs(wallClockMs + shiftMs, timeZone),
+  );
+  if (offsetBeforeMs === offsetAfterMs) return wallClockMs - offsetBeforeMs;
+  const isInEffect = (offsetMs) => getOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs;
+  return wallClockMs - ([offsetBeforeMs, offsetAfterMs].find(isInEffect) ?? offsetBeforeMs);
 }

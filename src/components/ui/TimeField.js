@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDevice } from '../../context/DeviceContext';
-import { formatTime } from '../../utils/format';
-import { formatInZone } from '../../utils/time';
+import { formatTimeOfDay } from '../../utils/format';
+import { getWallClock } from '../../utils/time';
 import { Field } from './Field';
 import { FieldButton } from './FieldButton';
 
@@ -28,14 +28,14 @@ export function TimeField({
 
   function handleChange(date) {
     setPickerDate(null);
-    onChange(formatInZone(date, PICKER_TIME_ZONE, 'HH:mm'));
+    onChange(getWallClock(date, PICKER_TIME_ZONE).timeOfDay);
   }
 
   return (
     <Field label={label} hint={hint} error={error} isFocused={pickerDate !== null} style={style}>
       <FieldButton
         label={label}
-        text={value ? formatTime(toPickerDate(value), PICKER_TIME_ZONE) : null}
+        text={value ? formatTimeOfDay(value) : null}
         placeholder={placeholder}
         icon="clock-outline"
         onPress={() => setPickerDate(toPickerDate(value || INITIAL_TIME))}

@@ -49,10 +49,10 @@ function VehicleChecklist({ draft, onSelectVehicle }) {
   const { answeredCount, totalCount } = getProgress(section);
   const { answerItem, repeatDefect, reviewRepair } = useAnswerActions(activeIndex);
   const { scrollRef, recordOffset, scrollToItem } = useItemScroll(currentCode);
+  const isRepairUnanswered = section.repairs.some(({ id }) => !section.repairReviews[id]);
   const isDiagramPinned = height / fontScale >= MIN_PINNED_DIAGRAM_WINDOW_HEIGHT;
 
   function showFirstUnanswered() {
-    const isRepairUnanswered = section.repairs.some(({ id }) => !section.repairReviews[id]);
     if (isRepairUnanswered) scrollRef.current.scrollTo({ y: 0 });
     else scrollToItem(currentCode);
   }
@@ -130,7 +130,7 @@ function VehicleChecklist({ draft, onSelectVehicle }) {
           item={item}
           answer={section.answers[item.code]}
           hasKnownDefect={section.knownDefects.some(({ itemCode }) => itemCode === item.code)}
-          isCurrent={item.code === currentCode}
+          isCurrent={item.code === currentCode && !isRepairUnanswered}
           onAnswer={answerItem}
           onMeasure={recordOffset}
         />
@@ -162,6 +162,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
 });

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-// Leaves the answer just given in view above the current item.
-const PREVIOUS_ANSWER_HEIGHT = 84;
+// Leaves the item just answered in view above the current one.
+const PREVIOUS_ITEM_HEIGHT = 168;
 
 /** Scrolls the checklist to currentCode whenever it changes. */
 export function useItemScroll(currentCode) {
@@ -18,7 +18,7 @@ export function useItemScroll(currentCode) {
     (code) => {
       const offset = offsetsByCode.current[code];
       if (offset === undefined) return;
-      const y = Math.max(0, offset - PREVIOUS_ANSWER_HEIGHT);
+      const y = Math.max(0, offset - PREVIOUS_ITEM_HEIGHT);
       scrollRef.current?.scrollTo({ y, animated: !isReducedMotion });
     },
     [isReducedMotion],

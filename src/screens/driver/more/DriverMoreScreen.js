@@ -19,6 +19,12 @@ export function DriverMoreScreen({ navigation }) {
           subtitle="The next two weeks"
           onPress={() => navigation.navigate('Roster')}
         />
+        <ListRow
+          icon="shield-check-outline"
+          title="Roadside view"
+          subtitle="Your last 28 days, for an officer"
+          onPress={() => navigation.navigate('Roadside')}
+        />
         <OutboxRow />
         {officePhone ? (
           <ListRow

@@ -22,7 +22,7 @@ export function usePassGate({ overview, assignment }) {
       const isAccepted = await confirm({
         icon: 'clipboard-check-outline',
         title: 'Do your pre-trip inspection first',
-        message: `You have not signed a pre-trip for ${regos} that clears it to drive today.`,
+        message: `Today’s pre-trip must clear ${regos} before you drive.`,
         confirmLabel: 'Start pre-trip',
         cancelLabel: 'Not now',
       });

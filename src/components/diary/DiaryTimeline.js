@@ -1,0 +1,3 @@
+export function DiaryTimeline() {
+  return null;
+}

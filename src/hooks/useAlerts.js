@@ -1,0 +1,3 @@
+export function useOpenAlertCount() {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function SetupGuide() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WorkTimeLeftCard() {
+  return null;
+}

@@ -1,0 +1,40 @@
+import { AccountCard } from '../../../components/AccountCard';
+import { OutboxRow } from '../../../components/OutboxRow';
+import { SignOutRow } from '../../../components/SignOutRow';
+import { Header, ListCard, ListRow, Screen, Section } from '../../../components/ui';
+import { useUser } from '../../../context/AccountContext';
+
+export function ManagerMoreScreen({ navigation }) {
+  const { role } = useUser();
+  const open = (routeName) => () => navigation.navigate(routeName);
+
+  return (
+    <Screen header={<Header title="More" />}>
+      <AccountCard />
+      <Section title="Fleet" isCompact>
+        <ListCard>
+          <ListRow
+            icon="clipboard-check-outline"
+            title="Inspections"
+            onPress={open('Inspections')}
+          />
+          <ListRow icon="car-wrench" title="Defects" onPress={open('Defects')} />
+          <ListRow icon="truck-outline" title="Vehicles" onPress={open('Vehicles')} />
+          <ListRow icon="account-multiple-outline" title="Drivers" onPress={open('Drivers')} />
+          <ListRow icon="timer-outline" title="Fatigue" onPress={open('Fatigue')} />
+        </ListCard>
+      </Section>
+      {role === 'admin' ? (
+        <Section title="Office" isCompact>
+          <ListCard>
+            <ListRow icon="cog-outline" title="Admin" onPress={open('Admin')} />
+          </ListCard>
+        </Section>
+      ) : null}
+      <ListCard>
+        <OutboxRow />
+        <SignOutRow />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+export const GENERAL_MESSAGES = {
+  network_unreachable: 'No signal. Check your connection and try again.',
+  service_unavailable: 'Haulbook is not answering right now. Try again shortly.',
+  internal_error: 'Haulbook had a problem with that. Try again shortly.',
+  rate_limited: 'Too many tries. Wait a few minutes, then try again.',
+  storage_write_failed: 'This phone could not save that. Free up some space and try again.',
+  keychain_unavailable: 'Unlock your phone and try again.',
+  forbidden: 'Your role does not allow this.',
+  not_found: 'The office no longer has this record.',
+  payload_too_large: 'That is too large to send.',
+  validation_failed: 'Some of the details were not accepted. Check them and try again.',
+  id_conflict: 'The office already has a different version of this record.',
+  photo_file_missing: 'This photo is no longer on the phone.',
+  photo_hash_mismatch: 'This photo has changed since the record was signed.',
+  photo_invalid: 'This photo could not be read.',
+};
