@@ -1,11 +1,16 @@
 """Alerts about what a driver did, which the server stores even when it conflicts with the plan."""
 
-from sqlalchemy import ColumnElement
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists
+from sqlalchemy.orm import aliased
 
 from haulbook.alerts.models import AlertKind, AlertSeverity, AlertSubjectType
 from haulbook.alerts.service import AlertCondition, raise_alert, resolve_alert
 from haulbook.core.context import Context
 from haulbook.core.scoping import select_operator_rows
+from haulbook.defects.models import Defect, DefectEvent, DefectEventKind, DefectSeverity
 from haulbook.shifts.models import Allocation, Shift, ShiftStatus, VehicleUse
 from haulbook.vehicles.models import Vehicle
 
@@ -37,11 +42,12 @@ def refresh_out_of_service_alerts(context: Context, vehicle: Vehicle) -> None:
 
 
 def refresh_shift_alerts(context: Context, shift: Shift) -> None:
-    """Compare capture times, so that the order in which a start and a defect arrive is moot."""
+    """Compare capture times, so that the result is independent of the order of arrival."""
+    repaired_use_ids = _list_uses_started_before_repair(context, shift)
     started_regos, in_use_regos = [], []
     for use in shift.uses:
         since = use.vehicle.out_of_service_since
-        if since and since <= use.started_at:
+        if use.id in repaired_use_ids or (since and since <= use.started_at):
             started_regos.append(use.vehicle.rego)
         elif since and use.ended_at is None:
             in_use_regos.append(use.vehicle.rego)
@@ -101,6 +107,25 @@ def raise_left_open_alert(context: Context, shift: Shift) -> None:
         message="It was closed when the next shift started, with no end odometer.",
         driver_id=shift.driver_id,
     )
+
+
+def _list_uses_started_before_repair(context: Context, shift: Shift) -> Sequence[UUID]:
+    """Return the uses that began during an out-of-service period which has since ended."""
+    report, sign_off = aliased(DefectEvent), aliased(DefectEvent)
+    was_signed_off = exists().where(
+        sign_off.defect_id == Defect.id,
+        sign_off.kind.in_([DefectEventKind.REPAIRED, DefectEventKind.NO_REPAIR_NEEDED]),
+        sign_off.occurred_at.between(report.occurred_at, VehicleUse.started_at),
+    )
+    return context.session.scalars(
+        select_operator_rows(context, VehicleUse)
+        .join(Defect, Defect.vehicle_id == VehicleUse.vehicle_id)
+        .join(report, report.defect_id == Defect.id)
+        .where(VehicleUse.shift_id == shift.id, Defect.repaired_at > VehicleUse.started_at)
+        .where(report.severity == DefectSeverity.MAJOR, report.occurred_at <= VehicleUse.started_at)
+        .where(~was_signed_off)
+        .with_only_columns(VehicleUse.id)
+    ).all()
 
 
 def _raise_critical_alert(

@@ -129,6 +129,22 @@ def test_breach_alert_outlasts_the_shift(fleet, driver_client, manager_client):
     assert "started_out_of_service_vehicle" in list_alert_conditions(manager_client)
 
 
+@pytest.mark.parametrize(
+    ("started_hours", "conditions"), [(0, ["started_out_of_service_vehicle"]), (2, [])]
+)
+def test_start_arriving_after_the_repair_is_judged_by_its_capture_time(
+    fleet, clock, driver_client, manager_client, started_hours, conditions
+):
+    defect_id = report_defect(manager_client, fleet.rigid, reportedAt=format_time(hours=-1))
+    clock.advance(hours=1)
+    repair_defect(fleet, defect_id)
+    clock.advance(hours=2)
+
+    start_shift(driver_client, fleet, fleet.rigid, startedAt=format_time(hours=started_hours))
+
+    assert list_alert_conditions(manager_client) == conditions
+
+
 def test_repair_withdraws_the_drivers_notice(fleet, clock, driver_client, manager_client):
     start_shift(driver_client, fleet, fleet.rigid)
     clock.advance(hours=1)
