@@ -3,15 +3,13 @@
 from datetime import datetime
 
 from dev.server.seed.fleet import seed_fleet
-from dev.server.seed.history import seed_history
-from dev.server.seed.roster import seed_roster
 from dev.server.seed.second_operator import seed_second_operator
+from dev.server.seed.shifts import seed_shifts
 from dev.server.seed.workshop import seed_workshop
 from haulbook.core.resources import Resources
 
 SEED_STEPS = [
-    seed_roster,
-    seed_history,
+    seed_shifts,
     seed_workshop,
     seed_second_operator,
 ]

@@ -27,7 +27,7 @@ class DemoShift:
     planned_start: datetime
     planned_end: datetime
     distance_km: int
-    # Set by seed_history once the shift is worked.
+    # Set by work_shifts once the shift is worked.
     started_at: datetime | None = None
     closed_at: datetime | None = None
     start_odometer_km: int | None = None

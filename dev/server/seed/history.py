@@ -19,12 +19,7 @@ VERY_QUICK_DURATION = timedelta(seconds=38)
 POST_TRIP_SKIP_REASON = "Yard lights were out"
 
 
-def seed_history(demo: Demo) -> None:
-    for driver in demo.drivers:
-        _work_shifts(demo, driver)
-
-
-def _work_shifts(demo: Demo, driver: DemoDriver) -> None:
+def work_shifts(demo: Demo, driver: DemoDriver) -> None:
     random = Random(driver.profile.name)
     scenario = driver.profile.scenario
     regos = {vehicle.rego for vehicle in driver.vehicles}

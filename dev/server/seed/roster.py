@@ -12,12 +12,11 @@ SHIFT_HOURS = (8, 8.5, 9, 9, 9.5, 10, 10.5, 11)
 SATURDAY = 5
 
 
-def seed_roster(demo: Demo) -> None:
+def plan_roster(demo: Demo, driver: DemoDriver) -> None:
     """Plan five days of 8 to 11 hours and two consecutive days off each week."""
     planned_at = demo.now - timedelta(days=HISTORY_DAYS + 3)
     with open_user_context(demo.resources, demo.manager_id, now=planned_at) as context:
-        for driver in demo.drivers:
-            _plan_driver_shifts(context, driver, demo.now)
+        _plan_driver_shifts(context, driver, demo.now)
 
 
 def _plan_driver_shifts(context: Context, driver: DemoDriver, now: datetime) -> None:
