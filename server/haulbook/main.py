@@ -14,18 +14,26 @@ from haulbook.api.middleware import (
     InternalErrorMiddleware,
     ServerTimeMiddleware,
 )
+from haulbook.audit.router import router as audit_router
 from haulbook.auth.router import router as auth_router
+from haulbook.checklists.router import router as checklists_router
 from haulbook.core.resources import Resources
 from haulbook.defects.router import router as defects_router
+from haulbook.diary.router import router as diary_router
 from haulbook.driver_overview.router import router as driver_overview_router
+from haulbook.drivers.router import router as drivers_router
 from haulbook.events.hub import EventHub
 from haulbook.events.router import router as events_router
+from haulbook.fatigue_status.router import router as fatigue_status_router
 from haulbook.inspections.router import router as inspections_router
+from haulbook.operators.router import router as operators_router
+from haulbook.service_records.router import router as service_records_router
 from haulbook.shifts.router import router as shifts_router
 from haulbook.sync.router import router as sync_router
 from haulbook.today.router import router as today_router
 from haulbook.uploads.images import MAX_PHOTO_BYTES
 from haulbook.uploads.router import router as uploads_router
+from haulbook.users.router import router as users_router
 from haulbook.vehicles.router import router as vehicles_router
 
 MAX_JSON_BYTES = 2 * 1024 * 1024
@@ -33,15 +41,23 @@ MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 ROUTERS = [
     alerts_router,
+    audit_router,
     auth_router,
+    checklists_router,
     defects_router,
+    diary_router,
     driver_overview_router,
+    drivers_router,
     events_router,
+    fatigue_status_router,
     inspections_router,
+    operators_router,
+    service_records_router,
     shifts_router,
     sync_router,
     today_router,
     uploads_router,
+    users_router,
     vehicles_router,
 ]
 

@@ -6,7 +6,11 @@ from pathlib import Path
 from celery import Celery
 
 from haulbook.auth.tasks import delete_expired_sign_ins
+from haulbook.compliance.tasks import scan_compliance
 from haulbook.core.resources import Resources
+from haulbook.defects.tasks import reopen_overdue_deferrals
+from haulbook.fatigue_status.tasks import scan_fatigue
+from haulbook.mail.tasks import send_pending_mail
 
 
 @dataclass(frozen=True)
@@ -18,6 +22,10 @@ class ScheduledJob:
 
 
 SCHEDULED_JOBS = [
+    ScheduledJob(scan_fatigue, interval=timedelta(seconds=20)),
+    ScheduledJob(reopen_overdue_deferrals, interval=timedelta(minutes=15)),
+    ScheduledJob(scan_compliance, interval=timedelta(minutes=15)),
+    ScheduledJob(send_pending_mail, interval=timedelta(seconds=10)),
     ScheduledJob(delete_expired_sign_ins, interval=timedelta(hours=1)),
 ]
 

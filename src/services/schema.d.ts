@@ -561,10 +561,10 @@ export interface components {
             timeZone: string;
             /** Mustchangepassword */
             mustChangePassword: boolean;
-            /** Operator Name */
-            operator_name: string;
-            /** Office Phone */
-            office_phone: string | null;
+            /** Operatorname */
+            operatorName: string;
+            /** Officephone */
+            officePhone: string | null;
         };
         /** DefectReportCreate */
         DefectReportCreate: {

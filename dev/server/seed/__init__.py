@@ -2,8 +2,11 @@
 
 from datetime import datetime
 
+from dev.server.seed.diary import seed_diary
+from dev.server.seed.fatigue import seed_fatigue
 from dev.server.seed.fleet import seed_fleet
 from dev.server.seed.second_operator import seed_second_operator
+from dev.server.seed.service_records import seed_service_records
 from dev.server.seed.shifts import seed_shifts
 from dev.server.seed.workshop import seed_workshop
 from haulbook.core.resources import Resources
@@ -11,6 +14,9 @@ from haulbook.core.resources import Resources
 SEED_STEPS = [
     seed_shifts,
     seed_workshop,
+    seed_service_records,
+    seed_diary,
+    seed_fatigue,
     seed_second_operator,
 ]
 

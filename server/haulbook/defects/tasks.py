@@ -1,0 +1,5 @@
+from haulbook.core.resources import Resources
+
+
+def reopen_overdue_deferrals(resources: Resources) -> None:
+    pass

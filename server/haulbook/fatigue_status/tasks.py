@@ -1,0 +1,5 @@
+from haulbook.core.resources import Resources
+
+
+def scan_fatigue(resources: Resources) -> None:
+    pass
