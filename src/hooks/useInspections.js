@@ -1,11 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useAccount, useUser } from '../context/AccountContext';
+import { useUser } from '../context/AccountContext';
 import { useDevice } from '../context/DeviceContext';
 import { buildInspectionDocument } from '../documents/inspectionDocument';
 import { findLocalInspection, listLocalSummaries } from '../domain/inspection';
 import { getInspection, listInspections } from '../services/inspections';
 import { toEpochMs } from '../utils/time';
+import { useApiQuery } from './useApiQuery';
 import { useOutboxItems } from './useOutbox';
 import { usePagedQuery } from './usePagedQuery';
 import { useLoadPhotoUris } from './usePhotos';
@@ -38,12 +38,10 @@ export function useInspectionHistory() {
 
 /** Reads an inspection. One signed on this phone opens offline, and before it has been sent. */
 export function useInspection(inspectionId) {
-  const { client } = useAccount();
   const outboxItems = useOutboxItems();
-  const query = useQuery({
-    queryKey: ['inspections', 'detail', inspectionId],
-    queryFn: () => getInspection(client, inspectionId),
-  });
+  const query = useApiQuery(['inspections', 'detail', inspectionId], (client) =>
+    getInspection(client, inspectionId),
+  );
   const localInspection = useMemo(
     () => findLocalInspection(outboxItems, inspectionId),
     [inspectionId, outboxItems],

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { DefectFields } from '../../../components/DefectFields';
-import { Banner, Button, Plate, Row, Sheet, TextField, useConfirm } from '../../../components/ui';
+import { Banner, Button, Plate, Row, Sheet, TextField } from '../../../components/ui';
 import { setAnswer, setRepairReview } from '../../../domain/inspectionDraft';
 import { buildNoteSchema, defectSchema, MAX_NOTE_LENGTH } from '../../../domain/validation';
+import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
 import { useDraftValidation } from '../../../hooks/useDraftValidation';
 import { OPEN_FAULT_NAME, useInspectionDraft } from '../../../hooks/useInspectionDraft';
 import { useLocalValue } from '../../../hooks/useLocalValue';
@@ -11,20 +12,10 @@ import { useLocalValue } from '../../../hooks/useLocalValue';
 const disputeSchema = z.object({ note: buildNoteSchema('Say what is still wrong') });
 
 function EditorSheet({ title, rego, saveLabel, isEdited, onSave, onClose, children }) {
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
 
   async function handleCancel() {
-    const isConfirmed =
-      !isEdited ||
-      (await confirm({
-        icon: 'delete-outline',
-        tone: 'danger',
-        title: 'Discard these changes?',
-        message: 'What you just added will not be saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-      }));
-    if (isConfirmed) await onClose();
+    if (!isEdited || (await confirmDiscard())) await onClose();
   }
 
   return (

@@ -1,0 +1,22 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useAccount } from '../context/AccountContext';
+
+/**
+ * Returns a function for a write that needs a signal. It calls a service function, then refreshes
+ * the queries of the given resources, so the change shows even while the WebSocket is down.
+ *
+ * @param {(client: object, ...args: unknown[]) => Promise<unknown>} write
+ * @param {string[]} resources Query key roots.
+ */
+export function useApiMutation(write, resources) {
+  const { client } = useAccount();
+  const queryClient = useQueryClient();
+
+  return async (...args) => {
+    const result = await write(client, ...args);
+    await queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => resources.includes(queryKey[0]),
+    });
+    return result;
+  };
+}

@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useConfirm } from '../components/ui';
+
+/** Returns a function that resolves to whether the user agrees to lose unsaved input. */
+export function useConfirmDiscard() {
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      icon: 'delete-outline',
+      tone: 'danger',
+      title: 'Discard these changes?',
+      message: 'What you entered will not be saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    });
+}
+
+/** Asks before leaving a screen while isDirty. Call the returned function after saving, then navigate. */
+export function useDiscardGuard(isDirty) {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return function markSaved() {
+    isSavedRef.current = true;
+  };
+}
