@@ -1,0 +1,66 @@
+import {
+  ActionTile,
+  Header,
+  ListCard,
+  ListRow,
+  Row,
+  Screen,
+  Section,
+} from '../../../components/ui';
+import { useUser } from '../../../context/AccountContext';
+
+export function AdminScreen({ navigation }) {
+  const { operatorName } = useUser();
+  const open = (routeName, params) => () => navigation.navigate(routeName, params);
+
+  return (
+    <Screen header={<Header title="Admin" subtitle={operatorName} onBack={navigation.goBack} />}>
+      <Row align="stretch">
+        <ActionTile
+          icon="account-plus-outline"
+          label="Add driver"
+          onPress={open('UserForm', { role: 'driver' })}
+        />
+        <ActionTile icon="truck-plus-outline" label="Add vehicle" onPress={open('VehicleForm')} />
+      </Row>
+      <Section title="People and fleet" isCompact>
+        <ListCard>
+          <ListRow
+            icon="account-multiple-outline"
+            title="Users"
+            subtitle="Logins, roles and licences"
+            onPress={open('Users')}
+          />
+          <ListRow
+            icon="truck-outline"
+            title="Vehicles"
+            subtitle="Register, edit and archive"
+            onPress={open('Vehicles')}
+          />
+          <ListRow
+            icon="format-list-checks"
+            title="Checklists"
+            subtitle="What drivers check on each vehicle type"
+            onPress={open('Checklists')}
+          />
+        </ListCard>
+      </Section>
+      <Section title="Business" isCompact>
+        <ListCard>
+          <ListRow
+            icon="office-building-cog-outline"
+            title="Operator settings"
+            subtitle="Name, time zone and office phone"
+            onPress={open('OperatorSettings')}
+          />
+          <ListRow
+            icon="history"
+            title="Audit log"
+            subtitle="Who changed what, and when"
+            onPress={open('AuditLog')}
+          />
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+}
