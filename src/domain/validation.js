@@ -4,6 +4,7 @@ import { isSignatureValid } from './signature';
 import { MAX_ODOMETER_KM } from './vehicle';
 
 export const MAX_NOTE_LENGTH = 4000;
+const MAX_MONEY_AMOUNT = 9_999_999.99;
 
 export const emailSchema = z
   .string()
@@ -19,6 +20,26 @@ export const odometerSchema = z
   .regex(/^(\d+|\d{1,3}([, ]\d{3})+)$/, 'Enter whole kilometres, such as 412380')
   .transform((text) => Number(text.replace(/[, ]/g, '')))
   .pipe(z.number().max(MAX_ODOMETER_KM, 'Check the odometer reading'));
+
+/** Parses typed dollars, such as "$1,240.5", into the API's decimal string, "1240.50". */
+export const moneySchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter the cost, or 0')
+  // The decimal keypad has a comma instead of a point in some regions.
+  .transform((text) => text.replace(/^\$\s*/, '').replace(/^(\d+),(\d{1,2})$/, '$1.$2'))
+  .pipe(z.string().regex(/^(\d+|\d{1,3}(,\d{3})+)(\.\d{0,2})?$/, 'Enter dollars, such as 1240.50'))
+  .transform((text) => Number(text.replaceAll(',', '')))
+  .pipe(z.number().max(MAX_MONEY_AMOUNT, 'Check the amount'))
+  .transform((amount) => amount.toFixed(2));
+
+/** Makes a text field's schema accept a blank field, as null. */
+export function buildOptionalSchema(schema) {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(schema.nullable());
+}
 
 export function buildNoteSchema(requiredMessage) {
   return z

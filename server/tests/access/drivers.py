@@ -1,0 +1,3 @@
+from tests.access.matrix import MANAGERS, Route
+
+ROUTES = [Route("GET /drivers", MANAGERS)]
