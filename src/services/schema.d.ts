@@ -169,6 +169,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/drivers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Drivers */
+        get: operations["list_drivers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/inspections": {
         parameters: {
             query?: never;
@@ -635,6 +652,37 @@ export interface components {
             inspections: components["schemas"]["InspectionSummary"][];
             /** Alerts */
             alerts: components["schemas"]["Alert"][];
+        };
+        /** DriverPage */
+        DriverPage: {
+            /** Items */
+            items: components["schemas"]["DriverSummary"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** DriverSummary */
+        DriverSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Phone */
+            phone: string | null;
+            /** Licenceno */
+            licenceNo: string | null;
+            /** Licenceexpiry */
+            licenceExpiry: string | null;
+            /** Timezone */
+            timeZone: string;
+            /** Active */
+            active: boolean;
+            /** Lastsyncedat */
+            lastSyncedAt: string | null;
+            /** Isonshift */
+            isOnShift: boolean;
         };
         /** ErrorResponse */
         ErrorResponse: {
@@ -1931,6 +1979,58 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["DriverOverview"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_drivers: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                search?: string | null;
+                isOnShift?: boolean | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DriverPage"];
                 };
             };
             /** @description Invalid input */
