@@ -3,9 +3,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import Computed, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from haulbook.core.models import TenantModel, build_tenant_foreign_key
+from haulbook.users.models import User
 
 
 class AlertKind(StrEnum):
@@ -76,10 +77,12 @@ class Alert(TenantModel):
     fingerprint: Mapped[str | None]
     due_at: Mapped[datetime | None]
     inspection_id: Mapped[UUID | None]
-    driver_id: Mapped[UUID | None]
+    driver_id: Mapped[UUID | None] = mapped_column()
     notified_driver_id: Mapped[UUID | None]
     raised_at: Mapped[datetime]
     acknowledged_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None]
     # Stays null when a manager resolves the alert, so that the same condition cannot raise another.
     condition_ended_at: Mapped[datetime | None]
+
+    driver: Mapped[User | None] = relationship(foreign_keys=driver_id, viewonly=True)

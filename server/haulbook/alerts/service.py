@@ -150,6 +150,6 @@ def _lock_current_alerts(
 
 
 def _queue_alert_change(context: Context, alert: Alert) -> None:
-    queue_change(context, "alerts")
+    queue_change(context, "alerts", "today")
     if alert.notified_driver_id:
         queue_driver_change(context, alert.notified_driver_id, "driverOverview")

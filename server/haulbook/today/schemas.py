@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from haulbook.alerts.schemas import Alert
 from haulbook.core.schemas import Schema
 from haulbook.inspections.schemas import InspectionSummary
 from haulbook.users.schemas import PersonSummary
@@ -47,6 +48,10 @@ class OutOfServiceVehicle(Schema):
     affected_shifts: list[AffectedShift]
 
 
+class UrgentAlert(Alert):
+    driver: PersonSummary | None
+
+
 class Today(Schema):
     date: dt.date
     pre_trips_signed: int
@@ -60,4 +65,8 @@ class Today(Schema):
     flagged_inspections: list[InspectionSummary] = Field(
         description="Since the start of yesterday."
     )
+    urgent_alerts: list[UrgentAlert] = Field(
+        description="Open critical and fatigue alerts that outOfServiceVehicles does not cover."
+    )
+    other_alert_count: int = Field(description="Open alerts that no list here covers.")
     latest_inspections: list[InspectionSummary]

@@ -10,6 +10,7 @@ from haulbook.inspections.queries import IS_FLAGGED, build_summary, select_inspe
 from haulbook.inspections.schemas import InspectionSummary
 from haulbook.shifts.models import Shift
 from haulbook.shifts.queries import IS_POST_TRIP_SKIPPED, select_shifts
+from haulbook.today.alerts import count_unlisted_alerts, list_urgent_alerts
 from haulbook.today.out_of_service import list_out_of_service_vehicles
 from haulbook.today.pre_trips import get_pre_trip_progress
 from haulbook.today.schemas import SkippedPostTrip, Today
@@ -27,6 +28,7 @@ def get_today(context: Context) -> Today:
         context, day_start=get_day_start(today, time_zone), day_end=get_day_end(today, time_zone)
     )
     out_of_service_vehicles = list_out_of_service_vehicles(context)
+    urgent_alerts = list_urgent_alerts(context)
     return Today(
         date=today,
         pre_trips_signed=pre_trips.signed_count,
@@ -43,6 +45,8 @@ def get_today(context: Context) -> Today:
             Inspection.signed_at >= yesterday_start,
             limit=MAX_FLAGGED_INSPECTIONS,
         ),
+        urgent_alerts=urgent_alerts,
+        other_alert_count=count_unlisted_alerts(context) - len(urgent_alerts),
         latest_inspections=_list_newest_inspections(context, limit=LATEST_INSPECTION_COUNT),
     )
 

@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListCard, ListRow } from '../../../components/ui';
+import { useUser } from '../../../context/AccountContext';
+import { useNow } from '../../../hooks/useClock';
+import { formatCount, joinDetails } from '../../../utils/format';
+import { formatRecentTime } from '../../../utils/formatRecentTime';
+import {
+  ALERT_KINDS,
+  ALERT_SEVERITY_BADGES,
+  getChecklistItemIcon,
+  INSPECTION_FLAG_LABELS,
+} from '../../../utils/labels';
+import { getAlertRoute } from '../alerts/alertRoutes';
+import { ActionRow } from './ActionRow';
+import { ShiftProblemsRow } from './ShiftProblemsRow';
+
+function OutOfServiceRow({ entry }) {
+  const navigation = useNavigation();
+  const { affectedShifts, defectId, itemCode, itemLabel, majorDefectCount, vehicle } = entry;
+  return (
+    <ActionRow
+      isPrimary
+      icon={getChecklistItemIcon(itemCode)}
+      tone="danger"
+      title={`${vehicle.rego} out of service`}
+      subtitle={joinDetails(
+        majorDefectCount > 1 ? `${majorDefectCount} major defects` : itemLabel,
+        affectedShifts.length > 0 && `${formatCount(affectedShifts.length, 'shift')} affected`,
+      )}
+      onOpen={() => navigation.navigate('Defect', { defectId })}
+    />
+  );
+}
+
+function UrgentAlertRow({ alert }) {
+  const navigation = useNavigation();
+  const { timeZone } = useUser();
+  return (
+    <ActionRow
+      icon={ALERT_KINDS[alert.kind].icon}
+      tone={ALERT_SEVERITY_BADGES[alert.severity].tone}
+      title={alert.title}
+      subtitle={alert.message}
+      driver={alert.driver}
+      onOpen={() => navigation.navigate(...getAlertRoute(alert, timeZone))}
+    />
+  );
+}
+
+function FlaggedInspectionsRow({ inspections }) {
+  const navigation = useNavigation();
+  const flags = new Set(inspections.flatMap((inspection) => inspection.flags));
+  const route =
+    inspections.length === 1
+      ? ['Inspection', { inspectionId: inspections[0].id }]
+      : ['Inspections', { isFlagged: true }];
+  return (
+    <ActionRow
+      icon="flag-outline"
+      title={`${formatCount(inspections.length, 'inspection')} flagged`}
+      subtitle={joinDetails(...[...flags].map((flag) => INSPECTION_FLAG_LABELS[flag]))}
+      onOpen={() => navigation.navigate(...route)}
+    />
+  );
+}
+
+function isAllClear(today) {
+  const problemLists = [
+    today.outOfServiceVehicles,
+    today.urgentAlerts,
+    today.missingPreTrips,
+    today.skippedPostTrips,
+    today.flaggedInspections,
+  ];
+  return today.otherAlertCount === 0 && problemLists.every((list) => list.length === 0);
+}
+
+export function ActionList({ today }) {
+  const navigation = useNavigation();
+  const { timeZone } = useUser();
+  const now = useNow();
+  const { flaggedInspections, missingPreTrips, otherAlertCount, skippedPostTrips } = today;
+  const formatDueTime = ({ dueAt }) => formatRecentTime(dueAt, now, timeZone);
+
+  return (
+    <ListCard>
+      {today.outOfServiceVehicles.map((entry) => (
+        <OutOfServiceRow key={entry.vehicle.id} entry={entry} />
+      ))}
+      {today.urgentAlerts.map((alert) => (
+        <UrgentAlertRow key={alert.id} alert={alert} />
+      ))}
+      {missingPreTrips.length > 0 ? (
+        <ShiftProblemsRow
+          icon="clipboard-alert-outline"
+          title={`${formatCount(missingPreTrips.length, 'pre-trip')} missing`}
+          summary={`Shifts due since ${formatDueTime(missingPreTrips[0])}`}
+          problems={missingPreTrips}
+          describeProblem={(problem) => `due ${formatDueTime(problem)}`}
+        />
+      ) : null}
+      {skippedPostTrips.length > 0 ? (
+        <ShiftProblemsRow
+          icon="clipboard-off-outline"
+          title={`${formatCount(skippedPostTrips.length, 'post-trip')} skipped`}
+          summary="Since yesterday"
+          problems={skippedPostTrips}
+          describeProblem={({ reason }) => reason ?? 'No reason given'}
+        />
+      ) : null}
+      {flaggedInspections.length > 0 ? (
+        <FlaggedInspectionsRow inspections={flaggedInspections} />
+      ) : null}
+      {otherAlertCount > 0 ? (
+        <ActionRow
+          icon="bell-outline"
+          tone="primary"
+          title={formatCount(otherAlertCount, 'other alert')}
+          subtitle="Not yet acknowledged"
+          onOpen={() => navigation.navigate('Alerts')}
+        />
+      ) : null}
+      {isAllClear(today) ? (
+        <ListRow
+          icon="check-circle-outline"
+          tone="success"
+          title="All clear"
+          subtitle="No vehicle is out of service and no inspection is overdue."
+        />
+      ) : null}
+    </ListCard>
+  );
+}
