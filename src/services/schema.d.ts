@@ -1325,8 +1325,57 @@ export interface components {
              * @description Since the start of yesterday.
              */
             flaggedInspections: components["schemas"]["InspectionSummary"][];
+            /**
+             * Urgentalerts
+             * @description Open critical and fatigue alerts that outOfServiceVehicles does not cover.
+             */
+            urgentAlerts: components["schemas"]["UrgentAlert"][];
+            /**
+             * Otheralertcount
+             * @description Open alerts that no list here covers.
+             */
+            otherAlertCount: number;
             /** Latestinspections */
             latestInspections: components["schemas"]["InspectionSummary"][];
+        };
+        /** UrgentAlert */
+        UrgentAlert: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["AlertKind"];
+            /** Condition */
+            condition: string;
+            subjectType: components["schemas"]["AlertSubjectType"];
+            /**
+             * Subjectid
+             * Format: uuid
+             */
+            subjectId: string;
+            severity: components["schemas"]["AlertSeverity"];
+            status: components["schemas"]["AlertStatus"];
+            /** Title */
+            title: string;
+            /** Message */
+            message: string;
+            /** Dueat */
+            dueAt: string | null;
+            /**
+             * Raisedat
+             * Format: date-time
+             */
+            raisedAt: string;
+            /** Acknowledgedat */
+            acknowledgedAt: string | null;
+            /** Resolvedat */
+            resolvedAt: string | null;
+            /** Inspectionid */
+            inspectionId: string | null;
+            /** Driverid */
+            driverId: string | null;
+            driver: components["schemas"]["PersonSummary"] | null;
         };
         /** ValidationErrorResponse */
         ValidationErrorResponse: {
