@@ -16,7 +16,11 @@ function listBundledSources(platform) {
     );
 }
 
-execSync('expo export --platform ios --platform android --source-maps --no-bytecode', {
+// React Native ships no Hermes compiler for Arm Linux.
+const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+const bytecodeFlag = hasHermesCompiler ? '' : '--no-bytecode';
+
+execSync(`expo export --platform ios --platform android --source-maps ${bytecodeFlag}`, {
   cwd: ROOT_DIRECTORY,
   stdio: 'inherit',
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
