@@ -57,6 +57,7 @@ FAULTS = [
         "Small crack in the kerb-side spotter mirror",
         deferral_note="Mirror on order. The view is not obstructed.",
     ),
+    Fault("XN55TA", 1, "mirrors", MINOR, "Passenger-side wiper blade is split"),
     Fault("XP47GN", 1, "tyres", MINOR, "Right drive tyre close to the wear bars"),
     Fault(
         "XV19RD",

@@ -11,6 +11,7 @@ from haulbook.core.clock import get_local_date
 from haulbook.core.context import open_user_context
 from haulbook.core.scoping import select_visible
 from haulbook.defects.models import Defect, DefectSeverity, DefectStatus
+from haulbook.defects.queries import get_defect
 from haulbook.defects.reporting import submit_defect_report
 from haulbook.defects.schemas import (
     DefectReportCreate,
@@ -39,6 +40,7 @@ def seed_workshop(demo: Demo) -> None:
 
     decided_at = reported_at + timedelta(hours=1)
     decision = NoRepairNeededCreate(
+        seen_report_count=1,
         note="Condensation from the air conditioner. No leak found.",
         signature=draw_signature(MANAGER_NAME, signed_at=decided_at),
     )
@@ -56,13 +58,19 @@ def sign_off_fault(demo: Demo, fault: Fault, *, now: datetime) -> None:
                 Defect.status == DefectStatus.OPEN,
             )
         ).one()
+        report_count = get_defect(context, defect.id).report_count
         if repair := fault.repair:
             details = RepairCreate(
-                repairer=repair.repairer, work=repair.work, cost=repair.cost, signature=signature
+                seen_report_count=report_count,
+                repairer=repair.repairer,
+                work=repair.work,
+                cost=repair.cost,
+                signature=signature,
             )
             record_repair(context, defect.id, details)
         elif fault.deferral_note:
             deferral = DeferralCreate(
+                seen_report_count=report_count,
                 deferred_until=get_local_date(now, TIME_ZONE) + DEFERRAL_PERIOD,
                 note=fault.deferral_note,
                 signature=signature,

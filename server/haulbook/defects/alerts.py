@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import UUID
 
 from haulbook.alerts.models import AlertKind, AlertSeverity, AlertSubjectType
@@ -21,4 +22,16 @@ def raise_defect_alert(context: Context, defect: Defect, *, inspection_id: UUID 
         message=f"{defect.item_label}: {defect.note}",
         inspection_id=inspection_id,
         driver_id=context.user.id if context.user.role is Role.DRIVER else None,
+    )
+
+
+def raise_overdue_alert(context: Context, defect: Defect, *, due_on: date) -> None:
+    due_date = f"{due_on.day} {due_on:%b %Y}"
+    raise_alert(
+        context,
+        DEFECT_OPEN,
+        defect.id,
+        severity=AlertSeverity.WARN,
+        title=f"{defect.vehicle.rego} has an overdue repair",
+        message=f"{defect.item_label} was deferred until {due_date}: {defect.note}",
     )

@@ -48,5 +48,9 @@ def append_event(
             **columns,
         )
     )
+    queue_defect_change(context)
+
+
+def queue_defect_change(context: Context) -> None:
     queue_change(context, "defects", "today")
     queue_all_drivers_change(context, "driverOverview")

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Identity, Index, Numeric, Uuid, text
+from sqlalchemy import BigInteger, CheckConstraint, Computed, Identity, Index, Numeric, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -42,6 +42,14 @@ class DefectEventKind(StrEnum):
     DISPUTED = "disputed"
 
 
+REPORT_EVENT_KINDS = (DefectEventKind.REPORTED, DefectEventKind.DISPUTED)
+
+PRIORITY_SQL = (
+    "CASE WHEN status = 'open' AND severity = 'major' THEN 4 WHEN status = 'open' THEN 3 "
+    "WHEN status = 'deferred' THEN 2 WHEN status <> 'confirmed' THEN 1 ELSE 0 END"
+)
+
+
 class Defect(TenantModel):
     """The current state of one fault. Its history and signatures are in `DefectEvent`."""
 
@@ -63,6 +71,14 @@ class Defect(TenantModel):
         Index("ix_defects_status", "operator_id", "status", "reported_at", "id"),
         Index("ix_defects_item", "vehicle_id", "item_code", "repaired_at"),
         Index("ix_defects_out_of_service", "vehicle_id", "out_of_service_since"),
+        Index("ix_defects_list", "operator_id", "priority", "reported_at", "id"),
+        Index("ix_defects_vehicle_list", "vehicle_id", "priority", "reported_at", "id"),
+        Index(
+            "ix_defects_deferred",
+            "operator_id",
+            "deferred_until",
+            postgresql_where=text("deferred_until IS NOT NULL"),
+        ),
     )
 
     vehicle_id: Mapped[UUID] = mapped_column()
@@ -70,6 +86,8 @@ class Defect(TenantModel):
     item_label: Mapped[str]
     severity: Mapped[DefectSeverity]
     status: Mapped[DefectStatus]
+    # Sorts lists: the higher the value, the sooner a manager must act.
+    priority: Mapped[int] = mapped_column(Computed(PRIORITY_SQL, persisted=True))
     # The note of the report captured at last_reported_at.
     note: Mapped[str]
     reported_at: Mapped[datetime]

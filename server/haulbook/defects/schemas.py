@@ -4,6 +4,8 @@ from uuid import UUID
 
 from pydantic import Field
 
+from haulbook.checklists.schemas import Checklist
+from haulbook.core.pagination import Page, PageQuery
 from haulbook.core.schemas import (
     Day,
     Instant,
@@ -15,9 +17,12 @@ from haulbook.core.schemas import (
     ShortText,
 )
 from haulbook.core.signatures import Signature
-from haulbook.defects.models import DefectSeverity, DefectStatus
+from haulbook.defects.models import DefectEventKind, DefectSeverity, DefectStatus
+from haulbook.shifts.schemas import AffectedShift
 from haulbook.sync.schemas import SyncPayload
-from haulbook.uploads.schemas import PhotoReferences
+from haulbook.uploads.schemas import Photo, PhotoReferences
+from haulbook.users.schemas import PersonSummary
+from haulbook.vehicles.schemas import VehicleSummary
 
 
 class KnownDefect(Schema):
@@ -36,6 +41,54 @@ class KnownDefect(Schema):
     repair_work: str | None
 
 
+class DefectSummary(KnownDefect):
+    vehicle: VehicleSummary
+    out_of_service_since: datetime | None
+
+
+class DefectPage(Page[DefectSummary]):
+    pass
+
+
+class DefectQuery(PageQuery):
+    vehicle_id: UUID | None = None
+    status: list[DefectStatus] = []
+    severity: list[DefectSeverity] = []
+
+
+class DefectEventFields(Schema):
+    id: UUID
+    kind: DefectEventKind
+    actor: PersonSummary
+    actor_name: str = Field(description="The actor's name when the event was signed.")
+    occurred_at: datetime
+    received_at: datetime
+    is_stale: bool = Field(description="The event arrived too late to change the defect.")
+    severity: DefectSeverity | None
+    note: str | None
+    signature: Signature | None
+    inspection_id: UUID | None
+    repairer: str | None
+    cost: Decimal | None
+    deferred_until: date | None
+
+
+class DefectEvent(DefectEventFields):
+    photos: list[Photo]
+
+
+class Defect(DefectSummary):
+    report_count: int = Field(description="Reports and disputes. A decision must repeat it.")
+    events: list[DefectEvent] = Field(description="In order of arrival.")
+    other_major_defects: list[KnownDefect] = Field(description="Open ones on the same vehicle.")
+    affected_shifts: list[AffectedShift]
+
+
+class DefectReportOptions(Schema):
+    vehicle: VehicleSummary
+    checklist: Checklist
+
+
 class DefectReportCreate(SyncPayload):
     vehicle_id: UUID
     item_code: ShortText
@@ -52,7 +105,11 @@ class DefectReportResult(Schema):
     defect_id: UUID
 
 
-class RepairCreate(RequestSchema):
+class DefectDecision(RequestSchema):
+    seen_report_count: int = Field(ge=1, description="The reportCount that the manager reviewed.")
+
+
+class RepairCreate(DefectDecision):
     repairer: ShortText
     work: Note
     cost: Decimal | None = Field(default=None, ge=0, max_digits=12, decimal_places=2)
@@ -60,12 +117,12 @@ class RepairCreate(RequestSchema):
     signature: Signature
 
 
-class NoRepairNeededCreate(RequestSchema):
+class NoRepairNeededCreate(DefectDecision):
     note: Note
     signature: Signature
 
 
-class DeferralCreate(RequestSchema):
+class DeferralCreate(DefectDecision):
     deferred_until: Day
     note: Note
     signature: Signature | None = None

@@ -64,6 +64,7 @@ class Shift(TenantModel):
     started_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
     post_trip_skip_reason: Mapped[str | None]
+    manager_close_reason: Mapped[str | None]
     # Loaded by queries.select_shifts.
     is_post_trip_skipped: Mapped[bool] = query_expression()
 

@@ -1,3 +1,5 @@
+from collections import defaultdict
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import Select, exists
@@ -33,7 +35,27 @@ def select_shifts(context: Context) -> Select[Shift]:
 
 
 def get_shift(context: Context, shift_id: UUID) -> schemas.Shift:
+    return schemas.Shift.model_validate(load_shift(context, shift_id))
+
+
+def load_shift(context: Context, shift_id: UUID) -> Shift:
     shift = context.session.scalar(select_shifts(context).where(Shift.id == shift_id))
     if shift is None:
         raise NotFoundError("Shift", shift_id)
-    return schemas.Shift.model_validate(shift)
+    return shift
+
+
+def list_upcoming_shifts_by_vehicle(
+    context: Context, vehicle_ids: Collection[UUID]
+) -> defaultdict[UUID, list[schemas.AffectedShift]]:
+    allocations = context.session.scalars(
+        select_visible(context, Allocation)
+        .options(joinedload(Allocation.shift).joinedload(Shift.driver))
+        .where(Allocation.vehicle_id.in_(vehicle_ids), Allocation.planned_end > context.now)
+        .where(Allocation.shift_status == ShiftStatus.PLANNED)
+        .order_by(Allocation.planned_start)
+    )
+    shifts = defaultdict(list)
+    for allocation in allocations:
+        shifts[allocation.vehicle_id].append(schemas.AffectedShift.model_validate(allocation.shift))
+    return shifts

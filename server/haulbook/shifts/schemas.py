@@ -4,11 +4,13 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from haulbook.core.schemas import Instant, OdometerKm, OptionalNote, RequestSchema, Schema
+from haulbook.core.schemas import Instant, Note, OdometerKm, OptionalNote, RequestSchema, Schema
+from haulbook.inspections.schemas import InspectionSummary
 from haulbook.shifts.models import ShiftStatus
 from haulbook.sync.schemas import SyncPayload
 from haulbook.users.schemas import PersonSummary
 from haulbook.vehicles.models import MAX_TRAILERS
+from haulbook.vehicles.schemas import VehicleSummary
 
 
 class Combination(RequestSchema):
@@ -60,6 +62,10 @@ class ShiftClose(SyncPayload):
     post_trip_skip_reason: OptionalNote = None
 
 
+class ManagerShiftClose(RequestSchema):
+    reason: Note
+
+
 class Shift(Schema):
     id: UUID
     requested_shift_id: UUID | None = Field(
@@ -78,3 +84,26 @@ class Shift(Schema):
     end_odometer_km: int | None
     is_post_trip_skipped: bool
     post_trip_skip_reason: str | None
+
+
+class AffectedShift(Schema):
+    id: UUID
+    driver: PersonSummary
+    planned_start: datetime
+    planned_end: datetime
+
+
+class VehicleUse(Schema):
+    id: UUID
+    vehicle: VehicleSummary
+    started_at: datetime
+    ended_at: datetime | None
+    start_odometer_km: int | None
+    end_odometer_km: int | None
+
+
+class ShiftDetail(Shift):
+    planned_vehicles: list[VehicleSummary]
+    uses: list[VehicleUse]
+    inspections: list[InspectionSummary]
+    manager_close_reason: str | None

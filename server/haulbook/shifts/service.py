@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 
 from haulbook.alerts.service import resolve_alert
+from haulbook.audit.service import record_audit_entry
 from haulbook.core.context import Context
 from haulbook.core.errors import ConflictError, NotFoundError
 from haulbook.core.scoping import select_operator_rows, select_visible
@@ -64,10 +65,26 @@ def close_shift(context: Context, close: ShiftClose) -> UUID:
     if shift.closed_at:
         resolve_alert(context, alerts.LEFT_OPEN, shift.id)
     end_shift(shift, closed_at=close.closed_at)
+    shift.manager_close_reason = None
     shift.post_trip_skip_reason = close.post_trip_skip_reason
     _record_end_odometer(context, shift.current_uses[0], close.odometer_km, close.closed_at)
     _refresh_derived_state(context, shift, vehicles)
     return shift.id
+
+
+def close_shift_as_manager(context: Context, shift_id: UUID, *, reason: str) -> None:
+    """Free a shift's vehicles. The diary and the end odometer are the driver's to record."""
+    shifts = _lock_shifts(context, Shift.id == shift_id)
+    if not shifts:
+        raise NotFoundError("Shift", shift_id)
+    [shift] = shifts
+    if shift.status is not ShiftStatus.ACTIVE:
+        raise ConflictError("shift_not_active", f"Shift {shift_id} is {shift.status}")
+    vehicles = _lock_shift_vehicles(context, [shift], [])
+    end_shift(shift, closed_at=context.now)
+    shift.manager_close_reason = reason
+    record_audit_entry(context, "shift.closed", shift, details={"reason": reason})
+    _refresh_derived_state(context, shift, vehicles)
 
 
 def end_shift(shift: Shift, *, closed_at: datetime) -> None:

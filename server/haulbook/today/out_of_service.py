@@ -1,14 +1,13 @@
 from collections import defaultdict
-from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy.orm import contains_eager
 
 from haulbook.core.context import Context
 from haulbook.core.scoping import select_visible
 from haulbook.defects.models import Defect, DefectEvent, DefectSeverity, DefectStatus
-from haulbook.shifts.models import Allocation, Shift, ShiftStatus
-from haulbook.today.schemas import AffectedShift, OutOfServiceVehicle
+from haulbook.shifts.queries import list_upcoming_shifts_by_vehicle
+from haulbook.today.schemas import OutOfServiceVehicle
 from haulbook.vehicles.models import Vehicle
 
 
@@ -24,7 +23,7 @@ def list_out_of_service_vehicles(context: Context) -> list[OutOfServiceVehicle]:
     defects_by_vehicle = defaultdict(list)
     for defect in defects:
         defects_by_vehicle[defect.vehicle_id].append(defect)
-    affected_shifts = _get_affected_shifts(context, defects_by_vehicle.keys())
+    affected_shifts = list_upcoming_shifts_by_vehicle(context, defects_by_vehicle.keys())
     inspection_ids = _get_latest_inspection_ids(context, [defect.id for defect in defects])
 
     return [
@@ -43,22 +42,6 @@ def list_out_of_service_vehicles(context: Context) -> list[OutOfServiceVehicle]:
         )
         for oldest, *others in defects_by_vehicle.values()
     ]
-
-
-def _get_affected_shifts(
-    context: Context, vehicle_ids: Collection[UUID]
-) -> defaultdict[UUID, list[AffectedShift]]:
-    allocations = context.session.scalars(
-        select_visible(context, Allocation)
-        .options(joinedload(Allocation.shift).joinedload(Shift.driver))
-        .where(Allocation.vehicle_id.in_(vehicle_ids), Allocation.planned_end > context.now)
-        .where(Allocation.shift_status == ShiftStatus.PLANNED)
-        .order_by(Allocation.planned_start)
-    )
-    shifts = defaultdict(list)
-    for allocation in allocations:
-        shifts[allocation.vehicle_id].append(AffectedShift.model_validate(allocation.shift))
-    return shifts
 
 
 def _get_latest_inspection_ids(context: Context, defect_ids: list[UUID]) -> dict[UUID, UUID]:

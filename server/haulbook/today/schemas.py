@@ -6,6 +6,7 @@ from pydantic import Field
 from haulbook.alerts.schemas import Alert
 from haulbook.core.schemas import Schema
 from haulbook.inspections.schemas import InspectionSummary
+from haulbook.shifts.schemas import AffectedShift
 from haulbook.users.schemas import PersonSummary
 from haulbook.vehicles.schemas import VehicleSummary
 
@@ -25,13 +26,6 @@ class SkippedPostTrip(Schema):
     vehicle: VehicleSummary
     closed_at: dt.datetime
     reason: str | None
-
-
-class AffectedShift(Schema):
-    id: UUID
-    driver: PersonSummary
-    planned_start: dt.datetime
-    planned_end: dt.datetime
 
 
 class OutOfServiceVehicle(Schema):

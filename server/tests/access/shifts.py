@@ -1,4 +1,4 @@
-from tests.access.matrix import DRIVERS, Route
+from tests.access.matrix import DRIVERS, MANAGERS, Route
 from tests.builders.shifts import (
     build_shift_close,
     build_shift_start,
@@ -24,7 +24,17 @@ def build_close(scene):
     return {"json": build_shift_close(shift["id"])}
 
 
+def build_read(scene):
+    return {"path": {"id": start_shift(scene.driver_client, scene.fleet, scene.fleet.rigid)["id"]}}
+
+
+def build_manager_close(scene):
+    return {**build_read(scene), "json": {"reason": "Phone is flat"}}
+
+
 ROUTES = [
+    Route("GET /shifts/{id}", MANAGERS, build_read, names_record=True),
+    Route("POST /shifts/{id}/close", MANAGERS, build_manager_close, names_record=True),
     Route("POST /shifts/start", DRIVERS, build_start, names_record=True),
     Route("POST /shifts/swap", DRIVERS, build_swap, names_record=True, is_driver_owned=True),
     Route("POST /shifts/close", DRIVERS, build_close, names_record=True, is_driver_owned=True),

@@ -1,5 +1,6 @@
 from uuid import UUID, uuid4
 
+from haulbook.defects import queries
 from haulbook.defects.models import Defect
 from haulbook.defects.schemas import DeferralCreate, RepairCreate
 from haulbook.defects.sign_off import defer_defect, record_repair
@@ -33,15 +34,34 @@ def build_review(defect_id, outcome, *, repaired_at):
     return {**review, "note": "Still leaking" if outcome == "disputed" else None}
 
 
+def build_repair(seen_report_count=1):
+    return {
+        "seenReportCount": seen_report_count,
+        "repairer": "Workshop",
+        "work": "New hose",
+        "cost": "120.50",
+        "signature": SIGNATURE,
+    }
+
+
+def build_no_repair_needed(seen_report_count=1):
+    return {"seenReportCount": seen_report_count, "note": "No leak found", "signature": SIGNATURE}
+
+
+def build_deferral(seen_report_count=1, day="2026-03-20"):
+    return {"seenReportCount": seen_report_count, "deferredUntil": day, "note": "Part on order"}
+
+
 def repair_defect(fleet, defect_id):
-    repair = RepairCreate(repairer="Workshop", work="New hose", cost="120.50", signature=SIGNATURE)
     with fleet.open_context(fleet.manager) as context:
-        record_repair(context, defect_id, repair)
+        report_count = queries.get_defect(context, defect_id).report_count
+        record_repair(context, defect_id, RepairCreate(**build_repair(report_count)))
 
 
 def defer_defect_until(fleet, defect_id, day="2026-03-20"):
     with fleet.open_context(fleet.manager) as context:
-        defer_defect(context, defect_id, DeferralCreate(deferred_until=day, note="Part on order"))
+        report_count = queries.get_defect(context, defect_id).report_count
+        defer_defect(context, defect_id, DeferralCreate(**build_deferral(report_count, day)))
 
 
 def get_defect(fleet, defect_id):

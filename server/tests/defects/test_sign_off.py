@@ -3,11 +3,15 @@ from sqlalchemy import select
 
 from haulbook.audit.models import AuditEntry
 from haulbook.core.errors import ConflictError, InvalidInputError, NotFoundError
-from haulbook.defects.schemas import NoRepairNeededCreate
-from haulbook.defects.sign_off import record_no_repair_needed
-from tests.builders.api import get_vehicle, list_alerts
-from tests.builders.defects import defer_defect_until, repair_defect, report_defect
-from tests.builders.inspections import SIGNATURE
+from tests.builders.api import get_error, get_vehicle, list_alerts, post_json
+from tests.builders.defects import (
+    build_deferral,
+    build_no_repair_needed,
+    build_repair,
+    defer_defect_until,
+    repair_defect,
+    report_defect,
+)
 
 
 def test_repair_returns_the_vehicle_to_service(fleet, driver_client, manager_client):
@@ -27,10 +31,8 @@ def test_vehicle_stays_out_of_service_while_a_major_is_left(fleet, driver_client
 
 def test_no_repair_needed_returns_the_vehicle_to_service(fleet, driver_client, manager_client):
     defect_id = report_defect(driver_client, fleet.rigid)
-    decision = NoRepairNeededCreate(note="No leak found", signature=SIGNATURE)
 
-    with fleet.open_context(fleet.manager) as context:
-        record_no_repair_needed(context, defect_id, decision)
+    post_json(manager_client, f"/defects/{defect_id}/no-repair-needed", build_no_repair_needed())
 
     assert get_vehicle(manager_client, fleet.rigid)["status"] == "available"
 
@@ -73,3 +75,22 @@ def test_major_defect_cannot_be_deferred(fleet, driver_client):
 def test_deferral_must_end_after_the_operators_today(fleet, driver_client):
     with pytest.raises(InvalidInputError, match="must be after 2026-03-10"):
         defer_defect_until(fleet, report_defect(driver_client, fleet.rigid, "minor"), "2026-03-10")
+
+
+@pytest.mark.parametrize(
+    ("action", "build_body"),
+    [
+        ("repair", build_repair),
+        ("no-repair-needed", build_no_repair_needed),
+        ("deferral", build_deferral),
+    ],
+)
+def test_decision_is_refused_after_an_unseen_report(
+    fleet, driver_client, other_driver_client, manager_client, action, build_body
+):
+    defect_id = report_defect(driver_client, fleet.rigid, "minor")
+    report_defect(other_driver_client, fleet.rigid, "minor")
+
+    response = manager_client.post(f"/defects/{defect_id}/{action}", json=build_body(1))
+
+    assert get_error(response) == (409, "defect_changed")

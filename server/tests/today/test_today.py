@@ -1,4 +1,5 @@
 from tests.builders.api import get_json
+from tests.builders.defects import report_defect
 from tests.builders.inspections import build_defect_answer, build_inspection, sign_inspections
 from tests.builders.shifts import close_shift, plan_shift, sign_pre_trips, start_shift
 from tests.builders.time import format_time
@@ -68,3 +69,30 @@ def test_only_flagged_inspections_are_listed_as_flagged(fleet, driver_client, ma
     flagged = sign_pre_trips(driver_client, fleet, fleet.rigid, startedAt=format_time(seconds=-38))
 
     assert get_json(manager_client, "/today")["flaggedInspections"] == flagged
+
+
+def test_major_defect_is_not_repeated_as_an_alert(fleet, driver_client, manager_client):
+    report_defect(driver_client, fleet.rigid)
+
+    today = get_json(manager_client, "/today")
+
+    assert (today["urgentAlerts"], today["otherAlertCount"]) == ([], 0)
+
+
+def test_urgent_alert_names_the_driver_to_call(
+    fleet, driver_client, other_driver_client, manager_client
+):
+    start_shift(driver_client, fleet, fleet.rigid)
+    report_defect(other_driver_client, fleet.rigid, reportedAt=format_time(minutes=1))
+
+    [alert] = get_json(manager_client, "/today")["urgentAlerts"]
+
+    assert alert["driver"]["id"] == str(fleet.driver.id)
+
+
+def test_minor_defect_counts_as_another_alert(fleet, driver_client, manager_client):
+    report_defect(driver_client, fleet.rigid, "minor")
+
+    today = get_json(manager_client, "/today")
+
+    assert (today["urgentAlerts"], today["otherAlertCount"]) == ([], 1)
