@@ -142,10 +142,96 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        /** List Defects */
+        get: operations["list_defects"];
         put?: never;
         /** Report Defect */
         post: operations["report_defect"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/defects/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Defect */
+        get: operations["get_defect"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/defects/{id}/repair": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Repair */
+        post: operations["record_repair"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/defects/{id}/no-repair-needed": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record No Repair Needed */
+        post: operations["record_no_repair_needed"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/defects/{id}/deferral": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Defer Defect */
+        post: operations["defer_defect"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicles/{id}/defect-report-options": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Defect Report Options */
+        get: operations["get_defect_report_options"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -283,6 +369,40 @@ export interface paths {
         put?: never;
         /** Close Shift */
         post: operations["close_shift"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/shifts/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Shift By Id */
+        get: operations["get_shift_by_id"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/shifts/{id}/close": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Close Shift As Manager */
+        post: operations["close_shift_as_manager"];
         delete?: never;
         options?: never;
         head?: never;
@@ -583,6 +703,114 @@ export interface components {
             /** Officephone */
             officePhone: string | null;
         };
+        /** Defect */
+        Defect: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /** Itemcode */
+            itemCode: string;
+            /** Itemlabel */
+            itemLabel: string;
+            severity: components["schemas"]["DefectSeverity"];
+            status: components["schemas"]["DefectStatus"];
+            /** Note */
+            note: string;
+            /**
+             * Reportedat
+             * Format: date-time
+             */
+            reportedAt: string;
+            /** Deferreduntil */
+            deferredUntil: string | null;
+            /** Repairedat */
+            repairedAt: string | null;
+            /** Repairwork */
+            repairWork: string | null;
+            vehicle: components["schemas"]["VehicleSummary"];
+            /** Outofservicesince */
+            outOfServiceSince: string | null;
+            /**
+             * Reportcount
+             * @description Reports and disputes. A decision must repeat it.
+             */
+            reportCount: number;
+            /**
+             * Events
+             * @description In order of arrival.
+             */
+            events: components["schemas"]["DefectEvent"][];
+            /**
+             * Othermajordefects
+             * @description Open ones on the same vehicle.
+             */
+            otherMajorDefects: components["schemas"]["KnownDefect"][];
+            /** Affectedshifts */
+            affectedShifts: components["schemas"]["AffectedShift"][];
+        };
+        /** DefectEvent */
+        DefectEvent: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["DefectEventKind"];
+            actor: components["schemas"]["PersonSummary"];
+            /**
+             * Actorname
+             * @description The actor's name when the event was signed.
+             */
+            actorName: string;
+            /**
+             * Occurredat
+             * Format: date-time
+             */
+            occurredAt: string;
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            /**
+             * Isstale
+             * @description The event arrived too late to change the defect.
+             */
+            isStale: boolean;
+            severity: components["schemas"]["DefectSeverity"] | null;
+            /** Note */
+            note: string | null;
+            signature: components["schemas"]["Signature"] | null;
+            /** Inspectionid */
+            inspectionId: string | null;
+            /** Repairer */
+            repairer: string | null;
+            /** Cost */
+            cost: number | string | null;
+            /** Deferreduntil */
+            deferredUntil: string | null;
+            /** Photos */
+            photos: components["schemas"]["Photo"][];
+        };
+        /**
+         * DefectEventKind
+         * @enum {string}
+         */
+        DefectEventKind: "reported" | "deferred" | "repaired" | "no_repair_needed" | "confirmed" | "disputed";
+        /** DefectPage */
+        DefectPage: {
+            /** Items */
+            items: components["schemas"]["DefectSummary"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** DefectReportCreate */
         DefectReportCreate: {
             /**
@@ -617,6 +845,11 @@ export interface components {
             lng?: number | null;
             signature?: components["schemas"]["Signature"] | null;
         };
+        /** DefectReportOptions */
+        DefectReportOptions: {
+            vehicle: components["schemas"]["VehicleSummary"];
+            checklist: components["schemas"]["Checklist"];
+        };
         /** DefectReportResult */
         DefectReportResult: {
             /**
@@ -635,6 +868,57 @@ export interface components {
          * @enum {string}
          */
         DefectStatus: "open" | "deferred" | "repaired" | "no_repair_needed" | "confirmed";
+        /** DefectSummary */
+        DefectSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /** Itemcode */
+            itemCode: string;
+            /** Itemlabel */
+            itemLabel: string;
+            severity: components["schemas"]["DefectSeverity"];
+            status: components["schemas"]["DefectStatus"];
+            /** Note */
+            note: string;
+            /**
+             * Reportedat
+             * Format: date-time
+             */
+            reportedAt: string;
+            /** Deferreduntil */
+            deferredUntil: string | null;
+            /** Repairedat */
+            repairedAt: string | null;
+            /** Repairwork */
+            repairWork: string | null;
+            vehicle: components["schemas"]["VehicleSummary"];
+            /** Outofservicesince */
+            outOfServiceSince: string | null;
+        };
+        /** DeferralCreate */
+        DeferralCreate: {
+            /**
+             * Seenreportcount
+             * @description The reportCount that the manager reviewed.
+             */
+            seenReportCount: number;
+            /**
+             * Deferreduntil
+             * Format: date
+             */
+            deferredUntil: string;
+            /** Note */
+            note: string;
+            signature?: components["schemas"]["Signature"] | null;
+        };
         /**
          * DriverOverview
          * @description Everything that a driver's phone needs to work offline.
@@ -933,6 +1217,11 @@ export interface components {
             /** Refreshtoken */
             refreshToken: string;
         };
+        /** ManagerShiftClose */
+        ManagerShiftClose: {
+            /** Reason */
+            reason: string;
+        };
         /**
          * MissingPreTrip
          * @description A shift that is due and lacks a pre-trip. `vehicle` is the first one not inspected.
@@ -950,6 +1239,17 @@ export interface components {
              * Format: date-time
              */
             dueAt: string;
+        };
+        /** NoRepairNeededCreate */
+        NoRepairNeededCreate: {
+            /**
+             * Seenreportcount
+             * @description The reportCount that the manager reviewed.
+             */
+            seenReportCount: number;
+            /** Note */
+            note: string;
+            signature: components["schemas"]["Signature"];
         };
         /**
          * OutOfServiceVehicle
@@ -1075,6 +1375,26 @@ export interface components {
             /** Appliedat */
             appliedAt: string | null;
         };
+        /** RepairCreate */
+        RepairCreate: {
+            /**
+             * Seenreportcount
+             * @description The reportCount that the manager reviewed.
+             */
+            seenReportCount: number;
+            /** Repairer */
+            repairer: string;
+            /** Work */
+            work: string;
+            /** Cost */
+            cost?: number | string | null;
+            /**
+             * Photos
+             * @default []
+             */
+            photos: components["schemas"]["PhotoReference"][];
+            signature: components["schemas"]["Signature"];
+        };
         /** RepairReview */
         RepairReview: {
             /**
@@ -1180,6 +1500,52 @@ export interface components {
             odometerKm: number;
             /** Posttripskipreason */
             postTripSkipReason?: string | null;
+        };
+        /** ShiftDetail */
+        ShiftDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Requestedshiftid
+             * @description The shiftId of the start. It differs from id when that shift had been cancelled, reassigned or closed. Swaps and closes accept either.
+             */
+            requestedShiftId: string | null;
+            driver: components["schemas"]["PersonSummary"];
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /** Trailerids */
+            trailerIds: string[];
+            /** Plannedstart */
+            plannedStart: string | null;
+            /** Plannedend */
+            plannedEnd: string | null;
+            status: components["schemas"]["ShiftStatus"];
+            /** Startedat */
+            startedAt: string | null;
+            /** Closedat */
+            closedAt: string | null;
+            /** Startodometerkm */
+            startOdometerKm: number | null;
+            /** Endodometerkm */
+            endOdometerKm: number | null;
+            /** Isposttripskipped */
+            isPostTripSkipped: boolean;
+            /** Posttripskipreason */
+            postTripSkipReason: string | null;
+            /** Plannedvehicles */
+            plannedVehicles: components["schemas"]["VehicleSummary"][];
+            /** Uses */
+            uses: components["schemas"]["VehicleUse"][];
+            /** Inspections */
+            inspections: components["schemas"]["InspectionSummary"][];
+            /** Managerclosereason */
+            managerCloseReason: string | null;
         };
         /** ShiftStart */
         ShiftStart: {
@@ -1507,6 +1873,26 @@ export interface components {
          * @enum {string}
          */
         VehicleType: "rigid" | "prime_mover" | "trailer";
+        /** VehicleUse */
+        VehicleUse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            vehicle: components["schemas"]["VehicleSummary"];
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /** Endedat */
+            endedAt: string | null;
+            /** Startodometerkm */
+            startOdometerKm: number | null;
+            /** Endodometerkm */
+            endOdometerKm: number | null;
+        };
         /** WalkAroundCreate */
         WalkAroundCreate: {
             /**
@@ -1961,6 +2347,59 @@ export interface operations {
             };
         };
     };
+    list_defects: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                vehicleId?: string | null;
+                status?: components["schemas"]["DefectStatus"][];
+                severity?: components["schemas"]["DefectSeverity"][];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DefectPage"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     report_defect: {
         parameters: {
             query?: never;
@@ -1981,6 +2420,263 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["DefectReportResult"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_defect: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Defect"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_repair: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RepairCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Defect"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_no_repair_needed: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NoRepairNeededCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Defect"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    defer_defect: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DeferralCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Defect"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_defect_report_options: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DefectReportOptions"];
                 };
             };
             /** @description Invalid input */
@@ -2440,6 +3136,108 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Shift"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_shift_by_id: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ShiftDetail"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    close_shift_as_manager: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ManagerShiftClose"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ShiftDetail"];
                 };
             };
             /** @description Invalid input */
