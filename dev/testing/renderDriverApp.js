@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { buildOverview, buildPage, buildShift, buildVehicleSummary } from './builders';
+import { buildDiary } from './diaryBuilders';
 import { createUserEvents, renderApp } from './renderApp';
 
 /** Renders a driver's Home. By default a shift is planned now in one rigid truck, with no pre-trip. */
@@ -7,6 +8,7 @@ export function renderDriverApp({
   vehicle = buildVehicleSummary(),
   routes,
   user,
+  diary = buildDiary({ user }),
   ...overrides
 } = {}) {
   const overview = buildOverview({
@@ -16,7 +18,12 @@ export function renderDriverApp({
   });
   return renderApp({
     user,
-    routes: { 'GET /driver/overview': overview, 'GET /inspections': buildPage(), ...routes },
+    routes: {
+      'GET /diary': diary,
+      'GET /driver/overview': overview,
+      'GET /inspections': buildPage(),
+      ...routes,
+    },
   });
 }
 

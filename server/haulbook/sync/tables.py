@@ -8,6 +8,13 @@ from uuid import UUID
 from haulbook.core.context import Context
 from haulbook.defects.reporting import submit_defect_report
 from haulbook.defects.schemas import DefectReportCreate
+from haulbook.diary.schemas import (
+    ActivityChange,
+    DiaryAnnotationCreate,
+    DiaryConfirmationCreate,
+    DiaryCorrection,
+)
+from haulbook.diary.service import annotate_entry, change_activity, confirm_day, correct_diary
 from haulbook.inspections.schemas import WalkAroundCreate
 from haulbook.inspections.service import submit_walk_around
 from haulbook.shifts.schemas import ShiftClose, ShiftStart, VehicleSwap
@@ -32,6 +39,10 @@ SYNC_TABLES: dict[str, SyncTable[Any]] = {
     "defect_reports": SyncTable(
         "defect report", DefectReportCreate, submit_defect_report, ALL_ROLES
     ),
+    "diary_annotations": SyncTable("diary note", DiaryAnnotationCreate, annotate_entry),
+    "diary_confirmations": SyncTable("diary confirmation", DiaryConfirmationCreate, confirm_day),
+    "diary_corrections": SyncTable("diary correction", DiaryCorrection, correct_diary),
+    "diary_entries": SyncTable("diary entry", ActivityChange, change_activity),
     "inspections": SyncTable("inspection", WalkAroundCreate, submit_walk_around),
     "shift_closes": SyncTable("shift close", ShiftClose, close_shift),
     "shift_starts": SyncTable("shift start", ShiftStart, start_shift),
