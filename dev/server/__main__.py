@@ -1,5 +1,6 @@
 """Development entry point: `server/.venv/bin/python -m dev.server <command>`."""
 
+from dataclasses import replace
 from datetime import UTC, datetime
 
 import click
@@ -8,13 +9,17 @@ import uvicorn
 from dev.server.clock import AdjustableClock
 from dev.server.controls import create_controls_router
 from dev.server.database import create_database, delete_database, has_operators
+from dev.server.mailbox import Mailbox
 from dev.server.seed import DEMO_LOGINS, seed_demo
 from dev.server.settings import get_data_directory, load_settings
 from dev.server.users import DEMO_PASSWORD
 from haulbook.cli import MAX_SOCKET_MESSAGE_BYTES, CommandGroup
 from haulbook.core.clock import Clock, get_system_time
 from haulbook.core.connections import check_database, check_redis
+from haulbook.core.context import open_transaction
 from haulbook.core.resources import Resources, create_resources
+from haulbook.mail.alerts import claim_critical_alerts
+from haulbook.mail.sender import SmtpSender, check_smtp_settings
 from haulbook.main import create_app
 from haulbook.migrations.runner import upgrade_database
 from haulbook.worker import run_worker
@@ -45,8 +50,12 @@ def prepare_database(reset: bool, seed: bool, now: datetime | None) -> None:
         return
     if not has_operators(resources):
         click.echo("Seeding the demo fleet...")
+        now = (now or resources.clock()).astimezone(UTC)
         try:
-            seed_demo(resources, now=(now or resources.clock()).astimezone(UTC))
+            seed_demo(resources, now=now)
+            # The demo fleet's alerts are history, so nobody is e-mailed about them.
+            with open_transaction(resources, now=now) as transaction:
+                claim_critical_alerts(transaction)
         except BaseException:
             # The next run would take a partial fleet for a complete one.
             delete_database(resources)
@@ -64,9 +73,12 @@ def serve_api(host: str, port: int, test_controls: bool) -> None:
     """Run the API."""
     clock = AdjustableClock()
     resources = _connect_resources(clock)
-    app = create_app(resources)
     if test_controls:
-        app.include_router(create_controls_router(clock))
+        mailbox = Mailbox()
+        app = create_app(replace(resources, mail_sender=mailbox))
+        app.include_router(create_controls_router(clock, mailbox))
+    else:
+        app = create_app(resources)
     uvicorn.run(
         app, host=host, port=port, log_level="warning", ws_max_size=MAX_SOCKET_MESSAGE_BYTES
     )
@@ -82,7 +94,11 @@ def start_worker() -> None:
 
 
 def _create_resources(clock: Clock) -> Resources:
-    resources = create_resources(load_settings(), clock=clock)
+    settings = load_settings()
+    if settings.smtp_host:
+        check_smtp_settings(settings)
+    mail_sender = SmtpSender(settings) if settings.smtp_host else Mailbox()
+    resources = create_resources(settings, clock=clock, mail_sender=mail_sender)
     click.get_current_context().call_on_close(resources.close)
     return resources
 

@@ -12,6 +12,7 @@ from haulbook.core.context import open_transaction
 from haulbook.core.errors import ConfigurationError, DomainError
 from haulbook.core.resources import Resources, create_resources
 from haulbook.core.schemas import build_validation_error
+from haulbook.mail.sender import check_smtp_settings
 from haulbook.main import create_api, create_app
 from haulbook.migrations.runner import upgrade_database
 from haulbook.operators import service as operators
@@ -19,7 +20,7 @@ from haulbook.operators.schemas import OperatorCreate
 from haulbook.settings import DatabaseSettings, Settings
 from haulbook.users.models import Role
 from haulbook.users.schemas import UserCreate
-from haulbook.users.service import create_user, issue_one_time_password
+from haulbook.users.service import create_user, invite_user
 from haulbook.worker import run_worker
 
 MAX_SOCKET_MESSAGE_BYTES = 4_096
@@ -61,7 +62,7 @@ def migrate_database() -> None:
 def create_operator(
     name: str, timezone: str, office_phone: str | None, admin_name: str, admin_email: str
 ) -> None:
-    """Create an operator and its first admin."""
+    """Create an operator and its first admin, whose one-time password the worker e-mails."""
     try:
         operator_details = OperatorCreate(name=name, timezone=timezone, office_phone=office_phone)
         admin_details = UserCreate(role=Role.ADMIN, name=admin_name, email=admin_email)
@@ -71,8 +72,9 @@ def create_operator(
         context = transaction.bind_operator(
             operators.create_operator(transaction, operator_details)
         )
-        password = issue_one_time_password(context, create_user(context, admin_details))
+        password = invite_user(context, create_user(context, admin_details))
     click.echo(f"Created {operator_details.name} with admin {admin_details.email}.")
+    click.echo("The worker e-mails the admin this password, which is replaced at first sign-in.")
     click.echo(f"One-time password: {password}")
 
 
@@ -90,7 +92,9 @@ def serve_api(host: str, port: int) -> None:
 @click.option("--schedule-file", type=Path, default="celerybeat-schedule", show_default=True)
 def start_worker(beat: bool, schedule_file: Path) -> None:
     """Run background and scheduled jobs."""
-    run_worker(_connect_resources(), schedule_path=schedule_file if beat else None)
+    resources = _connect_resources()
+    check_smtp_settings(resources.settings)
+    run_worker(resources, schedule_path=schedule_file if beat else None)
 
 
 @cli.command("openapi")

@@ -1,4 +1,6 @@
-from pydantic import Field, SecretStr
+from typing import Literal
+
+from pydantic import Field, NameEmail, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -21,3 +23,12 @@ class Settings(DatabaseSettings):
     storage_url: str
     cors_origins: list[str] = []
     cors_origin_regex: str | None = None
+
+    # Only the worker sends mail. It needs smtp_host and mail_from.
+    smtp_host: str | None = None
+    # Defaults to 587 for starttls, 465 for tls and 25 for none.
+    smtp_port: int | None = Field(default=None, ge=1, le=65_535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: NameEmail | None = None

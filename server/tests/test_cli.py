@@ -4,7 +4,9 @@ import pytest
 from click.testing import CliRunner
 
 from haulbook.cli import cli
+from haulbook.core.clock import get_system_time
 from tests.builders.api import post_json
+from tests.builders.mail import deliver_mail, get_one_time_password
 
 CREATE_OPERATOR = [
     "create-operator",
@@ -38,6 +40,34 @@ def test_first_admin_signs_in_with_the_printed_password(run_command, client):
     assert login["user"]["operatorName"] == "Hume Haulage"
     assert login["user"]["role"] == "admin"
     assert login["user"]["mustChangePassword"] is True
+
+
+def test_first_admin_is_emailed_the_printed_password(run_command, resources, clock):
+    password = run_command(CREATE_OPERATOR).output.split()[-1]
+    # The command queues the e-mail by the system clock.
+    clock.now = get_system_time()
+
+    [message] = deliver_mail(resources)
+
+    assert (message.recipient, get_one_time_password(message)) == ("ann@example.com", password)
+
+
+def test_worker_refuses_to_start_without_smtp_settings(run_command):
+    result = run_command(["worker"], SMTP_HOST=None)
+
+    assert "Set SMTP_HOST and MAIL_FROM" in result.output
+
+
+def test_worker_refuses_to_send_credentials_without_tls(run_command):
+    result = run_command(
+        ["worker"],
+        SMTP_HOST="127.0.0.1",
+        MAIL_FROM="haulbook@example.com",
+        SMTP_SECURITY="none",
+        SMTP_USERNAME="haulbook",
+    )
+
+    assert "SMTP_USERNAME needs SMTP_SECURITY" in result.output
 
 
 def test_create_operator_refuses_an_email_in_use(run_command):

@@ -25,3 +25,16 @@ class SignIn(TenantModel):
     expires_at: Mapped[datetime]
 
     user: Mapped[User] = relationship(foreign_keys=user_id)
+
+
+class PasswordReset(TenantModel):
+    """A user's latest e-mailed reset code. Their password stays valid until it is used."""
+
+    __tablename__ = "password_resets"
+    __table_args__ = (build_tenant_foreign_key("user_id", "users"),)
+    owner_column = "user_id"
+
+    user_id: Mapped[UUID] = mapped_column(unique=True)
+    code_hash: Mapped[str]
+    failure_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime]

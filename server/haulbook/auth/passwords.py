@@ -1,12 +1,9 @@
-import secrets
 from threading import BoundedSemaphore
 
 from passlib.context import CryptContext
 
 # Each Argon2 hash takes 64 MiB.
 MAX_CONCURRENT_HASHES = 4
-# Omits the characters that are misread when typed from an e-mail: 0, o, 1, i and l.
-ONE_TIME_PASSWORD_ALPHABET = "abcdefghjkmnpqrstuvwxyz23456789"
 
 _crypt_context = CryptContext(schemes=["argon2"])
 _hash_semaphore = BoundedSemaphore(MAX_CONCURRENT_HASHES)
@@ -21,10 +18,3 @@ def verify_password(password: str, password_hash: str | None) -> bool:
     """A `password_hash` of None fails in the same time, so timing reveals no account."""
     with _hash_semaphore:
         return _crypt_context.verify(password, password_hash)
-
-
-def generate_one_time_password() -> str:
-    groups = (
-        "".join(secrets.choice(ONE_TIME_PASSWORD_ALPHABET) for _ in range(4)) for _ in range(3)
-    )
-    return "-".join(groups)

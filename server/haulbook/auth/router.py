@@ -3,8 +3,11 @@ from collections.abc import AsyncIterator
 from fastapi import APIRouter, Depends, Request
 
 from haulbook.api.dependencies import CurrentSignIn, RequestTransaction
-from haulbook.auth import schemas, service
+from haulbook.auth import resets, schemas, service
 from haulbook.auth.passwords import MAX_CONCURRENT_HASHES
+from haulbook.core.context import Transaction
+from haulbook.core.errors import InvalidInputError
+from haulbook.users.models import User
 
 router = APIRouter(tags=["auth"])
 
@@ -21,14 +24,28 @@ HASHING_SLOT = Depends(hold_hashing_slot, scope="function", max_concurrency=MAX_
 def log_in(
     transaction: RequestTransaction, request: Request, body: schemas.LoginRequest
 ) -> schemas.LoginResponse:
-    client_address = request.client.host if request.client else "unknown"
-    user = service.verify_credentials(transaction, body, client_address=client_address)
-    sign_in, refresh_token = service.create_sign_in(transaction, user)
-    return schemas.LoginResponse(
-        token=service.issue_access_token(transaction, sign_in),
-        refresh_token=refresh_token,
-        user=schemas.CurrentUser.model_validate(user),
-    )
+    user = service.verify_credentials(transaction, body, client_address=_get_address(request))
+    return _sign_in_user(transaction, user)
+
+
+@router.post("/auth/password-reset", status_code=204)
+def request_password_reset(
+    transaction: RequestTransaction, request: Request, body: schemas.PasswordResetRequest
+) -> None:
+    """Answers alike whether or not the address has an account."""
+    resets.request_reset(transaction, body.email, client_address=_get_address(request))
+
+
+@router.post("/auth/password-reset/confirmation", dependencies=[HASHING_SLOT])
+def confirm_password_reset(
+    transaction: RequestTransaction, request: Request, body: schemas.PasswordResetConfirmation
+) -> schemas.LoginResponse:
+    user = resets.redeem_reset_code(transaction, body, client_address=_get_address(request))
+    if user is None:
+        # The refusal would otherwise roll back the count of failed attempts.
+        transaction.session.commit()
+        raise InvalidInputError("reset_code_invalid", "code is wrong, expired or used")
+    return _sign_in_user(transaction, user)
 
 
 @router.post("/auth/refresh")
@@ -58,3 +75,16 @@ def change_password(
 ) -> schemas.CurrentUser:
     service.change_password(transaction, sign_in, body)
     return schemas.CurrentUser.model_validate(sign_in.user)
+
+
+def _get_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+def _sign_in_user(transaction: Transaction, user: User) -> schemas.LoginResponse:
+    sign_in, refresh_token = service.create_sign_in(transaction, user)
+    return schemas.LoginResponse(
+        token=service.issue_access_token(transaction, sign_in),
+        refresh_token=refresh_token,
+        user=schemas.CurrentUser.model_validate(user),
+    )

@@ -13,10 +13,11 @@ MAX_PASSWORD_LENGTH = 256
 
 Password = Annotated[str, Field(max_length=MAX_PASSWORD_LENGTH)]
 NewPassword = Annotated[str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)]
+LoginEmail = Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
 
 
 class LoginRequest(RequestSchema):
-    email: Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
+    email: LoginEmail
     password: Password
 
 
@@ -26,6 +27,16 @@ class RefreshRequest(RequestSchema):
 
 class PasswordChange(RequestSchema):
     current_password: Password
+    new_password: NewPassword
+
+
+class PasswordResetRequest(RequestSchema):
+    email: LoginEmail
+
+
+class PasswordResetConfirmation(RequestSchema):
+    email: LoginEmail
+    code: str = Field(max_length=32)
     new_password: NewPassword
 
 

@@ -6,13 +6,15 @@ from limits import RateLimitItemPerMinute
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import joinedload
 
-from haulbook.auth.models import SignIn
+from haulbook.auth.models import PasswordReset, SignIn
 from haulbook.auth.passwords import hash_password, verify_password
 from haulbook.auth.schemas import LoginRequest, PasswordChange
 from haulbook.auth.tokens import decode_access_token, encode_access_token, hash_refresh_token
 from haulbook.core.context import Transaction
 from haulbook.core.errors import ForbiddenError, InvalidInputError, UnauthorizedError
-from haulbook.events.service import queue_access_check
+from haulbook.events.service import queue_access_check, queue_change
+from haulbook.mail.models import MailKind
+from haulbook.mail.service import cancel_mail
 from haulbook.users.models import Role, User
 
 SIGN_IN_LIFETIME = timedelta(days=60)
@@ -101,10 +103,23 @@ def change_password(transaction: Transaction, sign_in: SignIn, change: PasswordC
     if change.new_password == change.current_password:
         raise InvalidInputError("password_unchanged", "newPassword equals currentPassword")
 
-    user.password_hash = hash_password(change.new_password)
-    user.one_time_password_expires_at = None
+    set_password(transaction, user, change.new_password)
     sign_in.expires_at = transaction.now + SIGN_IN_LIFETIME
     revoke_user_sign_ins(transaction, user, except_id=sign_in.id)
+
+
+def set_password(transaction: Transaction, user: User, password: str) -> None:
+    user.password_hash = hash_password(password)
+    user.one_time_password_expires_at = None
+    transaction.session.flush()
+    cancel_mail(transaction, user, MailKind.INVITATION)
+    cancel_password_reset(transaction, user)
+    queue_change(transaction.bind_user(user), "users")
+
+
+def cancel_password_reset(transaction: Transaction, user: User) -> None:
+    transaction.session.execute(delete(PasswordReset).where(PasswordReset.user_id == user.id))
+    cancel_mail(transaction, user, MailKind.PASSWORD_RESET)
 
 
 def authenticate_token(transaction: Transaction, token: str) -> SignIn:

@@ -8,6 +8,7 @@ from haulbook.core.connections import create_database_engine, create_redis_clien
 from haulbook.core.models import load_metadata
 from haulbook.core.rate_limits import RateLimiter
 from haulbook.core.storage import FileStorage
+from haulbook.mail.sender import MailSender, SmtpSender
 from haulbook.settings import Settings
 
 
@@ -21,13 +22,16 @@ class Resources:
     redis: Redis
     storage: FileStorage
     rate_limiter: RateLimiter
+    mail_sender: MailSender
 
     def close(self) -> None:
         self.engine.dispose()
         self.redis.close()
 
 
-def create_resources(settings: Settings, *, clock: Clock) -> Resources:
+def create_resources(
+    settings: Settings, *, clock: Clock, mail_sender: MailSender | None = None
+) -> Resources:
     """Build the collaborators. No connection is opened until its first use."""
     load_metadata()
     redis = create_redis_client(settings.redis_url)
@@ -38,4 +42,5 @@ def create_resources(settings: Settings, *, clock: Clock) -> Resources:
         redis=redis,
         storage=FileStorage(settings.storage_url),
         rate_limiter=RateLimiter(redis, namespace=settings.redis_namespace),
+        mail_sender=mail_sender or SmtpSender(settings),
     )

@@ -14,6 +14,12 @@ class Role(StrEnum):
     ADMIN = "admin"
 
 
+class UserStatus(StrEnum):
+    ACTIVE = "active"
+    INVITED = "invited"
+    DEACTIVATED = "deactivated"
+
+
 ALL_ROLES = frozenset(Role)
 DRIVER_ROLES = frozenset({Role.DRIVER})
 MANAGER_ROLES = frozenset({Role.MANAGER, Role.ADMIN})
@@ -59,3 +65,9 @@ class User(TenantModel):
     @property
     def must_change_password(self) -> bool:
         return self.one_time_password_expires_at is not None
+
+    @property
+    def status(self) -> UserStatus:
+        if not self.active:
+            return UserStatus.DEACTIVATED
+        return UserStatus.INVITED if self.must_change_password else UserStatus.ACTIVE
