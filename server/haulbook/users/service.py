@@ -154,7 +154,7 @@ def _lock_user(context: Context, user_id: UUID) -> User:
         .with_for_update(key_share=True)
     )
     user = get_visible(context, User, user_id)
-    context.session.refresh(user, with_for_update={"key_share": True})
+    context.session.refresh(user, with_for_update={"key_share": True, "of": User})
     return user
 
 
