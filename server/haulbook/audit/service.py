@@ -1,5 +1,6 @@
 from pydantic_core import to_jsonable_python
 
+from haulbook.audit.labels import get_subject_label
 from haulbook.audit.models import AuditEntry
 from haulbook.core.context import Context
 from haulbook.core.models import RECORD_RETENTION, JsonObject, Model
@@ -11,6 +12,7 @@ def record_audit_entry(
     """Append `action` ("noun.past_tense") on the flushed row `subject`.
 
     Entries cannot be erased, so `details` must hold no credentials or contact details.
+    The app shows a pair of keys such as `fromRole` and `toRole` as one change.
     """
     context.session.add(
         AuditEntry(
@@ -19,6 +21,7 @@ def record_audit_entry(
             action=action,
             subject_table=subject.__tablename__,
             subject_id=subject.id,
+            subject_label=get_subject_label(context, subject),
             details=to_jsonable_python(details or {}),
             occurred_at=context.now,
             retain_until=context.now + RECORD_RETENTION,

@@ -3,6 +3,7 @@ from datetime import datetime
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped
 
+from haulbook.checklists.defaults import get_default_items
 from haulbook.core.models import JsonObject, TenantModel, build_tenant_key
 from haulbook.vehicles.models import VehicleType
 
@@ -21,3 +22,7 @@ class Checklist(TenantModel):
     # Each element is a schemas.ChecklistItem.
     items: Mapped[list[JsonObject]]
     created_at: Mapped[datetime]
+
+    @property
+    def required_codes(self) -> list[str]:
+        return [item.code for item in get_default_items(self.vehicle_type)]

@@ -2,9 +2,9 @@ from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
 
-from haulbook.core.schemas import RequestSchema, ShortText
+from haulbook.core.schemas import RequestSchema, Schema, ShortText, convert_blank_to_none
 
 get_time_zone_names = cache(available_timezones)
 
@@ -16,9 +16,36 @@ def check_time_zone(name: str) -> str:
 
 
 TimeZoneName = Annotated[ShortText, AfterValidator(check_time_zone)]
+# At least six digits, with the separators that people type.
+PhoneNumber = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=30, pattern=r"^\+?([ ()-]*[0-9]){6,}$")
+]
 
 
 class OperatorCreate(RequestSchema):
     name: ShortText
     timezone: TimeZoneName
     office_phone: ShortText | None = None
+
+
+class OperatorUpdate(RequestSchema):
+    name: ShortText
+    timezone: TimeZoneName
+    office_phone: Annotated[PhoneNumber | None, BeforeValidator(convert_blank_to_none)]
+
+
+class Operator(Schema):
+    name: str
+    timezone: str
+    office_phone: str | None
+
+
+class SetupProgress(Schema):
+    """How far a new operator is from its first signed inspection."""
+
+    has_vehicle: bool
+    has_powered_vehicle: bool
+    has_driver: bool
+    has_signed_in_driver: bool = Field(description="A driver has replaced the one-time password.")
+    has_office_phone: bool
+    has_inspection: bool

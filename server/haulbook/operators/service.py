@@ -1,7 +1,10 @@
+from haulbook.audit.service import record_audit_entry
 from haulbook.checklists.service import create_default_checklists
-from haulbook.core.context import Transaction
+from haulbook.core.context import Context, Transaction
+from haulbook.core.models import JsonObject
+from haulbook.events.service import queue_all_drivers_change, queue_change
 from haulbook.operators.models import Operator
-from haulbook.operators.schemas import OperatorCreate
+from haulbook.operators.schemas import OperatorCreate, OperatorUpdate
 
 
 def create_operator(transaction: Transaction, details: OperatorCreate) -> Operator:
@@ -10,3 +13,30 @@ def create_operator(transaction: Transaction, details: OperatorCreate) -> Operat
     transaction.session.flush()
     create_default_checklists(transaction.bind_operator(operator))
     return operator
+
+
+def update_operator(context: Context, update: OperatorUpdate) -> Operator:
+    operator = context.operator
+    details = _describe_changes(operator, update)
+    if not details:
+        return operator
+    operator.name = update.name
+    operator.timezone = update.timezone
+    operator.office_phone = update.office_phone
+    record_audit_entry(context, "operator.updated", operator, details=details)
+    # Phones hold these settings in their signed-in user, which they reload on "users".
+    queue_change(context, "operator", "users", "today")
+    queue_all_drivers_change(context, "users", "driverOverview")
+    return operator
+
+
+def _describe_changes(operator: Operator, update: OperatorUpdate) -> JsonObject:
+    details: JsonObject = {}
+    if update.name != operator.name:
+        details |= {"fromName": operator.name, "toName": update.name}
+    if update.timezone != operator.timezone:
+        details |= {"fromTimeZone": operator.timezone, "toTimeZone": update.timezone}
+    if update.office_phone != operator.office_phone:
+        # The number can be a person's own mobile, which the audit log could never erase.
+        details["fields"] = ["officePhone"]
+    return details

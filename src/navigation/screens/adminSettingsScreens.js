@@ -1,8 +1,14 @@
+import { ChecklistEditorScreen } from '../../screens/admin/checklists/ChecklistEditorScreen';
+import { ChecklistsScreen } from '../../screens/admin/checklists/ChecklistsScreen';
 import { AdminScreen } from '../../screens/admin/home/AdminScreen';
+import { OperatorSettingsScreen } from '../../screens/admin/settings/OperatorSettingsScreen';
 import { Stack } from '../navigators';
 
 export const adminSettingsScreens = (
   <Stack.Group>
     <Stack.Screen name="Admin" component={AdminScreen} />
+    <Stack.Screen name="Checklists" component={ChecklistsScreen} />
+    <Stack.Screen name="ChecklistEditor" component={ChecklistEditorScreen} />
+    <Stack.Screen name="OperatorSettings" component={OperatorSettingsScreen} />
   </Stack.Group>
 );

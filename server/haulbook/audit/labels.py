@@ -1,0 +1,28 @@
+from haulbook.alerts.models import Alert
+from haulbook.checklists.models import Checklist
+from haulbook.core.context import Context
+from haulbook.core.models import Model
+from haulbook.defects.models import Defect
+from haulbook.operators.models import Operator
+from haulbook.users.models import User
+from haulbook.vehicles.models import Vehicle
+
+
+def get_subject_label(context: Context, subject: Model) -> str | None:
+    """Return the name by which people know `subject`, or else the name of its driver or vehicle."""
+    match subject:
+        case Operator() | User():
+            return subject.name
+        case Vehicle():
+            return subject.rego
+        case Defect():
+            return f"{subject.item_label} on {subject.vehicle.rego}"
+        case Checklist():
+            return subject.vehicle_type.replace("_", " ")
+        case Alert():
+            return subject.title
+    if driver_id := getattr(subject, "driver_id", None):
+        return context.session.get_one(User, driver_id).name
+    if vehicle_id := getattr(subject, "vehicle_id", None):
+        return context.session.get_one(Vehicle, vehicle_id).rego
+    return None
