@@ -108,7 +108,8 @@ const STYLES = html`<style>
     white-space: pre-wrap;
   }
   .badge {
-    padding: 2pt 8pt;
+    display: inline-block;
+    padding: 1pt 8pt;
     border-radius: 9pt;
     font-size: 8.5pt;
     font-weight: 700;
@@ -123,6 +124,10 @@ const STYLES = html`<style>
   .neutral {
     background: #eceef4;
     color: #555e74;
+  }
+  .primary {
+    background: #eaeeff;
+    color: #213ea7;
   }
   .success {
     background: #e7f4ea;
@@ -143,27 +148,35 @@ const STYLES = html`<style>
   }
 </style>`;
 
-/** Returns a complete printable page as a string. */
-export function renderPage({ title, subtitle, body }) {
+export function renderHeader({ title, subtitle }) {
+  return html`<header>
+    <div>
+      <h1>${title}</h1>
+      <div class="secondary">${subtitle}</div>
+    </div>
+    <div class="brand">Haulbook</div>
+  </header>`;
+}
+
+/** Returns a complete printable document as a string. styles is a further style element. */
+export function renderDocument({ title, styles, body }) {
   return html`<!doctype html>
     <html lang="en-AU">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width" />
         <title>${title}</title>
-        ${STYLES}
+        ${STYLES} ${styles}
       </head>
       <body>
-        <header>
-          <div>
-            <h1>${title}</h1>
-            <div class="secondary">${subtitle}</div>
-          </div>
-          <div class="brand">Haulbook</div>
-        </header>
         ${body}
       </body>
     </html>`.toString();
+}
+
+/** Returns a document with one header above its body. */
+export function renderPage({ title, subtitle, body }) {
+  return renderDocument({ title, body: html`${renderHeader({ title, subtitle })} ${body}` });
 }
 
 /** @param {[string, string | null][]} facts Label and value; those with no value are left out. */

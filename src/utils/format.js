@@ -4,6 +4,7 @@ import {
   addDaysToKey,
   DAY_MS,
   getDayKey,
+  getOffsetMs,
   getWallClock,
   HOUR_MS,
   MINUTE_MS,
@@ -12,6 +13,9 @@ import {
 
 const INTEGER_FORMAT = new Intl.NumberFormat('en-AU', { maximumFractionDigits: 0 });
 const MONEY_FORMAT = new Intl.NumberFormat('en-AU', { style: 'currency', currency: 'AUD' });
+
+// By standard offset in minutes. Hermes has no Intl data for these abbreviations.
+const AUSTRALIAN_ZONE_PREFIXES = { 480: 'AW', 525: 'ACW', 570: 'AC', 600: 'AE', 630: 'LH' };
 
 /** "5:19 am", from HH:mm. */
 export function formatTimeOfDay(timeOfDay) {
@@ -46,6 +50,21 @@ export function formatWeekday(dayKey) {
   return format(parseISO(dayKey), 'EEE d MMM');
 }
 
+/** "Monday 11 January 2027" */
+export function formatLongDate(dayKey) {
+  return format(parseISO(dayKey), 'EEEE d MMMM yyyy');
+}
+
+/** "AEDT" in an Australian zone, otherwise "UTC+13:00". */
+export function formatZoneAbbreviation(instant, timeZone) {
+  const offsetMinutes = getOffsetMs(instant, timeZone) / MINUTE_MS;
+  const midwinter = Date.UTC(new Date(instant).getUTCFullYear(), 6);
+  const standardMinutes = getOffsetMs(midwinter, timeZone) / MINUTE_MS;
+  const prefix = timeZone.startsWith('Australia/') && AUSTRALIAN_ZONE_PREFIXES[standardMinutes];
+  if (prefix) return `${prefix}${offsetMinutes === standardMinutes ? 'ST' : 'DT'}`;
+  return `UTC${offsetMinutes < 0 ? '−' : '+'}${formatHoursAndMinutes(Math.abs(offsetMinutes))}`;
+}
+
 /** "Today", "Yesterday", "Tomorrow", "Mon 11 Jan", or the full date in another year. */
 export function formatRelativeDay(dayKey, todayKey) {
   if (dayKey === todayKey) return 'Today';
@@ -67,6 +86,11 @@ export function formatMinutes(totalMinutes) {
   const minutes = totalMinutes % 60;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "1:05" */
+function formatHoursAndMinutes(totalMinutes) {
+  return `${Math.floor(totalMinutes / 60)}:${String(totalMinutes % 60).padStart(2, '0')}`;
 }
 
 /** "38 s" under a minute, otherwise as formatMinutes. */

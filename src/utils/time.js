@@ -14,8 +14,26 @@ export function toIsoString(instant) {
   return new Date(instant).toISOString();
 }
 
-function getOffsetMs(instant, timeZone) {
+function lookUpOffsetMs(instant, timeZone) {
   return tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+}
+
+// A lookup goes through Intl, which is slow under Hermes, so there is one per zone and UTC day.
+const dailyOffsetCache = new Map();
+
+function getDailyOffsetMs(dayIndex, timeZone) {
+  const key = `${timeZone} ${dayIndex}`;
+  if (!dailyOffsetCache.has(key)) {
+    dailyOffsetCache.set(key, lookUpOffsetMs(dayIndex * DAY_MS, timeZone));
+  }
+  return dailyOffsetCache.get(key);
+}
+
+export function getOffsetMs(instant, timeZone) {
+  const dayIndex = Math.floor(toEpochMs(instant) / DAY_MS);
+  const offsetMs = getDailyOffsetMs(dayIndex, timeZone);
+  const hasTransition = offsetMs !== getDailyOffsetMs(dayIndex + 1, timeZone);
+  return hasTransition ? lookUpOffsetMs(instant, timeZone) : offsetMs;
 }
 
 /** Returns what a wall clock in timeZone shows at an instant: YYYY-MM-DD and HH:mm. */
@@ -35,6 +53,12 @@ export function addDaysToKey(dayKey, dayCount) {
 
 export function countDaysBetween(fromDayKey, toDayKey) {
   return Math.round((Date.parse(toDayKey) - Date.parse(fromDayKey)) / DAY_MS);
+}
+
+/** Returns every day from fromDayKey to toDayKey, both included. */
+export function listDayKeys(fromDayKey, toDayKey) {
+  const length = countDaysBetween(fromDayKey, toDayKey) + 1;
+  return Array.from({ length }, (_, index) => addDaysToKey(fromDayKey, index));
 }
 
 /**

@@ -1,0 +1,50 @@
+import { useDiaryDay } from '../../hooks/useDiaryDay';
+import { describeBlockTimes, GAP_EXPLANATIONS, GAP_LABELS } from '../../utils/diaryLabels';
+import { formatMinutes, joinDetails } from '../../utils/format';
+import { ListCard, ListRow } from '../ui';
+import { DiaryEntryRow, FormerEntryRow } from './DiaryEntryRow';
+
+function GapRow({ gap, day }) {
+  return (
+    <ListRow
+      icon={gap.kind === 'unknown' ? 'help' : 'dots-horizontal'}
+      tone="neutral"
+      title={joinDetails(GAP_LABELS[gap.kind], describeBlockTimes(gap, day))}
+      subtitle={joinDetails(formatMinutes(gap.minutes), GAP_EXPLANATIONS[gap.kind])}
+    />
+  );
+}
+
+/** Lists a day newest first. onPressEntry receives the effective entry. */
+export function DiaryEntryList({ diary, dayKey, onPressEntry }) {
+  const day = useDiaryDay(diary, dayKey);
+  if (day.rows.length + day.formerRows.length === 0) {
+    return (
+      <ListCard>
+        <ListRow
+          icon="timer-outline"
+          tone="neutral"
+          title={day.isToday ? 'No entries yet today' : 'No entries on this day'}
+          subtitle={GAP_EXPLANATIONS[day.blocks[0]?.kind]}
+        />
+      </ListCard>
+    );
+  }
+
+  return (
+    <ListCard>
+      {[...day.blocks]
+        .reverse()
+        .map((block) =>
+          block.entry ? (
+            <DiaryEntryRow key={block.entry.id} row={block} day={day} onPress={onPressEntry} />
+          ) : (
+            <GapRow key={block.startMs} gap={block} day={day} />
+          ),
+        )}
+      {day.formerRows.map((row) => (
+        <FormerEntryRow key={row.entry.id} row={row} day={day} />
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,15 @@
+import { Button } from '../ui';
+
+/** For the trailing side of a Header. */
+export function SharePdfButton({ onPress }) {
+  return (
+    <Button
+      label="PDF"
+      aria-label="Share PDF"
+      icon="tray-arrow-up"
+      variant="secondary"
+      size="small"
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+export { DiaryConfirmationCard } from './DiaryConfirmationCard';
+export { DiaryDayCard } from './DiaryDayCard';
+export { DiaryEntryList } from './DiaryEntryList';
+export { DiaryLegalNotice } from './DiaryLegalNotice';
+export { DiaryLegend } from './DiaryLegend';
+export { DiaryTimeline } from './DiaryTimeline';
+export { ShareDiarySheet } from './ShareDiarySheet';
+export { SharePdfButton } from './SharePdfButton';

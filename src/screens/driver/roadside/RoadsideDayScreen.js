@@ -1,0 +1,52 @@
+import {
+  DiaryConfirmationCard,
+  DiaryDayCard,
+  DiaryEntryList,
+  DiaryLegalNotice,
+  SharePdfButton,
+} from '../../../components/diary';
+import { Header, QueryState, Screen } from '../../../components/ui';
+import { useRoadsideDiary } from '../../../hooks/useDiarySheets';
+import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
+import { joinDetails } from '../../../utils/format';
+
+export function RoadsideDayScreen({ navigation, route }) {
+  const { dayKey } = route.params;
+  const { query, fromDayKey, shareSheets } = useRoadsideDiary();
+  const runWithErrorDialog = useRunWithErrorDialog();
+  const driver = query.data?.driver;
+
+  const shareDay = () =>
+    runWithErrorDialog('Could not make the PDF', () =>
+      shareSheets({ fromDayKey: dayKey, toDayKey: dayKey }),
+    );
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Daily sheet"
+          subtitle={joinDetails(driver?.name, 'read-only')}
+          onBack={navigation.goBack}
+          trailing={driver && <SharePdfButton onPress={shareDay} />}
+        />
+      }
+    >
+      <QueryState query={query}>
+        {(diary) => (
+          <>
+            <DiaryDayCard
+              diary={diary}
+              dayKey={dayKey}
+              minDayKey={fromDayKey}
+              onChangeDay={(nextDayKey) => navigation.setParams({ dayKey: nextDayKey })}
+            />
+            <DiaryEntryList diary={diary} dayKey={dayKey} />
+            <DiaryConfirmationCard diary={diary} dayKey={dayKey} />
+            <DiaryLegalNotice />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
