@@ -32,7 +32,9 @@ function renderLine(pathData, isStrong) {
 function renderHour({ x, hour, isMajor }) {
   const label = { 0: 'Mid', 12: 'Noon' }[hour] ?? hour % 12;
   return html`${renderLine(`M${x} 0V${GRID.height}`, isMajor)}
-    <text x="${x}" y="-5" text-anchor="middle" font-size="7" fill="${textSecondary}">${label}</text>`;
+    <text x="${x}" y="-5" text-anchor="middle" font-size="7" fill="${textSecondary}"
+      >${label}</text
+    >`;
 }
 
 function renderLane({ kind, y, height }, day) {
@@ -41,7 +43,9 @@ function renderLane({ kind, y, height }, day) {
   return html`${renderLine(`M0 ${laneBottom}H${GRID.width}`, true)}
     <g font-size="9" font-weight="700" fill="${text}" transform="translate(0 ${middle + 3})">
       <text x="${-GRID.left}">${ACTIVITY_LABELS[kind]}</text>
-      <text x="${GRID.width + GRID.right}" text-anchor="end">${formatMinutes(day.totals[kind])}</text>
+      <text x="${GRID.width + GRID.right}" text-anchor="end"
+        >${formatMinutes(day.totals[kind])}</text
+      >
     </g>`;
 }
 

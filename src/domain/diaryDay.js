@@ -7,7 +7,13 @@ import {
   MINUTE_MS,
   toEpochMs,
 } from '../utils/time';
-import { DIARY_DAY_COUNT, getDayConfirmation, getEffectiveEntries, listOriginals, listRemovals } from './diary';
+import {
+  DIARY_DAY_COUNT,
+  getDayConfirmation,
+  getEffectiveEntries,
+  listOriginals,
+  listRemovals,
+} from './diary';
 
 export const TIMELINE_LANES = ['rest', 'work', 'drive'];
 
@@ -122,9 +128,7 @@ export function buildDiaryDays({ diary, fromDayKey, toDayKey, now }) {
       isToday: startMs <= nowMs && nowMs < endMs,
       confirmation: getDayConfirmation(diary, dayKey, timeZone),
     };
-    const rows = spans
-      .filter((span) => isInDay(span, day))
-      .map((span) => buildRow(span, day));
+    const rows = spans.filter((span) => isInDay(span, day)).map((span) => buildRow(span, day));
     const blocks = [...rows, ...listGaps(rows, day, { historyStartMs, nowMs })].sort(
       (first, second) => first.startMs - second.startMs,
     );

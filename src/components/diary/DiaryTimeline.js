@@ -50,7 +50,15 @@ function RestDueMarker({ x, width, height }) {
   const labelX = Math.min(x, width - MARKER_LABEL_MARGIN);
   return (
     <>
-      <Line x1={x} x2={x} y1={-2} y2={height} stroke={dot} strokeWidth={1.5} strokeDasharray="4 3" />
+      <Line
+        x1={x}
+        x2={x}
+        y1={-2}
+        y2={height}
+        stroke={dot}
+        strokeWidth={1.5}
+        strokeDasharray="4 3"
+      />
       <SvgText x={labelX} y={-8} textAnchor="middle" fill={text} {...LABEL_FONT}>
         Rest due
       </SvgText>
@@ -103,7 +111,9 @@ export function DiaryTimeline({ day, restDueAt, isCompact = false }) {
                 <Circle cx={nowX} r={2.5} fill={colors.text} />
               </>
             )}
-            {restDueX === null ? null : <RestDueMarker x={restDueX} width={width} height={height} />}
+            {restDueX === null ? null : (
+              <RestDueMarker x={restDueX} width={width} height={height} />
+            )}
             {isCompact ? null : <AxisLabels geometry={geometry} />}
           </G>
         </Svg>
