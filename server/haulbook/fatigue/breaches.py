@@ -10,13 +10,15 @@ from haulbook.fatigue.rest_requirements import Period
 from haulbook.fatigue.rules import RULES, RiskCategory
 from haulbook.fatigue.timeline import Timeline
 
+BreachKind = Literal["max_work", "min_rest", "night_rest"]
+
 
 @dataclass(frozen=True)
 class Breach:
     """A night_rest breach has night_rest_count; the other kinds have actual_minutes."""
 
     rule: str
-    kind: Literal["max_work", "min_rest", "night_rest"]
+    kind: BreachKind
     period_start: datetime
     actual_minutes: int | None = None
     night_rest_count: int | None = None

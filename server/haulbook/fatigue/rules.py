@@ -51,6 +51,7 @@ _TABLE = json.loads(files("haulbook.fatigue").joinpath("rules.json").read_text(e
 
 # The law's rules, shortest period first.
 RULES = [_parse_rule(row) for row in _TABLE["rules"]]
+RULES_BY_ID = {rule.id: rule for rule in RULES}
 ROLLING_LIMIT = WorkLimit(
     id=_TABLE["rollingLimit"]["id"],
     period_minutes=_TABLE["rollingLimit"]["periodMinutes"],
@@ -64,3 +65,4 @@ NIGHT_REST = NightRest(
 )
 MIN_REST_BLOCK_MINUTES: int = _TABLE["minRestBlockMinutes"]
 WARNING_MINUTES: int = _TABLE["warningMinutes"]
+UNCHANGED_DIARY_MINUTES: int = _TABLE["unchangedDiaryMinutes"]

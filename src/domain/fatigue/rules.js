@@ -6,3 +6,4 @@ export const ROLLING_LIMIT = ruleTable.rollingLimit;
 export const NIGHT_REST = ruleTable.nightRest;
 export const MIN_REST_BLOCK_MINUTES = ruleTable.minRestBlockMinutes;
 export const WARNING_MINUTES = ruleTable.warningMinutes;
+export const UNCHANGED_DIARY_MINUTES = ruleTable.unchangedDiaryMinutes;
