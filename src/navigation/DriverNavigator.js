@@ -1,3 +1,4 @@
+import { FatigueProvider } from '../hooks/useFatigue';
 import { DiaryScreen } from '../screens/driver/diary/DiaryScreen';
 import { HomeScreen } from '../screens/driver/home/HomeScreen';
 import { InspectScreen } from '../screens/driver/inspection/InspectScreen';
@@ -41,13 +42,15 @@ function DriverTabs() {
 
 export function DriverNavigator() {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="Tabs" component={DriverTabs} />
-      {driverInspectionScreens}
-      {driverDiaryScreens}
-      {diaryViewScreens}
-      {accountScreens}
-      {commonScreens}
-    </Stack.Navigator>
+    <FatigueProvider>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={DriverTabs} />
+        {driverInspectionScreens}
+        {driverDiaryScreens}
+        {diaryViewScreens}
+        {accountScreens}
+        {commonScreens}
+      </Stack.Navigator>
+    </FatigueProvider>
   );
 }
