@@ -382,6 +382,57 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/fatigue/drivers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Fleet Fatigue */
+        get: operations["get_fleet_fatigue"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/fatigue/drivers/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Driver Fatigue */
+        get: operations["get_driver_fatigue"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/fatigue/breaches": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Breaches */
+        get: operations["list_breaches"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/inspections": {
         parameters: {
             query?: never;
@@ -1026,6 +1077,59 @@ export interface components {
              */
             file: string;
         };
+        /** Breach */
+        Breach: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            driver: components["schemas"]["PersonSummary"];
+            /** Timezone */
+            timeZone: string;
+            /** Rule */
+            rule: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "max_work" | "min_rest" | "night_rest";
+            /**
+             * Periodstart
+             * Format: date-time
+             */
+            periodStart: string;
+            /**
+             * Periodend
+             * Format: date-time
+             */
+            periodEnd: string;
+            /**
+             * Occurredat
+             * Format: date-time
+             */
+            occurredAt: string;
+            /**
+             * Day
+             * Format: date
+             */
+            day: string;
+            /** Actualminutes */
+            actualMinutes: number | null;
+            /** Nightrestcount */
+            nightRestCount: number | null;
+            /** Riskcategory */
+            riskCategory: ("minor" | "substantial" | "severe" | "critical") | null;
+            /** Removedat */
+            removedAt: string | null;
+        };
+        /** BreachPage */
+        BreachPage: {
+            /** Items */
+            items: components["schemas"]["Breach"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** Checklist */
         Checklist: {
             /**
@@ -1454,6 +1558,35 @@ export interface components {
              */
             recordedAt: string;
         };
+        /** DriverFatigue */
+        DriverFatigue: {
+            driver: components["schemas"]["PersonSummary"];
+            /** Timezone */
+            timeZone: string;
+            /** Lastsyncedat */
+            lastSyncedAt: string | null;
+            /** Isonshift */
+            isOnShift: boolean;
+            /** @description Null when the diary has no entry. */
+            state: components["schemas"]["FatigueState"] | null;
+            /**
+             * Limits
+             * @description Empty when the diary has no entry.
+             */
+            limits: components["schemas"]["FatigueLimit"][];
+        };
+        /** DriverFatigueSummary */
+        DriverFatigueSummary: {
+            driver: components["schemas"]["PersonSummary"];
+            /** Timezone */
+            timeZone: string;
+            /** Lastsyncedat */
+            lastSyncedAt: string | null;
+            /** Isonshift */
+            isOnShift: boolean;
+            /** @description Null when the diary has no entry. */
+            state: components["schemas"]["FatigueState"] | null;
+        };
         /**
          * DriverOverview
          * @description Everything that a driver's phone needs to work offline.
@@ -1510,12 +1643,66 @@ export interface components {
             /** Detail */
             detail: string;
         };
+        /** FatigueLimit */
+        FatigueLimit: {
+            /** Rule */
+            rule: string;
+            /** Minutesremaining */
+            minutesRemaining: number;
+            /** Maxworkminutes */
+            maxWorkMinutes: number;
+            /** Ishistoryunknown */
+            isHistoryUnknown: boolean;
+        };
+        /** FatigueState */
+        FatigueState: {
+            /**
+             * Activity
+             * @enum {string}
+             */
+            activity: "work" | "drive" | "rest";
+            /**
+             * Activitysince
+             * Format: date-time
+             */
+            activitySince: string;
+            /**
+             * Rule
+             * @description The limit that comes first.
+             */
+            rule: string;
+            /**
+             * Restdueat
+             * @description Set during work.
+             */
+            restDueAt: string | null;
+            /**
+             * Workallowedat
+             * @description Set during a rest that must continue.
+             */
+            workAllowedAt: string | null;
+            /** Alertseverity */
+            alertSeverity: ("warn" | "critical") | null;
+            /**
+             * Isdiaryunchanged
+             * @description No change for 14 h, at work or on shift.
+             */
+            isDiaryUnchanged: boolean;
+        };
         /** FieldError */
         FieldError: {
             /** Path */
             path: string;
             /** Message */
             message: string;
+        };
+        /** FleetFatigue */
+        FleetFatigue: {
+            /**
+             * Items
+             * @description Active drivers, most urgent first.
+             */
+            items: components["schemas"]["DriverFatigueSummary"][];
         };
         /** Inspection */
         Inspection: {
@@ -3922,6 +4109,157 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["DriverPage"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_fleet_fatigue: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FleetFatigue"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_driver_fatigue: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DriverFatigue"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_breaches: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                driverId?: string | null;
+                from?: string | null;
+                /** @description Inclusive. */
+                to?: string | null;
+                includeRemoved?: boolean;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BreachPage"];
                 };
             };
             /** @description Invalid input */
