@@ -22,6 +22,8 @@ SPARE_VEHICLES = [
     ("XY38MC", VehicleType.PRIME_MOVER, "Mack Trident", 702_150),
     ("YL85DS", VehicleType.TRAILER, "Krueger Drop Deck", 0),
 ]
+LICENCE_DAYS_LEFT = {"Mia Nguyen": 26}
+REGO_DAYS_LEFT = {"XK90PS": 26}
 # From the numbers that the ACMA reserves for fiction.
 MOBILE_NUMBERS = ["0491 570 156", "0491 570 157", "0491 570 158", "0491 570 159", "0491 570 110"]
 
@@ -61,13 +63,14 @@ def seed_fleet(resources: Resources, *, now: datetime) -> Demo:
 
 def _create_driver(context: Context, profile: DriverProfile, today: date) -> DemoDriver:
     random = Random(profile.name)
+    licence_days = LICENCE_DAYS_LEFT.get(profile.name, random.randint(90, 1_600))
     details = UserCreate(
         role=Role.DRIVER,
         name=profile.name,
         email=profile.email,
         phone=random.choice(MOBILE_NUMBERS),
         licence_no=str(random.randint(11_000_000, 24_999_999)),
-        licence_expiry=today + timedelta(days=random.randint(90, 1_600)),
+        licence_expiry=today + timedelta(days=licence_days),
     )
     truck_type = VehicleType.PRIME_MOVER if profile.trailer_rego else VehicleType.RIGID
     specifications = [(profile.rego, truck_type, profile.truck, profile.odometer_km)]
@@ -97,7 +100,7 @@ def _create_vehicle(
         vehicle_type,
         description,
         odometer_km=odometer_km,
-        rego_expiry=today + timedelta(days=random.randint(45, 360)),
+        rego_expiry=today + timedelta(days=REGO_DAYS_LEFT.get(rego, random.randint(45, 360))),
         next_service_km=None if vehicle_type is VehicleType.TRAILER else next_service_km,
         next_service_date=today + timedelta(days=random.randint(30, 150)),
     )

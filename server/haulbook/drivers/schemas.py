@@ -1,8 +1,10 @@
 from datetime import date, datetime
 
 from haulbook.core.pagination import Page, PageQuery
-from haulbook.core.schemas import SearchText
+from haulbook.core.schemas import Schema, SearchText
+from haulbook.shifts.schemas import Shift
 from haulbook.users.schemas import PersonSummary
+from haulbook.vehicles.schemas import VehicleSummary
 
 
 class DriverProfile(PersonSummary):
@@ -24,3 +26,13 @@ class DriverPage(Page[DriverSummary]):
 class DriverQuery(PageQuery):
     search: SearchText | None = None
     is_on_shift: bool | None = None
+
+
+class DriverShift(Shift):
+    vehicles: list[VehicleSummary]
+
+
+class DriverShifts(Schema):
+    current: DriverShift | None
+    next: DriverShift | None
+    recent: list[DriverShift]

@@ -42,7 +42,7 @@ class Vehicle(TenantModel):
     # Written only by refresh_vehicle_status.
     status: Mapped[VehicleStatus] = mapped_column(default=VehicleStatus.AVAILABLE)
     out_of_service_since: Mapped[datetime | None]
-    # Written only by record_odometer and correct_odometer.
+    # After registration, written only by the odometer functions of vehicles.service.
     odometer_km: Mapped[int] = mapped_column(default=0)
     odometer_corrected_at: Mapped[datetime | None]
     rego_state: Mapped[str | None]

@@ -5,15 +5,16 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 
 from haulbook.audit.service import record_audit_entry
+from haulbook.compliance.service import refresh_service_alert
 from haulbook.core.context import Context
-from haulbook.core.errors import NotFoundError
+from haulbook.core.errors import ConflictError, NotFoundError
 from haulbook.core.pagination import fetch_page
 from haulbook.core.scoping import select_visible
 from haulbook.defects.models import Defect
 from haulbook.events.service import queue_all_drivers_change, queue_change
 from haulbook.shifts.models import VehicleUse
 from haulbook.vehicles.models import Vehicle, VehicleStatus
-from haulbook.vehicles.schemas import VehicleQuery
+from haulbook.vehicles.schemas import OdometerUpdate, VehicleQuery, normalize_rego
 
 
 def list_vehicles(context: Context, query: VehicleQuery) -> tuple[Sequence[Vehicle], str | None]:
@@ -22,7 +23,10 @@ def list_vehicles(context: Context, query: VehicleQuery) -> tuple[Sequence[Vehic
     )
     if query.search:
         description = func.concat_ws(" ", Vehicle.rego, Vehicle.make, Vehicle.model)
-        statement = statement.where(description.icontains(query.search, autoescape=True))
+        statement = statement.where(
+            description.icontains(query.search, autoescape=True)
+            | Vehicle.rego.contains(normalize_rego(query.search), autoescape=True)
+        )
     if query.status:
         statement = statement.where(Vehicle.status.in_(query.status))
     if query.type:
@@ -48,6 +52,11 @@ def lock_vehicles(context: Context, vehicle_ids: Sequence[UUID]) -> list[Vehicle
         if vehicle_id not in vehicles:
             raise NotFoundError("Vehicle", vehicle_id)
     return [vehicles[vehicle_id] for vehicle_id in vehicle_ids]
+
+
+def check_not_archived(vehicle: Vehicle) -> None:
+    if vehicle.archived_at:
+        raise ConflictError("vehicle_archived", f"{vehicle.rego} is archived")
 
 
 def refresh_vehicle_status(context: Context, vehicle: Vehicle) -> None:
@@ -83,6 +92,26 @@ def record_odometer(
         _set_odometer(context, vehicle, reading_km)
 
 
+def save_odometer(context: Context, vehicle_id: UUID, update: OdometerUpdate) -> Vehicle:
+    """Apply a manager's reading. One below the current reading is a correction."""
+    [vehicle] = lock_vehicles(context, [vehicle_id])
+    check_not_archived(vehicle)
+    if update.odometer_km < vehicle.odometer_km:
+        if update.reason is None:
+            raise ConflictError(
+                "odometer_reason_required",
+                f"reason is required for odometerKm below {vehicle.odometer_km}, "
+                f"got {update.odometer_km}",
+            )
+        correct_odometer(context, vehicle_id, odometer_km=update.odometer_km, reason=update.reason)
+    else:
+        details = {"fromKm": vehicle.odometer_km, "toKm": update.odometer_km}
+        record_audit_entry(context, "vehicle.odometer_saved", vehicle, details=details)
+        _set_odometer(context, vehicle, update.odometer_km)
+    queue_all_drivers_change(context, "driverOverview")
+    return vehicle
+
+
 def correct_odometer(
     context: Context, vehicle_id: UUID, *, odometer_km: int, reason: str
 ) -> Vehicle:
@@ -97,4 +126,5 @@ def correct_odometer(
 
 def _set_odometer(context: Context, vehicle: Vehicle, odometer_km: int) -> None:
     vehicle.odometer_km = odometer_km
+    refresh_service_alert(context, vehicle)
     queue_change(context, "vehicles")

@@ -1,5 +1,5 @@
 from tests.builders.api import get_json
-from tests.builders.shifts import start_shift
+from tests.builders.shifts import close_shift, plan_shift, start_shift
 
 
 def list_names(client, **filters):
@@ -32,3 +32,32 @@ def test_on_shift_filter_selects_drivers_with_an_active_shift(fleet, driver_clie
     items = get_json(manager_client, "/drivers", isOnShift=True)["items"]
 
     assert [(item["name"], item["isOnShift"]) for item in items] == [("Mia Nguyen", True)]
+
+
+def get_shifts(client, driver):
+    return get_json(client, f"/drivers/{driver.id}/shifts")
+
+
+def test_current_shift_names_its_vehicles(fleet, driver_client, manager_client):
+    start_shift(driver_client, fleet, fleet.prime_mover, fleet.trailer)
+
+    vehicles = get_shifts(manager_client, fleet.driver)["current"]["vehicles"]
+
+    assert [vehicle["rego"] for vehicle in vehicles] == ["XQ72LM", "YT41KP"]
+
+
+def test_next_shift_is_the_earliest_that_has_not_ended(fleet, manager_client):
+    plan_shift(fleet, fleet.driver, fleet.rigid, start_hours=-24)
+    plan_shift(fleet, fleet.driver, fleet.rigid, start_hours=48)
+    expected_id = plan_shift(fleet, fleet.driver, fleet.rigid, start_hours=24)
+
+    assert get_shifts(manager_client, fleet.driver)["next"]["id"] == expected_id
+
+
+def test_closed_shift_is_recent(fleet, driver_client, manager_client):
+    shift_id = start_shift(driver_client, fleet, fleet.rigid)["id"]
+    close_shift(driver_client, shift_id)
+
+    shifts = get_shifts(manager_client, fleet.driver)
+
+    assert (shifts["current"], [each["id"] for each in shifts["recent"]]) == (None, [shift_id])

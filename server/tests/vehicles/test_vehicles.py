@@ -12,6 +12,7 @@ from tests.builders.time import NOW, format_time
     [
         ({}, ["XB18RD", "XQ72LM", "YT41KP"]),
         ({"search": "yt4"}, ["YT41KP"]),
+        ({"search": "yt-41 kp"}, ["YT41KP"]),
         ({"type": ["rigid", "prime_mover"]}, ["XB18RD", "XQ72LM"]),
         ({"status": "out_of_service"}, []),
     ],

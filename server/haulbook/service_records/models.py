@@ -1,0 +1,47 @@
+import datetime as dt
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, Numeric
+from sqlalchemy.orm import Mapped, mapped_column
+
+from haulbook.core.models import TenantModel, build_tenant_foreign_key
+
+
+class ServiceRecord(TenantModel):
+    __tablename__ = "service_records"
+    __table_args__ = (
+        build_tenant_foreign_key("vehicle_id", "vehicles"),
+        build_tenant_foreign_key("recorded_by_id", "users"),
+        CheckConstraint("cost >= 0", name="cost_is_not_negative"),
+        Index("ix_service_records_vehicle", "vehicle_id", "serviced_at", "id"),
+    )
+
+    vehicle_id: Mapped[UUID]
+    date: Mapped[dt.date]
+    # An instant within `date`, which orders the record among the vehicle's other records.
+    serviced_at: Mapped[dt.datetime]
+    # Null only for a trailer.
+    odometer_km: Mapped[int | None]
+    work: Mapped[str]
+    cost: Mapped[Decimal] = mapped_column(Numeric(12, 2))
+    provider: Mapped[str | None]
+    # Both are null for unscheduled work.
+    next_service_km: Mapped[int | None]
+    next_service_date: Mapped[dt.date | None]
+    # The schedule that applied when this service was done.
+    due_km: Mapped[int | None]
+    due_date: Mapped[dt.date | None]
+    recorded_by_id: Mapped[UUID]
+    recorded_by_name: Mapped[str]
+    recorded_at: Mapped[dt.datetime]
+
+    @property
+    def is_on_time(self) -> bool | None:
+        """Whether the service met both its distance and its date; None when nothing was due."""
+        checks = []
+        if self.due_km is not None and self.odometer_km is not None:
+            checks.append(self.odometer_km <= self.due_km)
+        if self.due_date is not None:
+            checks.append(self.date <= self.due_date)
+        return all(checks) if checks else None
