@@ -2,17 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy.orm import joinedload
-
 from haulbook.core.context import Context
 from haulbook.core.schemas import Schema
 from haulbook.core.scoping import get_visible, select_visible
 from haulbook.defects.models import UNRESOLVED_DEFECT_STATUSES, Defect
 from haulbook.defects.schemas import KnownDefect
-from haulbook.shifts.models import Allocation, Shift, ShiftStatus, VehicleUse
-from haulbook.shifts.queries import select_shifts
+from haulbook.shifts.models import Shift, VehicleUse
+from haulbook.shifts.queries import list_upcoming_shifts_by_vehicle, select_shifts
+from haulbook.shifts.schemas import AffectedShift
 from haulbook.shifts.schemas import Shift as ShiftSchema
-from haulbook.today.schemas import AffectedShift
 from haulbook.vehicles import schemas
 from haulbook.vehicles.models import Vehicle
 
@@ -33,14 +31,6 @@ def get_vehicle_overview(context: Context, vehicle_id: UUID) -> VehicleOverview:
         .with_only_columns(VehicleUse.shift_id)
     )
     active_shifts = select_shifts(context).where(Shift.id.in_(active_shift_ids))
-    planned_shifts = (
-        select_visible(context, Shift)
-        .join(Shift.allocations)
-        .options(joinedload(Shift.driver, innerjoin=True))
-        .where(Allocation.vehicle_id == vehicle.id, Allocation.planned_end > context.now)
-        .where(Allocation.shift_status == ShiftStatus.PLANNED)
-        .order_by(Shift.planned_start)
-    )
     open_defects = (
         select_visible(context, Defect)
         .where(Defect.vehicle_id == vehicle.id, Defect.status.in_(UNRESOLVED_DEFECT_STATUSES))
@@ -50,7 +40,7 @@ def get_vehicle_overview(context: Context, vehicle_id: UUID) -> VehicleOverview:
         {
             "vehicle": vehicle,
             "active_shifts": context.session.scalars(active_shifts).all(),
-            "planned_shifts": context.session.scalars(planned_shifts).all(),
+            "planned_shifts": list_upcoming_shifts_by_vehicle(context, [vehicle.id])[vehicle.id],
             "open_defects": context.session.scalars(open_defects).all(),
         }
     )

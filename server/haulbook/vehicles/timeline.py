@@ -11,6 +11,7 @@ from enum import StrEnum
 from typing import Any, Literal
 from uuid import UUID
 
+from pydantic import Field
 from pydantic_core import to_json
 from sqlalchemy import Select
 from sqlalchemy.orm import InstrumentedAttribute
@@ -60,7 +61,7 @@ class VehicleTimelinePage(Page[ServiceEntry | InspectionEntry | DefectEntry]):
 
 
 class TimelineQuery(PageQuery):
-    type: list[TimelineType] = []
+    type: list[TimelineType] = Field(default=[])
 
 
 @dataclass(frozen=True)
