@@ -382,6 +382,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/drivers/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Driver */
+        get: operations["get_driver"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/drivers/{id}/shifts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Driver Shifts */
+        get: operations["get_driver_shifts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/fatigue/drivers": {
         parameters: {
             query?: never;
@@ -514,6 +548,23 @@ export interface paths {
         get: operations["get_setup_progress"];
         put?: never;
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/service-records": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Add Service Record */
+        post: operations["add_service_record"];
         delete?: never;
         options?: never;
         head?: never;
@@ -824,7 +875,8 @@ export interface paths {
         /** List Vehicles */
         get: operations["list_vehicles"];
         put?: never;
-        post?: never;
+        /** Register Vehicle */
+        post: operations["register_vehicle"];
         delete?: never;
         options?: never;
         head?: never;
@@ -840,8 +892,94 @@ export interface paths {
         };
         /** Get Vehicle */
         get: operations["get_vehicle"];
+        /** Update Vehicle */
+        put: operations["update_vehicle"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicles/{id}/overview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Vehicle Overview */
+        get: operations["get_vehicle_overview"];
         put?: never;
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicles/{id}/timeline": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Vehicle Timeline */
+        get: operations["list_vehicle_timeline"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicles/{id}/odometer": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Save Odometer */
+        put: operations["save_odometer"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicles/{id}/archive": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Archive Vehicle */
+        post: operations["archive_vehicle"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicles/{id}/restore": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Restore Vehicle */
+        post: operations["restore_vehicle"];
         delete?: never;
         options?: never;
         head?: never;
@@ -1294,6 +1432,25 @@ export interface components {
             /** Affectedshifts */
             affectedShifts: components["schemas"]["AffectedShift"][];
         };
+        /** DefectEntry */
+        DefectEntry: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Occurredat
+             * Format: date-time
+             */
+            occurredAt: string;
+            /**
+             * Type
+             * @constant
+             */
+            type: "defect";
+            record: components["schemas"]["KnownDefect"];
+        };
         /** DefectEvent */
         DefectEvent: {
             /**
@@ -1612,6 +1769,75 @@ export interface components {
             /** Nextcursor */
             nextCursor: string | null;
         };
+        /** DriverProfile */
+        DriverProfile: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Phone */
+            phone: string | null;
+            /** Licenceno */
+            licenceNo: string | null;
+            /** Licenceexpiry */
+            licenceExpiry: string | null;
+            /** Timezone */
+            timeZone: string;
+            /** Active */
+            active: boolean;
+            /** Lastsyncedat */
+            lastSyncedAt: string | null;
+        };
+        /** DriverShift */
+        DriverShift: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Requestedshiftid
+             * @description The shiftId of the start. It differs from id when that shift had been cancelled, reassigned or closed. Swaps and closes accept either.
+             */
+            requestedShiftId: string | null;
+            driver: components["schemas"]["PersonSummary"];
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /** Trailerids */
+            trailerIds: string[];
+            /** Plannedstart */
+            plannedStart: string | null;
+            /** Plannedend */
+            plannedEnd: string | null;
+            status: components["schemas"]["ShiftStatus"];
+            /** Startedat */
+            startedAt: string | null;
+            /** Closedat */
+            closedAt: string | null;
+            /** Startodometerkm */
+            startOdometerKm: number | null;
+            /** Endodometerkm */
+            endOdometerKm: number | null;
+            /** Isposttripskipped */
+            isPostTripSkipped: boolean;
+            /** Posttripskipreason */
+            postTripSkipReason: string | null;
+            /** Vehicles */
+            vehicles: components["schemas"]["VehicleSummary"][];
+        };
+        /** DriverShifts */
+        DriverShifts: {
+            current: components["schemas"]["DriverShift"] | null;
+            next: components["schemas"]["DriverShift"] | null;
+            /** Recent */
+            recent: components["schemas"]["DriverShift"][];
+        };
         /** DriverSummary */
         DriverSummary: {
             /**
@@ -1791,6 +2017,25 @@ export interface components {
              * @default []
              */
             repairReviews: components["schemas"]["RepairReviewCreate"][];
+        };
+        /** InspectionEntry */
+        InspectionEntry: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Occurredat
+             * Format: date-time
+             */
+            occurredAt: string;
+            /**
+             * Type
+             * @constant
+             */
+            type: "inspection";
+            record: components["schemas"]["InspectionSummary"];
         };
         /**
          * InspectionFlag
@@ -2001,6 +2246,16 @@ export interface components {
             /** Note */
             note: string;
             signature: components["schemas"]["Signature"];
+        };
+        /** OdometerUpdate */
+        OdometerUpdate: {
+            /** Odometerkm */
+            odometerKm: number;
+            /**
+             * Reason
+             * @description Required for a lower reading.
+             */
+            reason?: string | null;
         };
         /** Operator */
         Operator: {
@@ -2226,6 +2481,108 @@ export interface components {
         /** RoleChange */
         RoleChange: {
             role: components["schemas"]["Role"];
+        };
+        /** ServiceEntry */
+        ServiceEntry: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Occurredat
+             * Format: date-time
+             */
+            occurredAt: string;
+            /**
+             * Type
+             * @constant
+             */
+            type: "service";
+            record: components["schemas"]["ServiceRecord"];
+        };
+        /** ServiceRecord */
+        ServiceRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Odometerkm */
+            odometerKm: number | null;
+            /** Work */
+            work: string;
+            /** Cost */
+            cost: number | string;
+            /** Provider */
+            provider: string | null;
+            /** Nextservicekm */
+            nextServiceKm: number | null;
+            /** Nextservicedate */
+            nextServiceDate: string | null;
+            /** Duekm */
+            dueKm: number | null;
+            /** Duedate */
+            dueDate: string | null;
+            /**
+             * Isontime
+             * @description Null when nothing was due.
+             */
+            isOnTime: boolean | null;
+            /** Recordedbyname */
+            recordedByName: string;
+            /**
+             * Recordedat
+             * Format: date-time
+             */
+            recordedAt: string;
+        };
+        /**
+         * ServiceRecordCreate
+         * @description With neither nextServiceKm nor nextServiceDate, the vehicle's next service is unchanged.
+         */
+        ServiceRecordCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Chosen by the client, so that a retry adds no second record.
+             */
+            id: string;
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Odometerkm
+             * @description Optional for a trailer.
+             */
+            odometerKm?: number | null;
+            /** Work */
+            work: string;
+            /** Cost */
+            cost: number | string;
+            /** Provider */
+            provider?: string | null;
+            /** Nextservicekm */
+            nextServiceKm?: number | null;
+            /** Nextservicedate */
+            nextServiceDate?: string | null;
         };
         /**
          * SetupProgress
@@ -2462,6 +2819,11 @@ export interface components {
             /** Detail */
             detail: string | null;
         };
+        /**
+         * TimelineType
+         * @enum {string}
+         */
+        TimelineType: "service" | "inspection" | "defect";
         /** Today */
         Today: {
             /**
@@ -2728,6 +3090,49 @@ export interface components {
             /** Archivedat */
             archivedAt: string | null;
         };
+        /** VehicleCreate */
+        VehicleCreate: {
+            /** Rego */
+            rego: string;
+            type: components["schemas"]["VehicleType"];
+            /** Make */
+            make: string;
+            /** Model */
+            model: string;
+            /** Regostate */
+            regoState?: ("ACT" | "NSW" | "NT" | "QLD" | "SA" | "TAS" | "VIC" | "WA") | null;
+            /** Regoexpiry */
+            regoExpiry?: string | null;
+            /** Heightm */
+            heightM?: number | null;
+            /** Widthm */
+            widthM?: number | null;
+            /** Lengthm */
+            lengthM?: number | null;
+            /** Grossmasskg */
+            grossMassKg?: number | null;
+            /** Nextservicekm */
+            nextServiceKm?: number | null;
+            /** Nextservicedate */
+            nextServiceDate?: string | null;
+            /** Telematicsid */
+            telematicsId?: string | null;
+            /**
+             * Odometerkm
+             * @default 0
+             */
+            odometerKm: number;
+        };
+        /** VehicleOverview */
+        VehicleOverview: {
+            vehicle: components["schemas"]["Vehicle"];
+            /** Activeshifts */
+            activeShifts: components["schemas"]["Shift"][];
+            /** Plannedshifts */
+            plannedShifts: components["schemas"]["AffectedShift"][];
+            /** Opendefects */
+            openDefects: components["schemas"]["KnownDefect"][];
+        };
         /** VehiclePage */
         VehiclePage: {
             /** Items */
@@ -2802,11 +3207,49 @@ export interface components {
             /** Odometerkm */
             odometerKm?: number | null;
         };
+        /** VehicleTimelinePage */
+        VehicleTimelinePage: {
+            /** Items */
+            items: (components["schemas"]["ServiceEntry"] | components["schemas"]["InspectionEntry"] | components["schemas"]["DefectEntry"])[];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /**
          * VehicleType
          * @enum {string}
          */
         VehicleType: "rigid" | "prime_mover" | "trailer";
+        /**
+         * VehicleUpdate
+         * @description Replaces a vehicle's details. Truck routing uses the dimensions, so they are bounded.
+         */
+        VehicleUpdate: {
+            /** Rego */
+            rego: string;
+            type: components["schemas"]["VehicleType"];
+            /** Make */
+            make: string;
+            /** Model */
+            model: string;
+            /** Regostate */
+            regoState?: ("ACT" | "NSW" | "NT" | "QLD" | "SA" | "TAS" | "VIC" | "WA") | null;
+            /** Regoexpiry */
+            regoExpiry?: string | null;
+            /** Heightm */
+            heightM?: number | null;
+            /** Widthm */
+            widthM?: number | null;
+            /** Lengthm */
+            lengthM?: number | null;
+            /** Grossmasskg */
+            grossMassKg?: number | null;
+            /** Nextservicekm */
+            nextServiceKm?: number | null;
+            /** Nextservicedate */
+            nextServiceDate?: string | null;
+            /** Telematicsid */
+            telematicsId?: string | null;
+        };
         /** VehicleUse */
         VehicleUse: {
             /**
@@ -4140,6 +4583,104 @@ export interface operations {
             };
         };
     };
+    get_driver: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DriverProfile"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_driver_shifts: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DriverShifts"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_fleet_fatigue: {
         parameters: {
             query?: never;
@@ -4612,6 +5153,57 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["SetupProgress"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    add_service_record: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ServiceRecordCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ServiceRecord"];
                 };
             };
             /** @description Invalid input */
@@ -5654,7 +6246,364 @@ export interface operations {
             };
         };
     };
+    register_vehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VehicleCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Vehicle"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_vehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Vehicle"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_vehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VehicleUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Vehicle"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_vehicle_overview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VehicleOverview"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_vehicle_timeline: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                type?: components["schemas"]["TimelineType"][];
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VehicleTimelinePage"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_odometer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OdometerUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Vehicle"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    archive_vehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Vehicle"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    restore_vehicle: {
         parameters: {
             query?: never;
             header?: never;
