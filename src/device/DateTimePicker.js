@@ -1,16 +1,33 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Button, Modal, Platform, PlatformColor, Pressable, StyleSheet, View } from 'react-native';
 
-// Android's picker is a dialog that opens on mount and reports once, on OK.
-function AndroidPicker({ timeZone, onChange, ...pickerProps }) {
-  return (
-    <NativeDateTimePicker
-      {...pickerProps}
-      timeZoneName={timeZone}
-      onValueChange={(_event, date) => onChange(date)}
-    />
+// The library's component resets an open dialog to `value` whenever a callback prop changes, so the
+// dialog is opened once, imperatively.
+function AndroidPicker({ mode, timeZone, onChange, onDismiss, ...pickerProps }) {
+  const reportChange = useEffectEvent((date) => onChange(date));
+  const reportDismissal = useEffectEvent(() => onDismiss());
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...pickerProps,
+      mode,
+      timeZoneName: timeZone,
+      onValueChange: (_event, date) => reportChange(date),
+      onDismiss: () => reportDismissal(),
+      onError: () => reportDismissal(),
+    }),
   );
+
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+
+  return null;
 }
 
 // iOS's picker is an inline view that reports every turn of the wheel, so it needs its own sheet.

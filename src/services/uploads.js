@@ -10,11 +10,7 @@ export function uploadPhoto(client, { photoId, filePart }) {
   const form = new FormData();
   form.append('id', photoId);
   form.append('file', filePart);
-  return client.post('/uploads', form, {
-    timeout: TRANSFER_TIMEOUT_MS,
-    // Without this, axios labels a React Native form as URL-encoded and Android refuses it.
-    headers: { 'Content-Type': 'multipart/form-data' },
-  });
+  return client.post('/uploads', form, { timeout: TRANSFER_TIMEOUT_MS });
 }
 
 /**

@@ -1,3 +1,4 @@
+import { AuditLogScreen } from '../../screens/admin/audit/AuditLogScreen';
 import { ChecklistEditorScreen } from '../../screens/admin/checklists/ChecklistEditorScreen';
 import { ChecklistsScreen } from '../../screens/admin/checklists/ChecklistsScreen';
 import { AdminScreen } from '../../screens/admin/home/AdminScreen';
@@ -10,5 +11,6 @@ export const adminSettingsScreens = (
     <Stack.Screen name="Checklists" component={ChecklistsScreen} />
     <Stack.Screen name="ChecklistEditor" component={ChecklistEditorScreen} />
     <Stack.Screen name="OperatorSettings" component={OperatorSettingsScreen} />
+    <Stack.Screen name="AuditLog" component={AuditLogScreen} />
   </Stack.Group>
 );

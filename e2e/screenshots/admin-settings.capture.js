@@ -1,0 +1,49 @@
+const { capture, test } = require('./capture');
+
+const NEW_OPERATOR_PROGRESS = {
+  hasVehicle: false,
+  hasPoweredVehicle: false,
+  hasDriver: false,
+  hasSignedInDriver: false,
+  hasOfficePhone: false,
+  hasInspection: false,
+};
+
+test('checklists, settings and the audit log', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('admin');
+  await phone.openTab('More');
+  await phone.tap(/^\W*Admin/);
+  await capture(phone, 'admin', 'People and fleet');
+
+  await phone.tap(/Operator settings/);
+  await capture(phone, 'admin-operator-settings', 'Business name');
+  await phone.tap('Back');
+
+  await phone.tap(/Audit log/);
+  await capture(phone, 'admin-audit-log', /2027, /);
+  await phone.tap('Defects');
+  await capture(phone, 'admin-audit-log-defects', /recorded the repair/);
+  await phone.tap('Back');
+
+  await phone.tap(/Checklists/);
+  await capture(phone, 'admin-checklists', 'Prime mover');
+  await phone.tap(/Rigid truck/);
+  await phone.tap('Add item');
+  await phone.fill('Name', 'Fire extinguisher');
+  await phone.fill('Guidance', 'Charged and in date');
+  await phone.fill('Common faults', 'Missing\nOut of date\nGauge in the red');
+  await capture(phone, 'admin-checklist-item', 'New item');
+  await phone.tap('Save item');
+  await capture(phone, 'admin-checklist-editor', 'Publish version');
+  await phone.tap('Reorder');
+  await capture(phone, 'admin-checklist-reorder', 'Done');
+});
+
+test('the set-up guide', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('admin');
+  await phone.page.route('**/operator/setup', (route) =>
+    route.fulfill({ json: NEW_OPERATOR_PROGRESS }),
+  );
+  await phone.restart();
+  await capture(phone, 'admin-setup-guide', 'No vehicles yet');
+});

@@ -1,0 +1,33 @@
+import * as ImagePicker from 'expo-image-picker';
+import { camera } from './camera';
+
+jest.mock('expo-image-picker');
+
+const URI = 'file:///cache/photo.jpg';
+
+describe.each([
+  ['takePhoto', 'launchCameraAsync'],
+  ['pickPhoto', 'launchImageLibraryAsync'],
+  ['recoverPhoto', 'getPendingResultAsync'],
+])('%s', (methodName, pickerFunctionName) => {
+  test('returns the image', async () => {
+    ImagePicker[pickerFunctionName].mockResolvedValue({ canceled: false, assets: [{ uri: URI }] });
+
+    expect(await camera[methodName]()).toEqual({ uri: URI });
+  });
+
+  test('returns null when the user cancels', async () => {
+    ImagePicker[pickerFunctionName].mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await camera[methodName]()).toBeNull();
+  });
+});
+
+test.each([null, { code: 'ERR_FAILED_TO_READ', message: 'Unreadable' }])(
+  'recovers no photo from the pending result %j',
+  async (result) => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue(result);
+
+    expect(await camera.recoverPhoto()).toBeNull();
+  },
+);

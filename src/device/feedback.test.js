@@ -1,0 +1,34 @@
+import * as Haptics from 'expo-haptics';
+import Toast from 'react-native-simple-toast';
+import { haptics, toast } from './feedback';
+
+jest.mock('expo-haptics');
+jest.mock('react-native-simple-toast', () => ({ LONG: 3.5, show: jest.fn() }));
+
+test.each([
+  ['tap', 'impactAsync', 'light'],
+  ['success', 'notificationAsync', 'success'],
+  ['warning', 'notificationAsync', 'warning'],
+])('%s plays its pattern', (methodName, hapticsFunctionName, expectedPattern) => {
+  Haptics[hapticsFunctionName].mockResolvedValue();
+
+  haptics[methodName]();
+
+  expect(Haptics[hapticsFunctionName]).toHaveBeenLastCalledWith(expectedPattern);
+});
+
+test('handles the rejection from a phone with no vibrator', () => {
+  const rejection = Promise.reject(new Error('Unavailable'));
+  jest.spyOn(rejection, 'catch');
+  Haptics.impactAsync.mockReturnValue(rejection);
+
+  haptics.tap();
+
+  expect(rejection.catch).toHaveBeenCalled();
+});
+
+test('shows a toast for the long duration', () => {
+  toast.show('Saved');
+
+  expect(Toast.show).toHaveBeenCalledWith('Saved', Toast.LONG);
+});
