@@ -6,18 +6,18 @@ jest.mock('expo-image-picker');
 const URI = 'file:///cache/photo.jpg';
 
 describe.each([
-  ['takePhoto', 'launchCameraAsync'],
-  ['pickPhoto', 'launchImageLibraryAsync'],
-  ['recoverPhoto', 'getPendingResultAsync'],
-])('%s', (methodName, pickerFunctionName) => {
+  ['takePhoto', ImagePicker.launchCameraAsync],
+  ['pickPhoto', ImagePicker.launchImageLibraryAsync],
+  ['recoverPhoto', ImagePicker.getPendingResultAsync],
+])('%s', (methodName, pickerFunction) => {
   test('returns the image', async () => {
-    ImagePicker[pickerFunctionName].mockResolvedValue({ canceled: false, assets: [{ uri: URI }] });
+    pickerFunction.mockResolvedValue({ canceled: false, assets: [{ uri: URI }] });
 
     expect(await camera[methodName]()).toEqual({ uri: URI });
   });
 
   test('returns null when the user cancels', async () => {
-    ImagePicker[pickerFunctionName].mockResolvedValue({ canceled: true, assets: null });
+    pickerFunction.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await camera[methodName]()).toBeNull();
   });

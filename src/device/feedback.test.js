@@ -6,15 +6,15 @@ jest.mock('expo-haptics');
 jest.mock('react-native-simple-toast', () => ({ LONG: 3.5, show: jest.fn() }));
 
 test.each([
-  ['tap', 'impactAsync', 'light'],
-  ['success', 'notificationAsync', 'success'],
-  ['warning', 'notificationAsync', 'warning'],
-])('%s plays its pattern', (methodName, hapticsFunctionName, expectedPattern) => {
-  Haptics[hapticsFunctionName].mockResolvedValue();
+  ['tap', Haptics.impactAsync, 'light'],
+  ['success', Haptics.notificationAsync, 'success'],
+  ['warning', Haptics.notificationAsync, 'warning'],
+])('%s plays its pattern', (methodName, hapticsFunction, expectedPattern) => {
+  hapticsFunction.mockResolvedValue();
 
   haptics[methodName]();
 
-  expect(Haptics[hapticsFunctionName]).toHaveBeenLastCalledWith(expectedPattern);
+  expect(hapticsFunction).toHaveBeenLastCalledWith(expectedPattern);
 });
 
 test('handles the rejection from a phone with no vibrator', () => {

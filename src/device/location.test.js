@@ -6,17 +6,17 @@ jest.mock('expo-location');
 const POSITION = { coords: { latitude: -33.8, longitude: 150.85, accuracy: 8 }, timestamp: 0 };
 
 describe.each([
-  ['getRecentPosition', 'getLastKnownPositionAsync'],
-  ['getCurrentPosition', 'getCurrentPositionAsync'],
-])('%s', (methodName, locationFunctionName) => {
+  ['getRecentPosition', Location.getLastKnownPositionAsync],
+  ['getCurrentPosition', Location.getCurrentPositionAsync],
+])('%s', (methodName, locationFunction) => {
   test('returns the coordinates', async () => {
-    Location[locationFunctionName].mockResolvedValue(POSITION);
+    locationFunction.mockResolvedValue(POSITION);
 
     expect(await location[methodName]()).toEqual({ lat: -33.8, lng: 150.85 });
   });
 
   test('returns null without permission', async () => {
-    Location[locationFunctionName].mockRejectedValue(new Error('Not authorized'));
+    locationFunction.mockRejectedValue(new Error('Not authorized'));
 
     expect(await location[methodName]()).toBeNull();
   });

@@ -24,7 +24,8 @@ const settingsSchema = z.object({
   officePhone: z
     .string()
     .trim()
-    .regex(/^(\+?([ ()-]*\d){6,})?$/, 'Enter a phone number, such as 02 5550 0142'),
+    .regex(/^(\+?([ ()-]*\d){6,})?$/, 'Enter a phone number, such as 02 5550 0142')
+    .transform((phoneNumber) => phoneNumber || null),
 });
 
 function SettingsForm({ operator, header, onSaved }) {
