@@ -4,6 +4,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { documents } from './documents';
 import { location } from './location';
 import { createNetwork } from './network';
+import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { photoFiles } from './photoFiles';
 import { toast } from './toast';
@@ -19,6 +20,7 @@ export function createPreviewDevice({ apiUrl }) {
     haptics: { tap: doNothing, success: doNothing, warning: doNothing },
     location,
     network: createNetwork(apiUrl),
+    notifications,
     permissions,
     photoFiles,
     secureStore: {

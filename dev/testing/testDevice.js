@@ -71,6 +71,11 @@ export function createTestDevice(api = {}) {
       getCurrentPosition: jest.fn(async () => null),
     },
     network: createTestNetwork(api),
+    notifications: {
+      needsExactAlarmSetting: false,
+      openExactAlarmSettings: jest.fn(async () => {}),
+      replaceSchedule: jest.fn(async () => {}),
+    },
     permissions: {
       getStatus: jest.fn(async () => 'granted'),
       request: jest.fn(async () => 'granted'),

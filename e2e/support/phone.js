@@ -125,6 +125,13 @@ class Phone {
     await this.page.mouse.up();
   }
 
+  /** Returns the local notifications that have been delivered, oldest first. */
+  listNotifications() {
+    return this.page.evaluate(() =>
+      JSON.parse(globalThis.localStorage.getItem('delivered-notifications') ?? '[]'),
+    );
+  }
+
   goOffline() {
     return this.context.setOffline(true);
   }

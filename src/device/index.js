@@ -5,6 +5,7 @@ import { documents } from './documents';
 import { haptics, toast } from './feedback';
 import { location } from './location';
 import { createNetwork } from './network';
+import { createNotifications } from './notifications';
 import { permissions } from './permissions';
 import { photoFiles } from './photoFiles';
 import { secureStore } from './secureStore';
@@ -20,6 +21,7 @@ export function createDevice() {
     haptics,
     location,
     network: createNetwork({ apiUrl: process.env.EXPO_PUBLIC_API_URL, isRelease: !__DEV__ }),
+    notifications: createNotifications(),
     permissions,
     photoFiles,
     secureStore,

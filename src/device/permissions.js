@@ -1,6 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
+import { getNotificationPermission, requestNotificationPermission } from './notifications';
 
 /** @typedef {'granted' | 'askable' | 'blocked'} PermissionStatus */
 
@@ -13,6 +14,7 @@ const PERMISSION_APIS = {
     get: Location.getForegroundPermissionsAsync,
     request: Location.requestForegroundPermissionsAsync,
   },
+  notifications: { get: getNotificationPermission, request: requestNotificationPermission },
 };
 
 /** @returns {PermissionStatus} */

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useRuntime } from '../context/AuthContext';
 import { MINUTE_MS } from '../utils/time';
 import { useIsForeground } from './useIsForeground';
@@ -8,27 +8,43 @@ export function useClock() {
   return useRuntime().clock;
 }
 
+/** Returns a function that calls a listener now, at each multiple of intervalMs and on correction. */
+function useSubscribeToTicks(intervalMs) {
+  const clock = useClock();
+  const isForeground = useIsForeground();
+
+  return useCallback(
+    (listener) => {
+      if (!isForeground) return () => {};
+      let timer;
+      function tick() {
+        clearTimeout(timer);
+        listener();
+        timer = setTimeout(tick, intervalMs - (clock.now() % intervalMs));
+      }
+      tick();
+      const unsubscribe = clock.subscribe(tick);
+      return () => {
+        clearTimeout(timer);
+        unsubscribe();
+      };
+    },
+    [clock, intervalMs, isForeground],
+  );
+}
+
 /** Returns the corrected time in epoch milliseconds, renewed at each multiple of intervalMs. */
 export function useNow(intervalMs = MINUTE_MS) {
   const clock = useClock();
-  const isForeground = useIsForeground();
+  const subscribe = useSubscribeToTicks(intervalMs);
   const [now, setNow] = useState(clock.now);
-
-  useEffect(() => {
-    if (!isForeground) return undefined;
-    let timer;
-    function tick() {
-      clearTimeout(timer);
-      setNow(clock.now());
-      timer = setTimeout(tick, intervalMs - (clock.now() % intervalMs));
-    }
-    tick();
-    const unsubscribe = clock.subscribe(tick);
-    return () => {
-      clearTimeout(timer);
-      unsubscribe();
-    };
-  }, [clock, intervalMs, isForeground]);
-
+  useEffect(() => subscribe(() => setNow(clock.now())), [clock, subscribe]);
   return now;
+}
+
+/** Returns select(now). It is checked each minute, and re-renders only when its JSON differs. */
+export function useClockSelector(select) {
+  const clock = useClock();
+  useSyncExternalStore(useSubscribeToTicks(MINUTE_MS), () => JSON.stringify(select(clock.now())));
+  return select(clock.now());
 }

@@ -1,7 +1,7 @@
 import { useUser } from '../context/AccountContext';
 import { checkPreTripGate, getAssignment } from '../domain/shift';
 import { OVERVIEW_RESOURCE } from '../sync/overviewResource';
-import { useNow } from './useClock';
+import { useClockSelector, useNow } from './useClock';
 import { useLocalValue } from './useLocalValue';
 import { useOfflineQuery } from './useOfflineQuery';
 
@@ -12,10 +12,16 @@ export function useDriverOverview() {
 }
 
 /** Returns the driver's current assignment and whether its pre-trip gate is open. */
-export function useAssignment(overview) {
+export function useAssignmentState(overview) {
   const { timeZone } = useUser();
   const [selection] = useLocalValue(VEHICLE_SELECTION_NAME);
-  const now = useNow();
-  const assignment = getAssignment({ overview, selection, now, timeZone });
-  return { assignment, gate: checkPreTripGate({ overview, assignment, now, timeZone }), now };
+  return useClockSelector((now) => {
+    const assignment = getAssignment({ overview, selection, now, timeZone });
+    return { assignment, gate: checkPreTripGate({ overview, assignment, now, timeZone }) };
+  });
+}
+
+/** Adds the time to useAssignmentState, so the caller re-renders every minute. */
+export function useAssignment(overview) {
+  return { ...useAssignmentState(overview), now: useNow() };
 }

@@ -8,6 +8,7 @@ export const PERMISSION_DETAILS = {
     icon: 'camera-outline',
     purpose: 'Photos of defects and deliveries',
     explainerTitle: 'Use the camera?',
+    blockedTitle: 'Camera is turned off',
     explainer: 'A photo shows the office exactly what you found. It stays with the record.',
   },
   location: {
@@ -15,7 +16,17 @@ export const PERMISSION_DETAILS = {
     icon: 'map-marker-outline',
     purpose: 'Where each record was signed',
     explainerTitle: 'Add your location?',
+    blockedTitle: 'Location is turned off',
     explainer: 'Haulbook notes where you sign each record. Everything still works without it.',
+  },
+  notifications: {
+    label: 'Notifications',
+    icon: 'bell-outline',
+    purpose: 'Rest alerts while the phone is locked',
+    explainerTitle: 'Sound rest alerts?',
+    blockedTitle: 'Notifications are turned off',
+    explainer:
+      'Your phone sounds 30 minutes before a rest is due and again when it is due, even when locked or out of signal.',
   },
 };
 
@@ -42,11 +53,11 @@ export function useRequestPermission() {
     const status = await permissions.getStatus(name);
     if (status === 'granted') return true;
 
-    const { icon, label, explainer, explainerTitle } = PERMISSION_DETAILS[name];
+    const { icon, blockedTitle, explainer, explainerTitle } = PERMISSION_DETAILS[name];
     const isBlocked = status === 'blocked';
     const isAccepted = await confirm({
       icon,
-      title: isBlocked ? `${label} is turned off` : explainerTitle,
+      title: isBlocked ? blockedTitle : explainerTitle,
       message: isBlocked ? `${explainer} You can turn it on in your phone’s settings.` : explainer,
       confirmLabel: isBlocked ? 'Open settings' : 'Continue',
       cancelLabel: 'Not now',

@@ -1,5 +1,6 @@
 import { FatigueProvider } from '../hooks/useFatigue';
 import { DiaryScreen } from '../screens/driver/diary/DiaryScreen';
+import { FatigueAlertFrame } from '../screens/driver/fatigue/FatigueAlertFrame';
 import { HomeScreen } from '../screens/driver/home/HomeScreen';
 import { InspectScreen } from '../screens/driver/inspection/InspectScreen';
 import { DriverMoreScreen } from '../screens/driver/more/DriverMoreScreen';
@@ -42,7 +43,7 @@ function DriverTabs() {
 
 export function DriverNavigator() {
   return (
-    <FatigueProvider>
+    <FatigueProvider><FatigueAlertFrame>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={DriverTabs} />
         {driverInspectionScreens}
@@ -51,6 +52,6 @@ export function DriverNavigator() {
         {accountScreens}
         {commonScreens}
       </Stack.Navigator>
-    </FatigueProvider>
+    </FatigueAlertFrame></FatigueProvider>
   );
 }

@@ -4,29 +4,25 @@ import { CombinationPlates } from '../../../components/CombinationPlates';
 import { Banner, Button, Card, Row, Stack, Text } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { findLatestInspection, isDailyPreTripDue } from '../../../domain/shift';
-import { isOutOfService } from '../../../domain/vehicle';
-import { formatList, formatRelativeTime, formatTime, joinDetails } from '../../../utils/format';
+import { useClockSelector } from '../../../hooks/useClock';
+import { formatRelativeTime, formatTime, joinDetails } from '../../../utils/format';
 import { useOpenInspection } from '../inspection/useOpenInspection';
 import { VehicleStatusAge } from './VehicleStatusAge';
 
-export function ActiveShiftCard({ overview, assignment, now }) {
+export function ActiveShiftCard({ overview, assignment }) {
   const navigation = useNavigation();
   const { timeZone } = useUser();
   const openInspection = useOpenInspection({ overview, assignment });
   const { shift, vehicles } = assignment;
   const preTrip = findLatestInspection(overview, { vehicleId: shift.vehicleId, kind: 'pre' });
-  const outOfServiceRegos = vehicles.filter(isOutOfService).map((vehicle) => vehicle.rego);
+  const { isPreTripDue, startTime } = useClockSelector((now) => ({
+    isPreTripDue: isDailyPreTripDue({ overview, shift, now, timeZone }),
+    startTime: formatRelativeTime(shift.startedAt, now, timeZone),
+  }));
 
   return (
     <>
-      {outOfServiceRegos.length > 0 ? (
-        <Banner
-          tone="danger"
-          icon="alert-octagon-outline"
-          message={`Do not drive ${formatList(outOfServiceRegos)}: out of service. Stop somewhere safe and call the office.`}
-        />
-      ) : null}
-      {isDailyPreTripDue({ overview, shift, now, timeZone }) ? (
+      {isPreTripDue ? (
         <Banner
           tone="warning"
           icon="clipboard-check-outline"
@@ -39,7 +35,7 @@ export function ActiveShiftCard({ overview, assignment, now }) {
           <CombinationPlates vehicles={vehicles} />
           <Text variant="meta" color="secondary">
             {joinDetails(
-              `Shift started: ${formatRelativeTime(shift.startedAt, now, timeZone)}`,
+              `Shift started: ${startTime}`,
               preTrip && `Pre-trip signed ${formatTime(preTrip.signedAt, timeZone)}`,
             )}
           </Text>

@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Pill, Row, Text } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
+import { useNow } from '../../../hooks/useClock';
+import { useFatigue } from '../../../hooks/useFatigue';
+import { getDutyStatusBadge } from '../../../utils/fatigueLabels';
 import { formatTimeRange, formatWeekday, joinDetails } from '../../../utils/format';
 import { getWallClock } from '../../../utils/time';
 
@@ -9,9 +12,10 @@ function getSalutation(timeOfDay) {
   return timeOfDay < '17:00' ? 'Afternoon' : 'Evening';
 }
 
-export function Greeting({ assignment, now }) {
+export function Greeting({ shift }) {
   const { name, timeZone } = useUser();
-  const { isActive, shift } = assignment;
+  const now = useNow();
+  const fatigue = useFatigue();
   const [firstName] = name.split(' ');
   const { dayKey, timeOfDay } = getWallClock(now, timeZone);
   const plannedTimes =
@@ -25,7 +29,7 @@ export function Greeting({ assignment, now }) {
           {joinDetails(formatWeekday(dayKey), plannedTimes && `Shift ${plannedTimes}`)}
         </Text>
       </View>
-      <Pill label={isActive ? 'On duty' : 'Off'} tone={isActive ? 'success' : 'neutral'} />
+      <Pill {...getDutyStatusBadge({ activity: fatigue?.activity, isOnShift: false })} />
     </Row>
   );
 }

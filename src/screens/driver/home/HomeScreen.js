@@ -3,13 +3,17 @@ import { SyncStatusPill } from '../../../components/SyncStatusPill';
 import { Header, QueryState, Screen, Skeleton, Stack } from '../../../components/ui';
 import { isDraftFor } from '../../../domain/inspectionDraft';
 import { getInspectionTarget } from '../../../domain/shift';
-import { useAssignment, useDriverOverview } from '../../../hooks/useDriverOverview';
+import { useAssignmentState, useDriverOverview } from '../../../hooks/useDriverOverview';
 import { useInspectionDraft } from '../../../hooks/useInspectionDraft';
+import { DutyPanel } from '../fatigue/DutyPanel';
+import { RestRequiredNotice } from '../fatigue/FatigueNotices';
+import { NotificationNotice } from '../fatigue/NotificationNotice';
 import { DraftCard } from '../inspection/DraftCard';
 import { ActiveShiftCard } from './ActiveShiftCard';
 import { DriverAlerts } from './DriverAlerts';
 import { Greeting } from './Greeting';
 import { NoShiftCard } from './NoShiftCard';
+import { OutOfServiceNotice } from './OutOfServiceNotice';
 import { PreTripGateCard } from './PreTripGateCard';
 import { Shortcuts } from './Shortcuts';
 
@@ -24,7 +28,7 @@ function HomeSkeleton() {
 }
 
 function HomeContent({ overview }) {
-  const { assignment, gate, now } = useAssignment(overview);
+  const { assignment, gate } = useAssignmentState(overview);
   const [draft] = useInspectionDraft();
   const { isActive, swap, vehicles } = assignment;
   const isAtGate = Boolean(swap) || (!isActive && vehicles.length > 0);
@@ -37,7 +41,9 @@ function HomeContent({ overview }) {
 
   return (
     <>
-      <Greeting assignment={assignment} now={now} />
+      {isActive && !swap ? <OutOfServiceNotice vehicles={vehicles} /> : null}
+      {isActive ? <DutyPanel isOnShift /> : <Greeting shift={assignment.shift} />}
+      {isActive ? null : <RestRequiredNotice />}
       {draft && !isGateDraft ? <DraftCard draft={draft} /> : null}
       {isAtGate ? (
         <PreTripGateCard
@@ -48,9 +54,11 @@ function HomeContent({ overview }) {
         />
       ) : null}
       {isActive && !swap ? (
-        <ActiveShiftCard overview={overview} assignment={assignment} now={now} />
+        <ActiveShiftCard overview={overview} assignment={assignment} />
       ) : null}
       {vehicles.length === 0 ? <NoShiftCard overview={overview} assignment={assignment} /> : null}
+      {isActive ? null : <DutyPanel isOnShift={false} />}
+      <NotificationNotice />
       <Shortcuts />
       <DriverAlerts alerts={overview.alerts} />
     </>

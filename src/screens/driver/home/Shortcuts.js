@@ -10,6 +10,7 @@ export function Shortcuts() {
         label="Inspection"
         onPress={() => navigation.navigate('Inspect')}
       />
+      <ActionTile icon="timer-outline" label="Diary" onPress={() => navigation.navigate('Diary')} />
       <ActionTile
         icon="car-wrench"
         label="Defect"

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Avatar, Pill, Row, Stack, Text, Touchable } from '../../../components/ui';
 import { spacing } from '../../../theme/tokens';
+import { UNCHANGED_DIARY_TITLE } from '../../../utils/fatigueAlerts';
 import { getDutyStatusBadge } from '../../../utils/fatigueLabels';
 import { joinDetails } from '../../../utils/format';
 import { describeDriverFatigue, describeLastSync } from './describeDriverFatigue';
@@ -22,7 +23,7 @@ export function DriverFatigueRow({ summary, now, onPress }) {
         <Text variant="meta" color="secondary">
           {joinDetails(
             rule,
-            state?.isDiaryUnchanged && 'No diary change for 14 h',
+            state?.isDiaryUnchanged && UNCHANGED_DIARY_TITLE,
             describeLastSync(summary, now),
           )}
         </Text>

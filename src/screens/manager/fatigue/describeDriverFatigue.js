@@ -1,5 +1,6 @@
 import { getMinutesUntil } from '../../../domain/fatigue/driverFatigue';
 import { WARNING_MINUTES } from '../../../domain/fatigue/rules';
+import { formatRestDueTitle } from '../../../utils/fatigueAlerts';
 import { formatDueTime, RULE_NAMES } from '../../../utils/fatigueLabels';
 import { formatAge, formatMinutes } from '../../../utils/format';
 import { toEpochMs } from '../../../utils/time';
@@ -15,7 +16,7 @@ export function describeDriverFatigue({ state, timeZone }, now) {
     }
     if (minutes === 0) return { headline: 'Rest due now', tone: 'danger', rule };
     const tone = minutes <= WARNING_MINUTES ? 'warning' : 'primary';
-    return { headline: `Rest due in ${formatMinutes(minutes)}`, tone, rule };
+    return { headline: formatRestDueTitle(minutes), tone, rule };
   }
   if (state.workAllowedAt && toEpochMs(state.workAllowedAt) > now) {
     const time = formatDueTime(state.workAllowedAt, now, timeZone);

@@ -1,0 +1,23 @@
+import { toast } from './toast';
+
+const DELIVERED_KEY = 'delivered-notifications';
+
+let timers = [];
+
+function deliver({ title, body }) {
+  if (localStorage.getItem('permission/notifications') !== 'granted') return;
+  const delivered = JSON.parse(localStorage.getItem(DELIVERED_KEY) ?? '[]');
+  localStorage.setItem(DELIVERED_KEY, JSON.stringify([...delivered, { title, body }]));
+  toast.show(`Notification: ${title}`);
+}
+
+/** Delivers while the page is open, as a toast and to localStorage for end-to-end tests. */
+export const notifications = {
+  needsExactAlarmSetting: false,
+  openExactAlarmSettings: async () => toast.show('On a phone, this opens Settings'),
+
+  async replaceSchedule(schedule) {
+    timers.forEach(clearTimeout);
+    timers = schedule.map((each) => setTimeout(() => deliver(each), each.fireAt - Date.now()));
+  },
+};
