@@ -25,7 +25,12 @@ test('schedules a time-sensitive notification with sound', async () => {
 
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'warn',
-    content: { title: 'Rest due', body: 'By 1 pm', sound: true, interruptionLevel: 'timeSensitive' },
+    content: {
+      title: 'Rest due',
+      body: 'By 1 pm',
+      sound: true,
+      interruptionLevel: 'timeSensitive',
+    },
     trigger: { type: 'date', date: WARNING.fireAt, channelId: 'fatigue-alerts' },
   });
 });

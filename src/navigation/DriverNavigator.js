@@ -43,15 +43,17 @@ function DriverTabs() {
 
 export function DriverNavigator() {
   return (
-    <FatigueProvider><FatigueAlertFrame>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="Tabs" component={DriverTabs} />
-        {driverInspectionScreens}
-        {driverDiaryScreens}
-        {diaryViewScreens}
-        {accountScreens}
-        {commonScreens}
-      </Stack.Navigator>
-    </FatigueAlertFrame></FatigueProvider>
+    <FatigueProvider>
+      <FatigueAlertFrame>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="Tabs" component={DriverTabs} />
+          {driverInspectionScreens}
+          {driverDiaryScreens}
+          {diaryViewScreens}
+          {accountScreens}
+          {commonScreens}
+        </Stack.Navigator>
+      </FatigueAlertFrame>
+    </FatigueProvider>
   );
 }

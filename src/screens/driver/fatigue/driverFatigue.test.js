@@ -1,9 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { NOW } from '../../../../dev/testing/builders';
-import {
-  buildDiaryOfChanges,
-  renderDriverOnShift,
-} from '../../../../dev/testing/fatigueBuilders';
+import { buildDiaryOfChanges, renderDriverOnShift } from '../../../../dev/testing/fatigueBuilders';
 import { buildRefusal } from '../../../../dev/testing/fakeApi';
 import { press } from '../../../../dev/testing/renderApp';
 import { renderDriverApp } from '../../../../dev/testing/renderDriverApp';

@@ -53,9 +53,7 @@ function HomeContent({ overview }) {
           hasDraft={isGateDraft}
         />
       ) : null}
-      {isActive && !swap ? (
-        <ActiveShiftCard overview={overview} assignment={assignment} />
-      ) : null}
+      {isActive && !swap ? <ActiveShiftCard overview={overview} assignment={assignment} /> : null}
       {vehicles.length === 0 ? <NoShiftCard overview={overview} assignment={assignment} /> : null}
       {isActive ? null : <DutyPanel isOnShift={false} />}
       <NotificationNotice />
