@@ -18,9 +18,10 @@ const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(dura
 const findCountdown = (name) => screen.findByRole('timer', { name });
 const getSchedule = (device) => device.notifications.replaceSchedule.mock.lastCall[0];
 
-function changeActivity(account, activity) {
+async function changeActivityOffline({ account, setConnected }, activity) {
+  await setConnected(false);
   const payload = { id: createId(), activity, start: toIsoString(Date.now()) };
-  return act(() => account.submit({ table: 'diary_entries', payload, summary: activity }));
+  await act(() => account.submit({ table: 'diary_entries', payload, summary: activity }));
 }
 
 describe('countdown', () => {
@@ -59,11 +60,11 @@ describe('countdown', () => {
   });
 
   test('follows a change made between two ticks', async () => {
-    const { account } = await renderDriverOnShift([['rest', -600]]);
+    const app = await renderDriverOnShift([['rest', -600]]);
     await screen.findByText('You can work now');
     await advanceTime(20 * SECOND_MS);
 
-    await changeActivity(account, 'drive');
+    await changeActivityOffline(app, 'drive');
 
     expect(screen.getByText('Rest by 11:15 am')).toBeOnTheScreen();
   });
@@ -195,17 +196,17 @@ describe('notifications', () => {
   });
 
   test('are cancelled by a rest', async () => {
-    const { account, device } = await renderDriving();
+    const app = await renderDriving();
 
-    await changeActivity(account, 'rest');
+    await changeActivityOffline(app, 'rest');
 
-    expect(getSchedule(device)).toEqual([]);
+    expect(getSchedule(app.device)).toEqual([]);
   });
 
   test('are cancelled when the sign-in is revoked', async () => {
     const { api, device, emitChange } = await renderDriving();
     api.refuse('GET /diary', 401, 'token_expired');
-    api.refuse('POST /auth/refresh', 401, 'sign_in_expired');
+    api.refuse('POST /auth/refresh', 401, 'session_expired');
 
     await emitChange(['diary']);
 
