@@ -1,3 +1,5 @@
+import { useEffect, useRef } from 'react';
+import { useDevice } from '../context/DeviceContext';
 import { getAlertCounts, getRejectedItem, listAlerts, setAlertStatus } from '../services/alerts';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
@@ -9,6 +11,21 @@ export function useAlertCounts() {
 
 export function useOpenAlertCount() {
   return useAlertCounts()?.open ?? 0;
+}
+
+/** Vibrates and shows a toast when the number of unacknowledged critical alerts rises. */
+export function useAnnounceCriticalAlerts() {
+  const { haptics, toast } = useDevice();
+  const criticalCount = useAlertCounts()?.critical;
+  const previousCountRef = useRef(criticalCount);
+
+  useEffect(() => {
+    if (previousCountRef.current !== undefined && criticalCount > previousCountRef.current) {
+      haptics.warning();
+      toast.show('New critical alert');
+    }
+    previousCountRef.current = criticalCount;
+  }, [criticalCount, haptics, toast]);
 }
 
 export function useAlertList(filters) {

@@ -4,4 +4,5 @@ export const INSPECTIONS_MESSAGES = {
   checklist_mismatch: 'The office could not match this record to its checklist.',
   combination_invalid: 'A shift needs one truck, with up to three trailers.',
   shift_not_started: 'The office has no start for this shift.',
+  shift_not_active: 'This shift is no longer under way.',
 };

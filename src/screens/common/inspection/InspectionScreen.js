@@ -1,3 +1,4 @@
+import { DriverContactCard } from '../../../components/DriverContactCard';
 import { InspectionRow } from '../../../components/InspectionRow';
 import { SignatureImage } from '../../../components/signature';
 import {
@@ -15,6 +16,7 @@ import {
   Stack,
   Text,
 } from '../../../components/ui';
+import { VehicleLinkRow } from '../../../components/VehicleLinkRow';
 import { useUser } from '../../../context/AccountContext';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { useInspection, useShareInspection } from '../../../hooks/useInspections';
@@ -125,6 +127,15 @@ function InspectionDetails({ inspection }) {
           <DetailRow label="Checklist" value={`Version ${inspection.checklistVersion}`} />
         </ListCard>
       </Section>
+
+      {role === 'driver' ? null : (
+        <Section title="Driver and vehicle" isCompact>
+          <DriverContactCard driver={driver} />
+          <ListCard>
+            <VehicleLinkRow vehicle={inspection.vehicle} />
+          </ListCard>
+        </Section>
+      )}
     </>
   );
 }

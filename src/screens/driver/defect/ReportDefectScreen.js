@@ -1,62 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { z } from 'zod';
-import { DefectFields } from '../../../components/DefectFields';
-import { SignaturePad } from '../../../components/signature';
-import {
-  Banner,
-  Button,
-  Chip,
-  ChipGroup,
-  FieldError,
-  Header,
-  Screen,
-  SelectField,
-  Stack,
-  Text,
-} from '../../../components/ui';
-import { useUser } from '../../../context/AccountContext';
-import { OTHER_ITEM } from '../../../domain/defect';
-import { defectSchema, signatureSchema } from '../../../domain/validation';
-import { useDefectReportDraft, useSubmitDefectReport } from '../../../hooks/useDefectReport';
-import { useDraftValidation } from '../../../hooks/useDraftValidation';
+import { DefectReportForm } from '../../../components/DefectReportForm';
+import { Header, SelectField } from '../../../components/ui';
+import { useDefectReportDraft } from '../../../hooks/useDefectReport';
 import { useAssignment } from '../../../hooks/useDriverOverview';
-import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { joinDetails } from '../../../utils/format';
 import { describeVehicle } from '../../../utils/labels';
 import { OverviewLoader } from '../OverviewLoader';
 
-const reportSchema = defectSchema.extend({
-  vehicle: z.custom(Boolean, 'Choose the vehicle'),
-  item: z.custom(Boolean, 'Choose the part'),
-  signature: signatureSchema,
-});
-
 function ReportDefect({ overview }) {
   const navigation = useNavigation();
-  const { name } = useUser();
   const { vehicles: ownVehicles } = useAssignment(overview).assignment;
-  const { draft, updateDraft, clearDraft } = useDefectReportDraft();
-  const submitDefectReport = useSubmitDefectReport();
-  const runWithErrorDialog = useRunWithErrorDialog();
+  const draftState = useDefectReportDraft();
+  const { draft, updateDraft } = draftState;
 
   const vehicles = [...new Set([...ownVehicles, ...overview.vehicles])];
   const vehicle = vehicles.find(({ id }) => id === draft.vehicleId) ?? ownVehicles[0] ?? null;
-  const checklist = overview.checklists.find(({ vehicleType }) => vehicleType === vehicle?.type);
-  const items = [...(checklist?.items ?? []), OTHER_ITEM];
-  const item = items.find(({ code }) => code === draft.itemCode) ?? null;
-  const { errors, validate } = useDraftValidation(reportSchema, { ...draft, vehicle, item });
-
-  async function handleSign() {
-    const report = validate();
-    if (!report) return;
-    const submit = () => submitDefectReport({ id: draft.id, ...report });
-    if (!(await runWithErrorDialog('Defect not saved', submit))) return;
-    navigation.replace('DefectReportResult', { reportId: draft.id });
-    await clearDraft();
-  }
 
   return (
-    <Screen
+    <DefectReportForm
       header={
         <Header
           title="Report a defect"
@@ -64,59 +25,24 @@ function ReportDefect({ overview }) {
           onBack={navigation.goBack}
         />
       }
-      footer={
-        <>
-          <FieldError message={Object.values(errors)[0]} />
-          <Button label="Sign and report" icon="draw" onPress={handleSign} />
-        </>
-      }
-    >
-      <SelectField
-        label="Vehicle"
-        placeholder="Choose a vehicle"
-        value={vehicle?.id ?? null}
-        options={vehicles.map((option) => ({
-          value: option.id,
-          label: joinDetails(option.rego, describeVehicle(option)),
-        }))}
-        onChange={(vehicleId) => updateDraft(() => ({ vehicleId }))}
-        error={errors.vehicle}
-      />
-      <Stack gap="xs">
-        <Text variant="bodyStrong">Which part?</Text>
-        <ChipGroup>
-          {items.map(({ code, label }) => (
-            <Chip
-              key={code}
-              label={label}
-              isSelected={code === item?.code}
-              onPress={() => updateDraft(() => ({ itemCode: code }))}
-            />
-          ))}
-        </ChipGroup>
-        <FieldError message={errors.item} />
-      </Stack>
-      <DefectFields
-        fieldId="defect-report"
-        commonFaults={item?.commonFaults ?? []}
-        defect={draft}
-        errors={errors}
-        onChange={updateDraft}
-      />
-      {vehicle && draft.severity === 'major' ? (
-        <Banner
-          tone="danger"
-          icon="alert-octagon-outline"
-          message={`Signing takes ${vehicle.rego} out of service and alerts your managers.`}
+      vehicle={vehicle}
+      checklist={overview.checklists.find(({ vehicleType }) => vehicleType === vehicle?.type)}
+      draftState={draftState}
+      renderVehicleField={(error) => (
+        <SelectField
+          label="Vehicle"
+          placeholder="Choose a vehicle"
+          value={vehicle?.id ?? null}
+          options={vehicles.map((option) => ({
+            value: option.id,
+            label: joinDetails(option.rego, describeVehicle(option)),
+          }))}
+          onChange={(vehicleId) => updateDraft(() => ({ vehicleId }))}
+          error={error}
         />
-      ) : null}
-      <SignaturePad
-        value={draft.signature}
-        onChange={(signature) => updateDraft(() => ({ signature }))}
-        caption={name}
-        error={errors.signature}
-      />
-    </Screen>
+      )}
+      onSubmitted={(reportId) => navigation.replace('DefectReportResult', { reportId })}
+    />
   );
 }
 

@@ -18,6 +18,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
+import { useAnnounceCriticalAlerts } from '../../../hooks/useAlerts';
 import { useToday } from '../../../hooks/useToday';
 import { formatWeekday, joinDetails } from '../../../utils/format';
 import { SetupGuide } from '../../admin/setup/SetupGuide';
@@ -83,6 +84,8 @@ function LatestInspections({ inspections }) {
 export function TodayScreen({ navigation }) {
   const { operatorName } = useUser();
   const query = useToday();
+  // The first tab stays mounted, so this covers every manager screen.
+  useAnnounceCriticalAlerts();
   const skeleton = (
     <>
       <Skeleton height={SUMMARY_HEIGHT} />

@@ -1,0 +1,102 @@
+const { randomUUID } = require('node:crypto');
+const { startShift } = require('../support/inspectionSteps');
+const { capture, test } = require('./capture');
+
+test('today and a major defect', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await capture(phone, 'manager-today', 'To act on');
+  await phone.tap(/^View: \d+ pre-trips missing/);
+  await capture(phone, 'manager-missing-pre-trips', / · due /);
+  await phone.restart();
+  await phone.tap('Review: XK90PS out of service');
+  await capture(phone, 'manager-defect', 'Waiting for repair');
+  await phone.tap('Open inspection');
+  await capture(phone, 'manager-inspection', 'Open defect');
+  await phone.tap('Back');
+  await phone.tap(/^No repair needed/);
+  await capture(phone, 'manager-no-repair-needed', 'Why is no repair needed?');
+  await phone.tap('Back');
+  await phone.tap(/^Tomorrow/);
+  await capture(phone, 'manager-shift-planned', 'No pre-trip yet');
+  await phone.tap('Back');
+  await phone.tap('Record repair');
+  await phone.fill('Repaired by', 'Eastern Creek workshop');
+  await phone.fill('Work done', 'Replaced the brake hose and tested for leaks');
+  await phone.fill('Cost (optional)', '385.00');
+  await capture(phone, 'manager-record-repair', 'Work done');
+});
+
+test('alerts', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await phone.openTab('Alerts');
+  await capture(phone, 'manager-alerts', 'Acknowledge');
+  await phone.tap('Resolve');
+  await capture(phone, 'manager-resolve-alert', 'Resolve this alert?');
+  await phone.tap('Cancel');
+  await phone.tap('Type');
+  await capture(phone, 'manager-alert-filter', 'Records');
+});
+
+test('inspections', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await phone.tap('See all');
+  await capture(phone, 'manager-inspections', /Pre-trip · /);
+  await phone.tap('Dates');
+  await capture(phone, 'manager-inspection-dates', 'Last 7 days');
+});
+
+test('defects', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await phone.openTab('More');
+  await phone.tap('Defects');
+  await capture(phone, 'manager-defects', 'Needs repair');
+  await phone.tap(/^XV19RD/);
+  await phone.getText('Sealed the lens').scrollIntoViewIfNeeded();
+  await capture(phone, 'manager-defect-history', 'Sealed the lens');
+  await phone.tap(/^Defer the repair/);
+  await capture(phone, 'manager-defer-defect', 'Why can it wait?');
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await phone.tap('Raise a defect');
+  await phone.tap(/^XB18RD/);
+  await phone.tap('Tyres');
+  await phone.tap(/^Major/, 'radio');
+  await phone.fill('What is wrong?', 'Tyre fitter found a cut in the sidewall');
+  await capture(phone, 'manager-raise-defect', 'Which part?');
+  await phone.goOffline();
+  await phone.drawSignature();
+  await phone.tap('Sign and report');
+  await capture(phone, 'manager-defect-raised', 'Defect raised');
+});
+
+test('a rejected record and an active shift', async ({ server, openDemoPhone }) => {
+  const { users, vehicles } = await server.createFleet({ shifts: [{ driver: 'mia' }] });
+  const driverPhone = await openDemoPhone();
+  await driverPhone.signIn(users.mia);
+  await startShift(driverPhone);
+  const requestAsMia = await server.connectAs(users.mia);
+  const id = randomUUID();
+  const payload = {
+    id,
+    vehicleId: vehicles.rigid.id,
+    itemCode: 'lights',
+    severity: 'minor',
+    note: 'Left indicator not working',
+    reportedAt: new Date(await server.getTime()).toISOString(),
+  };
+  await requestAsMia('POST', '/sync', { items: [{ id, table: 'defect_reports', payload }] });
+  const phone = await openDemoPhone();
+  await phone.signIn(users.manager);
+  await phone.openTab('Alerts');
+  await phone.tap(/was not accepted/);
+  await capture(phone, 'manager-rejected-record', 'What was sent');
+  await phone.tap('Back');
+
+  const report = { ...payload, id: randomUUID(), severity: 'major', note: 'No brake lights' };
+  const requestAsManager = await server.connectAs(users.manager);
+  await requestAsManager('POST', '/defects', report);
+  await phone.tap(/^(Stop using XB18RD|XB18RD used)/);
+  await capture(phone, 'manager-shift', 'Actual');
+  await phone.tap('Close shift');
+  await capture(phone, 'manager-close-shift', 'Close this shift?');
+});

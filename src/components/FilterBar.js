@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../theme/tokens';
+import { Chip, RadioCard, Sheet, Stack } from './ui';
+
+/** One line of filter chips, which scrolls to the edges of the screen. */
+export function FilterBar({ children }) {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+      style={styles.bar}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A chip that opens a chooser while selectedLabel is empty, and otherwise clears the filter. */
+export function ClearableFilter({ label, selectedLabel, onOpen, onClear }) {
+  if (selectedLabel)
+    return <Chip isSelected icon="close" label={selectedLabel} onPress={onClear} />;
+  return <Chip icon="chevron-down" label={label} onPress={onOpen} />;
+}
+
+/** A filter with a few options, each {value, label, icon?}. value is undefined when it is off. */
+export function OptionFilter({ label, options, value, onChange }) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectOption(option) {
+    setIsOpen(false);
+    onChange(option.value);
+  }
+
+  return (
+    <>
+      <ClearableFilter
+        label={label}
+        selectedLabel={options.find((option) => option.value === value)?.label}
+        onOpen={() => setIsOpen(true)}
+        onClear={() => onChange(undefined)}
+      />
+      <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
+        <Stack gap="sm" role="radiogroup" aria-label={label}>
+          {options.map((option) => (
+            <RadioCard
+              key={option.value}
+              icon={option.icon}
+              title={option.label}
+              onPress={() => selectOption(option)}
+            />
+          ))}
+        </Stack>
+      </Sheet>
+    </>
+  );
+}
+
+/** Turns a map of badges from utils/labels.js into an OptionFilter's options. */
+export function buildFilterOptions(badgesByValue) {
+  return Object.entries(badgesByValue).map(([value, badge]) => ({ ...badge, value }));
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,167 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import {
+  Button,
+  Header,
+  ListCard,
+  ListRow,
+  Pill,
+  QueryState,
+  Screen,
+  Section,
+} from '../../../components/ui';
+import { VehicleLinkRow } from '../../../components/VehicleLinkRow';
+import { useUser } from '../../../context/AccountContext';
+import { isUnresolved } from '../../../domain/defect';
+import { useNow } from '../../../hooks/useClock';
+import { useDefect } from '../../../hooks/useDefects';
+import { formatRelativeTime, joinDetails } from '../../../utils/format';
+import {
+  DEFECT_SEVERITY_BADGES,
+  describeVehicle,
+  getChecklistItemIcon,
+} from '../../../utils/labels';
+import { DefectEventRow } from './DefectEventRow';
+import { getDefectTitle } from './defectLabels';
+import { DefectStatusBanner } from './DefectStatusBanner';
+import { EvidenceCard } from './EvidenceCard';
+import { SignOffSteps } from './SignOffSteps';
+
+const COLLAPSED_SHIFT_COUNT = 3;
+
+function getDecisionParams(defect) {
+  return { defectId: defect.id, seenReportCount: defect.reportCount };
+}
+
+function OtherDecisions({ defect }) {
+  const navigation = useNavigation();
+  const params = getDecisionParams(defect);
+  return (
+    <ListCard>
+      {defect.severity === 'minor' ? (
+        <ListRow
+          icon="calendar-clock-outline"
+          title={defect.status === 'deferred' ? 'Change the date' : 'Defer the repair'}
+          subtitle="Keep it working until a set date"
+          onPress={() => navigation.navigate('DeferDefect', params)}
+        />
+      ) : null}
+      <ListRow
+        icon="magnify"
+        title="No repair needed"
+        subtitle="Checked, and nothing is wrong"
+        onPress={() => navigation.navigate('NoRepairNeeded', params)}
+      />
+    </ListCard>
+  );
+}
+
+function AffectedShifts({ shifts }) {
+  const navigation = useNavigation();
+  const { timeZone } = useUser();
+  const now = useNow();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownShifts = isExpanded ? shifts : shifts.slice(0, COLLAPSED_SHIFT_COUNT);
+  const showAll = { label: `Show all ${shifts.length}`, onPress: () => setIsExpanded(true) };
+
+  return (
+    <Section
+      title="Shifts affected"
+      isCompact
+      action={shownShifts.length < shifts.length ? showAll : null}
+    >
+      <ListCard>
+        {shownShifts.map(({ driver, id, plannedStart }) => (
+          <ListRow
+            key={id}
+            icon="calendar-blank-outline"
+            tone="warning"
+            title={formatRelativeTime(plannedStart, now, timeZone)}
+            subtitle={driver.name}
+            onPress={() => navigation.navigate('Shift', { shiftId: id })}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function OtherMajorDefects({ defects }) {
+  const navigation = useNavigation();
+  return (
+    <Section title="Other major defects" isCompact>
+      <ListCard>
+        {defects.map((other) => (
+          <ListRow
+            key={other.id}
+            icon={getChecklistItemIcon(other.itemCode)}
+            tone="danger"
+            title={getDefectTitle(other)}
+            subtitle={other.note}
+            onPress={() => navigation.push('Defect', { defectId: other.id })}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function DefectDetails({ defect }) {
+  const { affectedShifts, events, otherMajorDefects } = defect;
+  return (
+    <>
+      <DefectStatusBanner defect={defect} />
+      <EvidenceCard defect={defect} />
+      <Section title="Sign-off" isCompact>
+        <SignOffSteps defect={defect} />
+      </Section>
+      {otherMajorDefects.length > 0 ? <OtherMajorDefects defects={otherMajorDefects} /> : null}
+      {affectedShifts.length > 0 ? <AffectedShifts shifts={affectedShifts} /> : null}
+      {isUnresolved(defect) ? (
+        <Section title="Instead of a repair" isCompact>
+          <OtherDecisions defect={defect} />
+        </Section>
+      ) : null}
+      <Section title="History" isCompact>
+        <ListCard>
+          {events.map((event) => (
+            <DefectEventRow key={event.id} event={event} />
+          ))}
+        </ListCard>
+      </Section>
+      <ListCard>
+        <VehicleLinkRow vehicle={defect.vehicle} />
+      </ListCard>
+    </>
+  );
+}
+
+export function DefectScreen({ navigation, route }) {
+  const query = useDefect(route.params.defectId);
+  const defect = query.data;
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={defect ? getDefectTitle(defect) : 'Defect'}
+          subtitle={defect && joinDetails(defect.vehicle.rego, describeVehicle(defect.vehicle))}
+          trailing={defect && <Pill {...DEFECT_SEVERITY_BADGES[defect.severity]} />}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        defect && isUnresolved(defect) ? (
+          <Button
+            label="Record repair"
+            icon="wrench-outline"
+            onPress={() => navigation.navigate('RecordRepair', getDecisionParams(defect))}
+          />
+        ) : null
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>{() => <DefectDetails defect={defect} />}</QueryState>
+    </Screen>
+  );
+}
