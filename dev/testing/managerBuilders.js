@@ -1,4 +1,11 @@
 import { createId } from '../../src/utils/ids';
+import {
+  buildKnownDefect,
+  buildPerson,
+  buildShift,
+  buildVehicleSummary,
+  SIGNATURE,
+} from './builders';
 
 export function buildToday(overrides) {
   return {
@@ -36,6 +43,66 @@ export function buildAlert(overrides) {
     resolvedAt: null,
     inspectionId: null,
     driverId: null,
+    ...overrides,
+  };
+}
+
+export function buildDefectEvent({ actor = buildPerson(), ...overrides } = {}) {
+  return {
+    id: createId(),
+    kind: 'reported',
+    actor,
+    actorName: actor.name,
+    occurredAt: '2027-03-01T05:19:00+11:00',
+    receivedAt: '2027-03-01T05:19:00+11:00',
+    isStale: false,
+    severity: 'major',
+    note: 'Air leak',
+    signature: SIGNATURE,
+    inspectionId: null,
+    repairer: null,
+    cost: null,
+    deferredUntil: null,
+    photos: [],
+    ...overrides,
+  };
+}
+
+/** An open major brake defect. */
+export function buildDefectSummary({ vehicle = buildVehicleSummary(), ...overrides } = {}) {
+  return {
+    ...buildKnownDefect({
+      vehicle,
+      itemCode: 'brakes',
+      itemLabel: 'Brakes',
+      severity: 'major',
+      note: 'Air leak',
+    }),
+    vehicle,
+    outOfServiceSince: '2027-03-01T05:19:00+11:00',
+    ...overrides,
+  };
+}
+
+export function buildDefect(overrides) {
+  return {
+    ...buildDefectSummary(),
+    reportCount: 1,
+    events: [buildDefectEvent()],
+    otherMajorDefects: [],
+    affectedShifts: [],
+    ...overrides,
+  };
+}
+
+export function buildShiftDetail(overrides) {
+  const vehicle = buildVehicleSummary();
+  return {
+    ...buildShift({ vehicle }),
+    plannedVehicles: [vehicle],
+    uses: [],
+    inspections: [],
+    managerCloseReason: null,
     ...overrides,
   };
 }

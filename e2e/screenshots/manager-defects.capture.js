@@ -5,9 +5,6 @@ const { capture, test } = require('./capture');
 test('today and a major defect', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await capture(phone, 'manager-today', 'To act on');
-  await phone.tap(/^View: \d+ pre-trips missing/);
-  await capture(phone, 'manager-missing-pre-trips', / · due /);
-  await phone.restart();
   await phone.tap('Review: XK90PS out of service');
   await capture(phone, 'manager-defect', 'Waiting for repair');
   await phone.tap('Open inspection');
@@ -85,6 +82,9 @@ test('a rejected record and an active shift', async ({ server, openDemoPhone }) 
     reportedAt: new Date(await server.getTime()).toISOString(),
   };
   await requestAsMia('POST', '/sync', { items: [{ id, table: 'defect_reports', payload }] });
+  const report = { ...payload, id: randomUUID(), severity: 'major', note: 'No brake lights' };
+  const requestAsManager = await server.connectAs(users.manager);
+  await requestAsManager('POST', '/defects', report);
   const phone = await openDemoPhone();
   await phone.signIn(users.manager);
   await phone.openTab('Alerts');
@@ -92,11 +92,51 @@ test('a rejected record and an active shift', async ({ server, openDemoPhone }) 
   await capture(phone, 'manager-rejected-record', 'What was sent');
   await phone.tap('Back');
 
-  const report = { ...payload, id: randomUUID(), severity: 'major', note: 'No brake lights' };
-  const requestAsManager = await server.connectAs(users.manager);
-  await requestAsManager('POST', '/defects', report);
   await phone.tap(/^(Stop using XB18RD|XB18RD used)/);
   await capture(phone, 'manager-shift', 'Actual');
   await phone.tap('Close shift');
   await capture(phone, 'manager-close-shift', 'Close this shift?');
+});
+
+test('missing pre-trips, and a report that arrives during sign-off', async ({
+  server,
+  openDemoPhone,
+}) => {
+  const { users, vehicles } = await server.createFleet({
+    shifts: [{ driver: 'mia' }, { driver: 'tom', vehicles: ['primeMover'] }],
+  });
+  const requestAsAdmin = await server.connectAs(users.admin);
+  const reportedAt = new Date(await server.getTime()).toISOString();
+  const reportDefect = (note) =>
+    requestAsAdmin('POST', '/defects', {
+      id: randomUUID(),
+      vehicleId: vehicles.trailer.id,
+      itemCode: 'brakes',
+      severity: 'major',
+      note,
+      reportedAt,
+    });
+  await reportDefect('Air leak at the rear axle');
+  const phone = await openDemoPhone();
+  await phone.signIn(users.manager);
+  await phone.tap('Review: YT41KP out of service');
+  await phone.tap('Record repair');
+  await reportDefect('The front axle is leaking too');
+  await capture(phone, 'manager-unseen-report', 'A new report has arrived');
+  await phone.tap('Read the new report');
+  await capture(phone, 'manager-new-report', 'I have read it');
+  await phone.tap('I have read it');
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await phone.tap('View: 2 pre-trips missing');
+  await capture(phone, 'manager-missing-pre-trips', / · due /);
+});
+
+test('nothing to act on', async ({ server, openDemoPhone }) => {
+  const { users } = await server.createFleet();
+  const phone = await openDemoPhone();
+  await phone.signIn(users.manager);
+  await capture(phone, 'manager-today-all-clear', 'All clear');
+  await phone.openTab('Alerts');
+  await capture(phone, 'manager-no-alerts', 'No alerts');
 });

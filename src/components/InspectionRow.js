@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useUser } from '../context/AccountContext';
 import { useNow } from '../hooks/useClock';
 import { formatRelativeTime, joinDetails } from '../utils/format';
+import { formatRecentTime } from '../utils/formatRecentTime';
 import {
   INSPECTION_FLAG_LABELS,
   INSPECTION_KIND_LABELS,
@@ -25,6 +26,8 @@ export function InspectionRow({ inspection }) {
   const now = useNow();
   const isDriver = role === 'driver';
   const kindLabel = INSPECTION_KIND_LABELS[inspection.kind];
+  // A manager's subtitle also holds the kind, which leaves no room for "Today".
+  const formatSignedAt = isDriver ? formatRelativeTime : formatRecentTime;
 
   return (
     <ListRow
@@ -32,7 +35,7 @@ export function InspectionRow({ inspection }) {
       title={isDriver ? kindLabel : inspection.driver.name}
       subtitle={joinDetails(
         !isDriver && kindLabel,
-        formatRelativeTime(inspection.signedAt, now, timeZone),
+        formatSignedAt(inspection.signedAt, now, timeZone),
         DELIVERY_NOTES[inspection.deliveryStatus],
       )}
       trailing={<Pill {...getBadge(inspection, isDriver)} />}

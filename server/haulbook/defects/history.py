@@ -52,5 +52,6 @@ def append_event(
 
 
 def queue_defect_change(context: Context) -> None:
-    queue_change(context, "defects", "today")
+    # A shift shows whether its vehicles are out of service.
+    queue_change(context, "defects", "shifts", "today")
     queue_all_drivers_change(context, "driverOverview")

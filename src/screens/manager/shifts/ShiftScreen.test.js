@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+import { buildShiftDetail } from '../../../../dev/testing/managerBuilders';
+import { fill, press } from '../../../../dev/testing/renderApp';
+import { renderAlertSubject } from '../../../../dev/testing/renderManagerToday';
+
+const CLOSE_ROUTE = 'POST /shifts/{id}/close';
+const ACTIVE = { status: 'active', startedAt: '2027-03-01T05:45:00+11:00' };
+
+function renderShift(overrides) {
+  const shift = buildShiftDetail(overrides);
+  return renderAlertSubject('shift', shift.id, { 'GET /shifts/{id}': shift, [CLOSE_ROUTE]: shift });
+}
+
+test('compares the plan with what happened', async () => {
+  await renderShift(ACTIVE);
+
+  expect(await screen.findByLabelText('Start: planned 6:00 am, actual 5:45 am')).toBeOnTheScreen();
+});
+
+test('shows why the post-trip was skipped', async () => {
+  await renderShift({
+    ...ACTIVE,
+    status: 'closed',
+    closedAt: '2027-03-01T05:55:00+11:00',
+    isPostTripSkipped: true,
+    postTripSkipReason: 'Towed away',
+  });
+
+  expect(await screen.findByText('Post-trip skipped: Towed away')).toBeOnTheScreen();
+});
+
+test('closes an active shift with a reason', async () => {
+  const { api } = await renderShift(ACTIVE);
+  await press('Close shift');
+  await fill('Reason', 'Phone is flat');
+
+  await press('Close shift now');
+
+  expect(api.listRequests(CLOSE_ROUTE)).toMatchObject([{ body: { reason: 'Phone is flat' } }]);
+});
+
+test('needs a reason to close a shift', async () => {
+  await renderShift(ACTIVE);
+  await press('Close shift');
+
+  await press('Close shift now');
+
+  expect(await screen.findByText('Say why you are closing it')).toBeOnTheScreen();
+});
