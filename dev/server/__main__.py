@@ -1,5 +1,6 @@
 """Development entry point: `server/.venv/bin/python -m dev.server <command>`."""
 
+import json
 from dataclasses import replace
 from datetime import UTC, datetime
 
@@ -91,6 +92,20 @@ def start_worker() -> None:
     data_directory = get_data_directory(resources.settings.database_url)
     data_directory.mkdir(parents=True, exist_ok=True)
     run_worker(resources, schedule_path=data_directory / "beat-schedule")
+
+
+@cli.command("environment")
+def print_environment() -> None:
+    """Print, as JSON, the variables with which `haulbook` uses the development database."""
+    settings = load_settings()
+    environment = {
+        "DATABASE_URL": settings.database_url,
+        "REDIS_URL": settings.redis_url,
+        "REDIS_NAMESPACE": settings.redis_namespace,
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "STORAGE_URL": settings.storage_url,
+    }
+    click.echo(json.dumps(environment))
 
 
 def _create_resources(clock: Clock) -> Resources:

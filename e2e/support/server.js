@@ -1,9 +1,11 @@
 const { execFileSync, spawn } = require('node:child_process');
 const { once } = require('node:events');
+const { dirname, join } = require('node:path');
 const { expect } = require('@playwright/test');
 const { PYTHON_PATH, ROOT_DIRECTORY } = require('../../dev/scripts/paths');
 
 const DATABASE_URL = process.env.E2E_DATABASE_URL ?? 'postgresql://localhost/haulbook_e2e';
+const COMMAND_PATH = join(dirname(PYTHON_PATH), 'haulbook');
 const FIRST_PORT = Number(process.env.E2E_PORT ?? 8090);
 
 /** A Monday morning in Sydney. Every test starts here, whenever and wherever it runs. */
@@ -58,6 +60,24 @@ async function startServer({ workerIndex, demoFleetTime }) {
 
     /** Creates an operator for one test; see dev/server/isolated_fleet.py. */
     createFleet: (options = {}) => request('POST', '/test/fleets', { body: options }),
+
+    /** Runs the scheduled jobs, then returns every e-mail to recipient, oldest first. */
+    async deliverMail(recipient) {
+      await request('POST', '/test/scans');
+      return request('GET', `/test/mail?${new URLSearchParams({ recipient })}`);
+    },
+
+    /** Runs the shipped `haulbook` command on this server's database. It reads the system clock. */
+    runCommand(args) {
+      const settings = execFileSync(PYTHON_PATH, ['-m', 'dev.server', 'environment'], {
+        ...processOptions,
+        stdio: 'pipe',
+      });
+      execFileSync(COMMAND_PATH, args, {
+        ...processOptions,
+        env: { ...processOptions.env, ...JSON.parse(settings) },
+      });
+    },
 
     async getTime() {
       const response = await fetch(`${url}/me`);

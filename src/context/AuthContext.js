@@ -28,12 +28,15 @@ export function useRuntime() {
 
 export function useAuth() {
   const runtime = useRuntime();
-  const { isRestoring, user, account, signOutCode } = useStore(runtime);
+  const { isRestoring, user, account, signOutCode, oneTimePassword } = useStore(runtime);
   return {
     isRestoring,
     user,
     account,
     signOutCode,
+    oneTimePassword,
+    changePassword: runtime.changePassword,
+    resetPassword: runtime.resetPassword,
     signIn: runtime.signIn,
     signOut: runtime.signOut,
   };

@@ -5,6 +5,7 @@ import { AccountProvider, useUser } from '../context/AccountContext';
 import { useAuth } from '../context/AuthContext';
 import { useTheme } from '../context/ThemeContext';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { FirstPasswordScreen } from '../screens/auth/FirstPasswordScreen';
 import { AuthNavigator } from './AuthNavigator';
 import { DriverNavigator } from './DriverNavigator';
 import { ManagerNavigator } from './ManagerNavigator';
@@ -16,6 +17,13 @@ export function RootNavigator() {
     return (
       <NavigationShell>
         <AuthNavigator />
+      </NavigationShell>
+    );
+  }
+  if (user.mustChangePassword) {
+    return (
+      <NavigationShell key="first-password">
+        <FirstPasswordScreen />
       </NavigationShell>
     );
   }

@@ -18,3 +18,17 @@ export function logOut(client, refreshToken) {
 export function getCurrentUser(client) {
   return client.get('/me');
 }
+
+/** @returns {Promise<Schemas['CurrentUser']>} */
+export function changePassword(client, { currentPassword, newPassword }) {
+  return client.post('/me/password', { currentPassword, newPassword });
+}
+
+export function requestPasswordReset(client, email) {
+  return client.post('/auth/password-reset', { email });
+}
+
+/** @returns {Promise<Schemas['LoginResponse']>} */
+export function confirmPasswordReset(client, { email, code, newPassword }) {
+  return client.post('/auth/password-reset/confirmation', { email, code, newPassword });
+}

@@ -1,4 +1,4 @@
-import { getCurrentUser, logIn } from '../services/auth';
+import { changePassword, confirmPasswordReset, getCurrentUser, logIn } from '../services/auth';
 import { createClient } from '../services/client';
 import { createStore } from '../utils/store';
 import { openAccount } from './account';
@@ -22,6 +22,8 @@ export function createRuntime(device) {
     user: null,
     account: null,
     signOutCode: null,
+    /** Held in memory only, so that replacing it does not need it typed a second time. */
+    oneTimePassword: null,
     /** The ids of all users whose tokens are in the keychain, signed in or not. */
     tokenHolderIds: [],
   });
@@ -45,7 +47,7 @@ export function createRuntime(device) {
 
   async function clearSignedInUser(signOutCode) {
     const { account } = store.getState();
-    await saveSignIns({ user: null, account: null, signOutCode });
+    await saveSignIns({ user: null, account: null, signOutCode, oneTimePassword: null });
     await account.offlineCopies.clear();
   }
 
@@ -98,6 +100,19 @@ export function createRuntime(device) {
     if (account) await getCurrentUser(account.client).then(updateUser, () => {});
   }
 
+  async function storeSignIn({ user, ...tokens }) {
+    signingInUserId = user.id;
+    try {
+      const account = await getAccount(user.id);
+      await account.credentials.save(tokens);
+      const tokenHolderIds = [...new Set([...store.getState().tokenHolderIds, user.id])];
+      await saveSignIns({ user, account, signOutCode: null, tokenHolderIds });
+      account.syncLoop.resume();
+    } finally {
+      signingInUserId = null;
+    }
+  }
+
   async function restore() {
     await clock.load();
     const { user = null, tokenHolderIds = [] } = (await localStore.read(SIGN_INS_KEY)) ?? {};
@@ -138,17 +153,19 @@ export function createRuntime(device) {
     },
 
     async signIn({ email, password }) {
-      const { user, ...tokens } = await logIn(publicClient, { email, password });
-      signingInUserId = user.id;
-      try {
-        const account = await getAccount(user.id);
-        await account.credentials.save(tokens);
-        const tokenHolderIds = [...new Set([...store.getState().tokenHolderIds, user.id])];
-        await saveSignIns({ user, account, signOutCode: null, tokenHolderIds });
-        account.syncLoop.resume();
-      } finally {
-        signingInUserId = null;
-      }
+      const login = await logIn(publicClient, { email, password });
+      store.setState({ oneTimePassword: login.user.mustChangePassword ? password : null });
+      await storeSignIn(login);
+    },
+
+    /** Sets a new password with an e-mailed code, and signs in. */
+    async resetPassword(confirmation) {
+      await storeSignIn(await confirmPasswordReset(publicClient, confirmation));
+    },
+
+    async changePassword(change) {
+      updateUser(await changePassword(store.getState().account.client, change));
+      store.setState({ oneTimePassword: null });
     },
 
     async signOut() {

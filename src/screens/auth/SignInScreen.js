@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { EmailField } from '../../components/account/EmailField';
 import { Banner, Button, FormTextField } from '../../components/ui';
 import { useAuth } from '../../context/AuthContext';
 import { emailSchema } from '../../domain/validation';
@@ -13,10 +14,10 @@ const signInSchema = z.object({
   password: z.string().min(1, 'Enter your password'),
 });
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
   const { signIn, signOutCode } = useAuth();
   const [error, setError] = useState(signOutCode && { code: signOutCode });
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, formState, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
@@ -32,14 +33,9 @@ export function SignInScreen() {
       message="Inspections, work diary and deliveries for your fleet."
       footnote="No login yet? Your operator issues it."
     >
-      <FormTextField
+      <EmailField
         control={control}
-        name="email"
-        label="E-mail"
-        inputMode="email"
-        autoCapitalize="none"
         autoComplete="username"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
@@ -55,6 +51,11 @@ export function SignInScreen() {
       />
       {error ? <Banner tone="danger" message={getErrorMessage(error)} /> : null}
       <Button label="Sign in" isLoading={formState.isSubmitting} onPress={submit} />
+      <Button
+        variant="text"
+        label="Forgot password?"
+        onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+      />
     </AuthLayout>
   );
 }

@@ -6,4 +6,10 @@ export const ACCOUNTS_MESSAGES = {
   session_expired: 'You have been signed out. Sign in again.',
   token_invalid: 'You have been signed out. Sign in again.',
   wrong_current_password: 'That is not your current password.',
+  password_unchanged: 'Choose a password that is different from the current one.',
+  reset_code_invalid: 'That code is wrong or no longer works. Check it, or send a new one.',
+  email_taken: 'Someone already signs in with this e-mail address.',
+  last_admin: 'This is the only active admin. Make someone else an admin first.',
+  user_on_shift: 'This driver is on a shift. Change the role once it has ended.',
+  user_not_invited: 'This person already has a password. They can use Forgot password.',
 };
