@@ -1,6 +1,20 @@
-import { getVehicle, listVehicles } from '../services/vehicles';
+import {
+  addServiceRecord,
+  archiveVehicle,
+  getVehicle,
+  getVehicleOverview,
+  listVehicles,
+  listVehicleTimeline,
+  registerVehicle,
+  restoreVehicle,
+  saveOdometer,
+  updateVehicle,
+} from '../services/vehicles';
+import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 import { usePagedQuery } from './usePagedQuery';
+
+const CHANGED_RESOURCES = ['vehicles', 'alerts', 'today'];
 
 export function useVehicleList(filters) {
   return usePagedQuery({ resource: 'vehicles', listPage: listVehicles, params: filters });
@@ -8,4 +22,30 @@ export function useVehicleList(filters) {
 
 export function useVehicle(vehicleId) {
   return useApiQuery(['vehicles', 'detail', vehicleId], (client) => getVehicle(client, vehicleId));
+}
+
+export function useVehicleOverview(vehicleId) {
+  return useApiQuery(['vehicles', 'overview', vehicleId], (client) =>
+    getVehicleOverview(client, vehicleId),
+  );
+}
+
+export function useVehicleTimeline({ vehicleId, type }) {
+  return usePagedQuery({
+    resource: 'vehicles',
+    listName: 'timeline',
+    listPage: listVehicleTimeline,
+    params: { vehicleId, type },
+  });
+}
+
+export function useVehicleActions() {
+  return {
+    addServiceRecord: useApiMutation(addServiceRecord, CHANGED_RESOURCES),
+    archiveVehicle: useApiMutation(archiveVehicle, CHANGED_RESOURCES),
+    registerVehicle: useApiMutation(registerVehicle, CHANGED_RESOURCES),
+    restoreVehicle: useApiMutation(restoreVehicle, CHANGED_RESOURCES),
+    saveOdometer: useApiMutation(saveOdometer, CHANGED_RESOURCES),
+    updateVehicle: useApiMutation(updateVehicle, CHANGED_RESOURCES),
+  };
 }

@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import { buildNoteSchema, buildOptionalSchema, moneySchema, odometerSchema } from './validation';
+import { isPowered } from './vehicle';
+
+export const REGO_STATES = ['ACT', 'NSW', 'NT', 'QLD', 'SA', 'TAS', 'VIC', 'WA'];
+
+const MAX_SHORT_TEXT_LENGTH = 200;
+const optionalKmSchema = buildOptionalSchema(odometerSchema);
+
+function buildShortTextSchema(requiredMessage) {
+  return z
+    .string()
+    .trim()
+    .min(1, requiredMessage)
+    .max(MAX_SHORT_TEXT_LENGTH, 'Keep it under 200 characters');
+}
+
+function buildMetresSchema(min, max) {
+  const message = `Enter ${min} to ${max} m`;
+  return buildOptionalSchema(
+    z
+      .string()
+      .transform((text) => Number(text.replace(',', '.')))
+      .pipe(z.number(message).min(min, message).max(max, message)),
+  );
+}
+
+const GROSS_MASS_MESSAGE = 'Enter 500 to 100,000 kg';
+const grossMassSchema = z
+  .string()
+  .transform((text) => Number(text.replace(/[, ]/g, '')))
+  .pipe(z.int(GROSS_MASS_MESSAGE).min(500, GROSS_MASS_MESSAGE).max(100_000, GROSS_MASS_MESSAGE));
+
+export const vehicleSchema = z.object({
+  rego: z
+    .string()
+    .transform((text) => text.replace(/[\s.·-]/g, '').toUpperCase())
+    .pipe(
+      z
+        .string()
+        .min(1, 'Enter the rego')
+        .regex(/^[A-Z0-9]{1,9}$/, 'Use up to 9 letters and numbers'),
+    ),
+  type: z.enum(['rigid', 'prime_mover', 'trailer']),
+  make: buildShortTextSchema('Enter the make'),
+  model: buildShortTextSchema('Enter the model'),
+  regoState: z.enum(REGO_STATES).nullable(),
+  regoExpiry: z.string().nullable(),
+  odometerKm: optionalKmSchema,
+  heightM: buildMetresSchema(1, 5),
+  widthM: buildMetresSchema(1, 3.5),
+  lengthM: buildMetresSchema(2, 30),
+  grossMassKg: buildOptionalSchema(grossMassSchema),
+  nextServiceKm: optionalKmSchema,
+  nextServiceDate: z.string().nullable(),
+  telematicsId: buildOptionalSchema(buildShortTextSchema()),
+});
+
+/** Returns the form values for a vehicle, or blank ones to register a new one. */
+export function buildVehicleFormValues(vehicle = {}) {
+  const toText = (value) => String(value ?? '');
+  return {
+    rego: toText(vehicle.rego),
+    type: vehicle.type ?? 'rigid',
+    make: toText(vehicle.make),
+    model: toText(vehicle.model),
+    regoState: vehicle.regoState ?? null,
+    regoExpiry: vehicle.regoExpiry ?? null,
+    odometerKm: '',
+    heightM: toText(vehicle.heightM),
+    widthM: toText(vehicle.widthM),
+    lengthM: toText(vehicle.lengthM),
+    grossMassKg: toText(vehicle.grossMassKg),
+    nextServiceKm: toText(vehicle.nextServiceKm),
+    nextServiceDate: vehicle.nextServiceDate ?? null,
+    telematicsId: toText(vehicle.telematicsId),
+  };
+}
+
+export function buildServiceRecordSchema(vehicle) {
+  return z
+    .object({
+      date: z.string(),
+      odometerKm: isPowered(vehicle) ? odometerSchema : optionalKmSchema,
+      work: buildNoteSchema('Say what was done'),
+      cost: moneySchema,
+      provider: buildOptionalSchema(buildShortTextSchema()),
+      nextServiceKm: optionalKmSchema,
+      nextServiceDate: z.string().nullable(),
+    })
+    .refine((values) => values.nextServiceKm === null || values.nextServiceKm > values.odometerKm, {
+      path: ['nextServiceKm'],
+      error: 'Enter a reading above the odometer at this service',
+    })
+    .refine((values) => values.nextServiceDate === null || values.nextServiceDate > values.date, {
+      path: ['nextServiceDate'],
+      error: 'Choose a date after this service',
+    });
+}
+
+export function buildOdometerUpdateSchema(vehicle) {
+  return z
+    .object({ odometerKm: odometerSchema, reason: buildOptionalSchema(buildNoteSchema()) })
+    .refine((values) => values.odometerKm >= vehicle.odometerKm || values.reason !== null, {
+      path: ['reason'],
+      error: 'Say why the reading is lower',
+    });
+}

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import {
+  Avatar,
+  ChipRow,
+  EmptyState,
+  Header,
+  ListRow,
+  ListScreen,
+  Pill,
+  SearchField,
+  Stack,
+  Text,
+} from '../../../components/ui';
+import { useUser } from '../../../context/AccountContext';
+import { useNow } from '../../../hooks/useClock';
+import { useDriverList } from '../../../hooks/useDrivers';
+import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
+import { useSearch } from '../../../hooks/useSearch';
+import { describeLastSync, getLicenceStatus, getShiftBadge } from './driverLabels';
+
+const SHIFT_OPTIONS = [
+  { value: undefined, label: 'All' },
+  { value: true, label: 'On shift' },
+  { value: false, label: 'Off shift' },
+];
+
+function DriverRow({ driver }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { label, tone, needsAction } = getLicenceStatus(driver, now);
+  return (
+    <ListRow
+      leading={<Avatar name={driver.name} />}
+      title={driver.name}
+      subtitle={
+        <>
+          <Text
+            variant={needsAction ? 'metaStrong' : 'meta'}
+            color={needsAction ? tone : 'secondary'}
+          >
+            Licence: {label.toLowerCase()}
+          </Text>
+          {`\n${describeLastSync(driver, now)}`}
+        </>
+      }
+      trailing={<Pill {...getShiftBadge(driver.isOnShift)} />}
+      onPress={() => navigation.navigate('Driver', { driverId: driver.id })}
+    />
+  );
+}
+
+export function DriversScreen({ navigation }) {
+  const isAdmin = useUser().role === 'admin';
+  const { search, searchFieldProps } = useSearch();
+  const [isOnShift, setIsOnShift] = useState();
+  const { query, items } = useDriverList({ search, isOnShift });
+  useRefetchOnReturn(query.refetch);
+
+  function clearFilters() {
+    searchFieldProps.onChangeText('');
+    setIsOnShift(undefined);
+  }
+
+  return (
+    <ListScreen
+      header={<Header title="Drivers" onBack={navigation.goBack} />}
+      listHeader={
+        <Stack gap="xs">
+          <SearchField placeholder="Search name or licence" {...searchFieldProps} />
+          <ChipRow options={SHIFT_OPTIONS} value={isOnShift} onChange={setIsOnShift} />
+        </Stack>
+      }
+      query={query}
+      items={items}
+      renderItem={({ item }) => <DriverRow driver={item} />}
+      empty={
+        search || isOnShift !== undefined ? (
+          <EmptyState
+            illustration="search"
+            title="No drivers match"
+            action={{ label: 'Clear filters', variant: 'secondary', onPress: clearFilters }}
+          />
+        ) : (
+          <EmptyState
+            illustration="people"
+            title="No drivers yet"
+            message="An admin adds drivers in Admin."
+            action={isAdmin && { label: 'Open Admin', onPress: () => navigation.navigate('Admin') }}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListRow, Pill, Text } from '../../../components/ui';
+import { useUser } from '../../../context/AccountContext';
+import { useNow } from '../../../hooks/useClock';
+import { useTodayKey } from '../../../hooks/useTodayKey';
+import {
+  formatKm,
+  formatMoney,
+  formatRelativeDay,
+  formatRelativeTime,
+  joinDetails,
+} from '../../../utils/format';
+import {
+  DEFECT_SEVERITY_BADGES,
+  getChecklistItemIcon,
+  INSPECTION_KIND_LABELS,
+  INSPECTION_RESULT_BADGES,
+} from '../../../utils/labels';
+import { getDayKey } from '../../../utils/time';
+
+export const TIMELINE_FILTER_OPTIONS = [
+  { value: undefined, label: 'All' },
+  { value: 'service', label: 'Services' },
+  { value: 'inspection', label: 'Inspections' },
+  { value: 'defect', label: 'Defects' },
+];
+
+const MAX_EXCERPT_LENGTH = 80;
+
+const DEFECT_OUTCOME_BADGES = {
+  deferred: { label: 'Deferred', tone: 'warning' },
+  repaired: { label: 'Repaired', tone: 'primary' },
+  no_repair_needed: { label: 'No repair', tone: 'primary' },
+  confirmed: { label: 'Closed', tone: 'success', icon: 'check' },
+};
+
+function getExcerpt(text) {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
+  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
+}
+
+export function DefectRow({ defect }) {
+  const navigation = useNavigation();
+  const { timeZone } = useUser();
+  const day = formatRelativeDay(getDayKey(defect.reportedAt, timeZone), useTodayKey());
+  const severityBadge = DEFECT_SEVERITY_BADGES[defect.severity];
+  return (
+    <ListRow
+      icon={getChecklistItemIcon(defect.itemCode)}
+      tone={severityBadge.tone}
+      title={`${defect.itemLabel} defect`}
+      subtitle={joinDetails(day, getExcerpt(defect.note))}
+      trailing={<Pill {...(DEFECT_OUTCOME_BADGES[defect.status] ?? severityBadge)} />}
+      onPress={() => navigation.push('Defect', { defectId: defect.id })}
+    />
+  );
+}
+
+function SignedInspectionRow({ inspection }) {
+  const navigation = useNavigation();
+  const signedTime = formatRelativeTime(inspection.signedAt, useNow(), useUser().timeZone);
+  return (
+    <ListRow
+      icon="clipboard-check-outline"
+      tone="neutral"
+      title={INSPECTION_KIND_LABELS[inspection.kind]}
+      subtitle={joinDetails(signedTime, inspection.driver.name)}
+      trailing={<Pill {...INSPECTION_RESULT_BADGES[inspection.result]} />}
+      onPress={() => navigation.push('Inspection', { inspectionId: inspection.id })}
+    />
+  );
+}
+
+function ServiceRow({ record, onOpen }) {
+  const day = formatRelativeDay(record.date, useTodayKey());
+  return (
+    <ListRow
+      icon="wrench-outline"
+      title={getExcerpt(record.work)}
+      subtitle={joinDetails(day, record.odometerKm !== null && formatKm(record.odometerKm))}
+      trailing={<Text variant="label">{formatMoney(record.cost)}</Text>}
+      onPress={() => onOpen(record)}
+    />
+  );
+}
+
+export function TimelineRow({ entry: { type, record }, onOpenService }) {
+  switch (type) {
+    case 'service':
+      return <ServiceRow record={record} onOpen={onOpenService} />;
+    case 'inspection':
+      return <SignedInspectionRow inspection={record} />;
+    case 'defect':
+      return <DefectRow defect={record} />;
+    default:
+      // A newer server can send a type that this version of the app does not know.
+      return null;
+  }
+}

@@ -1,0 +1,142 @@
+import { useState } from 'react';
+import {
+  ActionTile,
+  Banner,
+  Button,
+  ChipRow,
+  EmptyState,
+  Header,
+  IconButton,
+  ListCard,
+  ListScreen,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  StaleBanner,
+} from '../../../components/ui';
+import { useUser } from '../../../context/AccountContext';
+import { isOutOfService, isPowered } from '../../../domain/vehicle';
+import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
+import { useVehicleOverview, useVehicleTimeline } from '../../../hooks/useVehicles';
+import { formatCount } from '../../../utils/format';
+import { describeVehicle } from '../../../utils/labels';
+import { OdometerSheet } from './OdometerSheet';
+import { ServiceRecordSheet } from './ServiceRecordSheet';
+import { DefectRow, TIMELINE_FILTER_OPTIONS, TimelineRow } from './TimelineRow';
+import { VehicleCard } from './VehicleCard';
+import { VehicleFacts } from './VehicleFacts';
+
+function VehicleBanner({ overview: { vehicle, plannedShifts } }) {
+  if (!vehicle.archivedAt && !isOutOfService(vehicle)) return null;
+  const state = vehicle.archivedAt
+    ? 'Archived. Its records are kept, and drivers cannot choose it.'
+    : 'Out of service until every major defect is signed off.';
+  const shiftNote =
+    plannedShifts.length > 0
+      ? ` Find another vehicle for ${formatCount(plannedShifts.length, 'planned shift')}.`
+      : '';
+  return <Banner tone={vehicle.archivedAt ? 'warning' : 'danger'} message={state + shiftNote} />;
+}
+
+export function VehicleScreen({ navigation, route }) {
+  const { vehicleId } = route.params;
+  const isAdmin = useUser().role === 'admin';
+  const [entryType, setEntryType] = useState();
+  const [isOdometerOpen, setIsOdometerOpen] = useState(false);
+  const [serviceRecord, setServiceRecord] = useState(null);
+  const overviewQuery = useVehicleOverview(vehicleId);
+  const timeline = useVehicleTimeline({ vehicleId, type: entryType });
+  const refetch = () => Promise.all([overviewQuery.refetch(), timeline.query.refetch()]);
+  useRefetchOnReturn(refetch);
+
+  const overview = overviewQuery.data;
+  if (!overview) {
+    return (
+      <Screen header={<Header title="Vehicle" onBack={navigation.goBack} />}>
+        <QueryState query={{ ...overviewQuery, refetch }} />
+      </Screen>
+    );
+  }
+
+  const { vehicle, openDefects } = overview;
+  const open = (routeName) => () => navigation.navigate(routeName, { vehicleId });
+  return (
+    <ListScreen
+      header={
+        <Header
+          title={vehicle.rego}
+          subtitle={describeVehicle(vehicle)}
+          onBack={navigation.goBack}
+          trailing={
+            isAdmin && (
+              <IconButton
+                icon="pencil-outline"
+                label="Edit vehicle"
+                onPress={open('VehicleForm')}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        vehicle.archivedAt ? null : (
+          <Button
+            icon="wrench-outline"
+            label="Add service record"
+            onPress={open('ServiceRecordForm')}
+          />
+        )
+      }
+      listHeader={
+        <>
+          <StaleBanner query={overviewQuery} />
+          <VehicleBanner overview={overview} />
+          <VehicleCard vehicle={vehicle} />
+          {vehicle.archivedAt ? null : (
+            <Row gap="sm">
+              {isPowered(vehicle) ? (
+                <ActionTile
+                  icon="counter"
+                  label="Update odometer"
+                  onPress={() => setIsOdometerOpen(true)}
+                />
+              ) : null}
+              <ActionTile icon="car-wrench" label="Raise a defect" onPress={open('RaiseDefect')} />
+            </Row>
+          )}
+          <VehicleFacts overview={overview} />
+          {openDefects.length > 0 ? (
+            <Section title="Open defects">
+              <ListCard>
+                {openDefects.map((defect) => (
+                  <DefectRow key={defect.id} defect={defect} />
+                ))}
+              </ListCard>
+            </Section>
+          ) : null}
+          <Section title="History">
+            <ChipRow options={TIMELINE_FILTER_OPTIONS} value={entryType} onChange={setEntryType} />
+          </Section>
+        </>
+      }
+      query={{ ...timeline.query, refetch }}
+      items={timeline.items}
+      renderItem={({ item }) => <TimelineRow entry={item} onOpenService={setServiceRecord} />}
+      empty={
+        <EmptyState
+          illustration="wrench"
+          title="No records yet"
+          message="Services, inspections and defects show here as they happen."
+        />
+      }
+    >
+      {isOdometerOpen ? (
+        <OdometerSheet vehicle={vehicle} onClose={() => setIsOdometerOpen(false)} />
+      ) : null}
+      {serviceRecord ? (
+        <ServiceRecordSheet record={serviceRecord} onClose={() => setServiceRecord(null)} />
+      ) : null}
+    </ListScreen>
+  );
+}
