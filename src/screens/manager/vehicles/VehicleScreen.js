@@ -60,6 +60,9 @@ export function VehicleScreen({ navigation, route }) {
   }
 
   const { vehicle, openDefects } = overview;
+  // The overview's banner at the top already says that the data is old.
+  const isStaleShown = overviewQuery.isError && timeline.query.isRefetchError;
+  const timelineQuery = { ...timeline.query, ...(isStaleShown && { error: null }), refetch };
   const open = (routeName) => () => navigation.navigate(routeName, { vehicleId });
   return (
     <ListScreen
@@ -120,7 +123,7 @@ export function VehicleScreen({ navigation, route }) {
           </Section>
         </>
       }
-      query={{ ...timeline.query, refetch }}
+      query={timelineQuery}
       items={timeline.items}
       renderItem={({ item }) => <TimelineRow entry={item} onOpenService={setServiceRecord} />}
       empty={
