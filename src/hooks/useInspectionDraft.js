@@ -5,6 +5,7 @@ import { createDraft } from '../domain/inspectionDraft';
 import { joinDetails } from '../utils/format';
 import { INSPECTION_KIND_LABELS } from '../utils/labels';
 import { useClock } from './useClock';
+import { useActivityActions } from './useDiaryActions';
 import { useLocalValue, useSetLocalValue } from './useLocalValue';
 import { useOutboxItem } from './useOutbox';
 
@@ -24,6 +25,7 @@ export function useInspectionActions() {
   const clock = useClock();
   const { location } = useDevice();
   const { submit } = useAccount();
+  const { recordInspectionTime } = useActivityActions();
   const setDraft = useSetLocalValue(DRAFT_NAME);
   const setOpenFault = useSetLocalValue(OPEN_FAULT_NAME);
 
@@ -42,10 +44,18 @@ export function useInspectionActions() {
     },
 
     async signDraft(draft) {
+      const position = await location.getRecentPosition();
       const payload = buildWalkAround(draft, {
         signedAt: clock.now(),
         clockOffsetMs: clock.getOffsetMs(),
-        position: await location.getRecentPosition(),
+        position,
+      });
+      // The diary entries are stored first, so that a kill cannot leave the inspection without them.
+      await recordInspectionTime({
+        startedAt: draft.startedAt,
+        vehicle: draft.sections[0].vehicle,
+        odometerKm: payload.odometerKm,
+        position,
       });
       await submit({
         table: 'inspections',

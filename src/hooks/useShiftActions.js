@@ -7,6 +7,7 @@ import { OVERVIEW_RESOURCE } from '../sync/overviewResource';
 import { createId } from '../utils/ids';
 import { joinDetails } from '../utils/format';
 import { SECOND_MS, toIsoString } from '../utils/time';
+import { useActivityActions } from './useDiaryActions';
 import { VEHICLE_SELECTION_NAME } from './useDriverOverview';
 import { useSetLocalValue } from './useLocalValue';
 
@@ -27,6 +28,7 @@ export function useShiftActions() {
   const { clock, connection } = useRuntime();
   const account = useAccount();
   const { localValues, outbox, submit } = account;
+  const { changeActivity } = useActivityActions();
   const queryClient = useQueryClient();
   const setSelection = useSetLocalValue(VEHICLE_SELECTION_NAME);
 
@@ -62,9 +64,12 @@ export function useShiftActions() {
     clearTimeout(timer);
   }
 
-  function submitStart({ assignment, preTrips }) {
+  async function submitStart({ assignment, preTrips }) {
     const { shiftId, vehicles } = assignment;
-    return submit({
+    const odometerKm = getStartOdometerKm({ assignment, preTrip: preTrips[0] });
+    // The diary entry is stored first, so that a kill cannot leave the shift's step without it.
+    await changeActivity('work', { vehicle: vehicles[0], odometerKm });
+    await submit({
       table: 'shift_starts',
       payload: {
         id: createId(),
@@ -72,7 +77,7 @@ export function useShiftActions() {
         startedAt: toIsoString(clock.now()),
         ...splitCombination(vehicles),
         preTripIds: preTrips.map((preTrip) => preTrip.id),
-        odometerKm: getStartOdometerKm({ assignment, preTrip: preTrips[0] }),
+        odometerKm,
       },
       dependsOnId: findDependencyId({ shiftId, preTrips }),
       summary: buildSummary('Shift start', vehicles),
@@ -132,6 +137,7 @@ export function useShiftActions() {
     async closeShift({ odometerKm, postTripSkipReason = null }) {
       const { isActive, shiftId, vehicles } = readAssignment().assignment;
       if (!isActive) return;
+      await changeActivity('rest', { vehicle: vehicles[0], odometerKm });
       await submit({
         table: 'shift_closes',
         payload: {

@@ -1,5 +1,5 @@
-import { addDaysToKey, getInstant } from '../../utils/time';
-import { getEffectiveEntries } from './entries';
+import { addDaysToKey, getDayKey, getInstant } from '../../utils/time';
+import { DIARY_DAY_COUNT, getEffectiveEntries } from './entries';
 
 /** Returns what entries record within a period, as text that is equal when the records are. */
 function serializePeriod(entries, startMs, endMs) {
@@ -30,4 +30,17 @@ export function getDayConfirmation(diary, dayKey, timeZone) {
     serializePeriod(confirmedEntries, startMs, endMs) !==
     serializePeriod(diary.entries, startMs, endMs);
   return { ...confirmation, isChangedSince };
+}
+
+/** Returns the latest day before today on which work started, unless it is confirmed as it stands. */
+export function findDayToConfirm(diary, todayKey, timeZone) {
+  const todayStartMs = getInstant(todayKey, '00:00', timeZone);
+  const firstDayStartMs = getInstant(addDaysToKey(todayKey, -DIARY_DAY_COUNT), '00:00', timeZone);
+  const lastWork = getEffectiveEntries(diary.entries).findLast(
+    ({ activity, start }) => activity !== 'rest' && Date.parse(start) < todayStartMs,
+  );
+  if (!lastWork || Date.parse(lastWork.start) < firstDayStartMs) return null;
+  const dayKey = getDayKey(lastWork.start, timeZone);
+  const confirmation = getDayConfirmation(diary, dayKey, timeZone);
+  return confirmation && !confirmation.isChangedSince ? null : dayKey;
 }

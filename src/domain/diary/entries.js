@@ -61,3 +61,10 @@ export function listOriginals(entries, entry) {
 export function listRemovals(entries) {
   return entries.filter((entry) => entry.isRemoved);
 }
+
+/** Returns the effective entry that entryId has become through corrections, or null if removed. */
+export function findCurrentVersion(entries, entryId) {
+  const correction = entries.find(({ correctsId }) => correctsId === entryId);
+  if (correction) return findCurrentVersion(entries, correction.id);
+  return getEffectiveEntries(entries).find(({ id }) => id === entryId) ?? null;
+}

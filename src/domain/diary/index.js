@@ -1,6 +1,7 @@
 export { getDayConfirmation } from './confirmation';
 export {
   DIARY_DAY_COUNT,
+  findCurrentVersion,
   getEffectiveEntries,
   getOpenEntry,
   listOriginals,

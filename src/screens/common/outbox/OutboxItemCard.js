@@ -16,6 +16,7 @@ import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { useOutboxActions } from '../../../hooks/useOutbox';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { formatCount, formatRelativeTime, joinDetails } from '../../../utils/format';
+import { isRefusedDiaryEntry, useDiaryRefusal } from './useDiaryRefusal';
 
 function getBadge(item, isBlocked) {
   if (hasFailure(item)) return { label: 'Not accepted', tone: 'danger' };
@@ -30,7 +31,8 @@ function getBadge(item, isBlocked) {
   return { label: 'Waiting', tone: 'neutral', icon: 'clock-outline' };
 }
 
-function FailureActions({ item }) {
+/** message and action replace the server's reason and "Try again". */
+function FailureActions({ item, message, action }) {
   const { retryItem, discardItem } = useOutboxActions();
   const confirm = useConfirm();
   const runWithErrorDialog = useRunWithErrorDialog();
@@ -51,7 +53,7 @@ function FailureActions({ item }) {
 
   return (
     <>
-      <Banner tone="danger" message={getErrorMessage({ code: failedPart.errorCode })} />
+      <Banner tone="danger" message={message ?? getErrorMessage({ code: failedPart.errorCode })} />
       <Row gap="sm">
         <Button
           label="Remove"
@@ -65,13 +67,19 @@ function FailureActions({ item }) {
           size="small"
           style={styles.action}
           onPress={() => runWithErrorDialog('Could not try again', () => retryItem(item.id))}
+          {...action}
         />
       </Row>
     </>
   );
 }
 
+function DiaryFailureActions({ item }) {
+  return <FailureActions item={item} {...useDiaryRefusal(item)} />;
+}
+
 export function OutboxItemCard({ item, isBlocked }) {
+  const Actions = isRefusedDiaryEntry(item) ? DiaryFailureActions : FailureActions;
   const { timeZone } = useUser();
   const now = useNow();
   return (
@@ -90,7 +98,7 @@ export function OutboxItemCard({ item, isBlocked }) {
         {isBlocked ? (
           <Banner tone="warning" message="This waits for a record that was not accepted." />
         ) : null}
-        {hasFailure(item) ? <FailureActions item={item} /> : null}
+        {hasFailure(item) ? <Actions item={item} /> : null}
       </Stack>
     </Card>
   );

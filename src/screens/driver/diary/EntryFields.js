@@ -1,0 +1,114 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  FormDateField,
+  FormTextField,
+  FormTimeField,
+  Row,
+  SegmentedChoice,
+  Stack,
+  SwitchRow,
+  Text,
+} from '../../../components/ui';
+import { getFollowingActivity } from '../../../domain/diary/corrections';
+import { ACTIVITIES } from '../../../domain/diary/entryForm';
+import { ACTIVITY_ICONS, ACTIVITY_LABELS } from '../../../utils/diaryLabels';
+
+export const NOT_STATIONARY_SWITCH = {
+  label: 'In the seat or a moving vehicle',
+  hint: 'Counts as a short break, not as stationary rest',
+};
+
+const ACTIVITY_OPTIONS = ACTIVITIES.map((value) => ({
+  value,
+  label: ACTIVITY_LABELS[value],
+  icon: ACTIVITY_ICONS[value],
+}));
+
+function DayAndTimeFields({ control, name, label, dayLimits }) {
+  return (
+    <Row gap="sm" align="flex-start" wrap>
+      <FormDateField
+        control={control}
+        name={`${name}Day`}
+        label={`${label} date`}
+        style={styles.field}
+        {...dayLimits}
+      />
+      <FormTimeField
+        control={control}
+        name={`${name}Time`}
+        label={`${label} time`}
+        placeholder="Choose"
+        style={styles.field}
+      />
+    </Row>
+  );
+}
+
+/** The fields of entryFormSchema other than the reason. entry is null for a missed entry. */
+export function EntryFields({ form: { control, setValue }, entry, dayLimits }) {
+  const { activity, isOngoing, isStationary, isOtherEmployer } = useWatch({ control });
+  const change = (name, value) => setValue(name, value, { shouldDirty: true });
+  const isOpenEntry = Boolean(entry) && !entry.end;
+
+  return (
+    <>
+      <Card>
+        <Stack>
+          <SegmentedChoice
+            label="Activity"
+            options={ACTIVITY_OPTIONS}
+            value={activity}
+            onChange={(value) => change('activity', value)}
+          />
+          <DayAndTimeFields control={control} name="start" label="Start" dayLimits={dayLimits} />
+          {isOpenEntry ? (
+            <SwitchRow
+              label="Still going"
+              value={isOngoing}
+              onChange={(value) => change('isOngoing', value)}
+            />
+          ) : null}
+          {isOngoing ? null : (
+            <DayAndTimeFields control={control} name="end" label="End" dayLimits={dayLimits} />
+          )}
+          {isOpenEntry && !isOngoing ? (
+            <Text variant="meta" color="secondary">
+              {ACTIVITY_LABELS[getFollowingActivity(activity)]} starts at this end time.
+            </Text>
+          ) : null}
+        </Stack>
+      </Card>
+      <Card>
+        <Stack>
+          {activity === 'rest' ? (
+            <SwitchRow
+              {...NOT_STATIONARY_SWITCH}
+              value={!isStationary}
+              onChange={(value) => change('isStationary', !value)}
+            />
+          ) : (
+            <SwitchRow
+              label="For another employer"
+              hint="Counts towards your limits, not your pay here"
+              value={isOtherEmployer}
+              onChange={(value) => change('isOtherEmployer', value)}
+            />
+          )}
+          <FormTextField
+            control={control}
+            name="odometerKm"
+            label="Odometer at the start (optional)"
+            suffix="km"
+            inputMode="numeric"
+            maxLength={9}
+          />
+        </Stack>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 150 } });

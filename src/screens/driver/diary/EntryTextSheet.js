@@ -1,0 +1,37 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Banner, Button, Sheet, Text } from '../../../components/ui';
+import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { SuggestedTextField } from './SuggestedTextField';
+
+/** Asks for one text about an entry: a note, or the reason for removing it. */
+export function EntryTextSheet({ message, schema, field, button, onSave, onClose, ...sheetProps }) {
+  const confirmDiscard = useConfirmDiscard();
+  const form = useForm({
+    resolver: zodResolver(z.object({ text: schema })),
+    defaultValues: { text: '' },
+  });
+  const { submit, errorMessage } = useFormSubmit(form, async ({ text }) => {
+    await onSave(text);
+    onClose();
+  });
+
+  async function handleClose() {
+    if (!form.getValues('text') || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={handleClose}
+      footer={<Button {...button} onPress={submit} />}
+      {...sheetProps}
+    >
+      {message ? <Text color="secondary">{message}</Text> : null}
+      <SuggestedTextField control={form.control} name="text" {...field} />
+      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+    </Sheet>
+  );
+}
