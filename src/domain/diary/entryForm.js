@@ -66,7 +66,8 @@ function resolveInstant({ dayKey, timeOfDay, currentInstant, boundaries, timeZon
   const current = currentInstant && getWallClock(currentInstant, timeZone);
   if (current?.dayKey === dayKey && current.timeOfDay === timeOfDay) return currentInstant;
   const minuteMs = getInstant(dayKey, timeOfDay, timeZone);
-  const isInMinute = (instant) => Math.floor(Date.parse(instant) / MINUTE_MS) * MINUTE_MS === minuteMs;
+  const isInMinute = (instant) =>
+    Math.floor(Date.parse(instant) / MINUTE_MS) * MINUTE_MS === minuteMs;
   return boundaries.find(isInMinute) ?? toIsoString(minuteMs);
 }
 

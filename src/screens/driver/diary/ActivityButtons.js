@@ -57,7 +57,8 @@ export function ActivityButtons() {
     if (previousActivity === 'rest' && !(await confirmEndOfRest())) return;
     await runWithErrorDialog('Could not save this change', async () => {
       const { entryId, vehicle } = await changeActivity(activity);
-      if (vehicle && previousActivity === 'drive') setOdometerRequest({ entryId, vehicle, activity });
+      if (vehicle && previousActivity === 'drive')
+        setOdometerRequest({ entryId, vehicle, activity });
     });
   }
 

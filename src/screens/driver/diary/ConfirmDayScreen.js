@@ -1,17 +1,43 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { DiaryDayCard } from '../../../components/diary';
+import { DiaryTimeline } from '../../../components/diary';
 import { SignaturePad } from '../../../components/signature';
-import { Banner, Button, Header, QueryState, Screen } from '../../../components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  Header,
+  QueryState,
+  Screen,
+  Stack,
+  Text,
+} from '../../../components/ui';
 import { signatureSchema } from '../../../domain/validation';
 import { useDiary } from '../../../hooks/useDiary';
 import { useDiaryActions } from '../../../hooks/useDiaryActions';
+import { useDiaryDay } from '../../../hooks/useDiaryDay';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { describeDayTotals } from '../../../utils/diaryLabels';
 import { formatWeekday } from '../../../utils/format';
 
 const confirmationSchema = z.object({ signature: signatureSchema });
+
+function DaySummary({ diary, dayKey }) {
+  const day = useDiaryDay(diary, dayKey);
+  return (
+    <Card>
+      <Stack gap="sm">
+        <DiaryTimeline day={day} />
+        <Text variant="bodyStrong">{describeDayTotals(day)}</Text>
+        <Text variant="meta" color="secondary">
+          You can still correct this day. Later changes are marked as made after confirmation.
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
 
 export function ConfirmDayScreen({ navigation, route }) {
   const { dayKey } = route.params;
@@ -41,7 +67,9 @@ export function ConfirmDayScreen({ navigation, route }) {
         </>
       }
     >
-      <QueryState query={query}>{(diary) => <DaySummary diary={diary} dayKey={dayKey} />}</QueryState>
+      <QueryState query={query}>
+        {(diary) => <DaySummary diary={diary} dayKey={dayKey} />}
+      </QueryState>
       <SignaturePad
         value={field.value}
         onChange={field.onChange}

@@ -1,6 +1,14 @@
 import { useState } from 'react';
 import { DiaryDayCard, DiaryEntryList, DiaryLegalNotice } from '../../../components/diary';
-import { Banner, Button, Header, QueryState, Screen, Section, Skeleton } from '../../../components/ui';
+import {
+  Banner,
+  Button,
+  Header,
+  QueryState,
+  Screen,
+  Section,
+  Skeleton,
+} from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { DIARY_DAY_COUNT, findCurrentVersion } from '../../../domain/diary';
 import { findDayToConfirm } from '../../../domain/diary/confirmation';

@@ -68,7 +68,9 @@ function EntryForm({ navigation, diary, entry, params, text }) {
   const form = useForm({
     resolver: zodResolver(entryFormSchema),
     defaultValues: {
-      ...(entry ? getCorrectionValues(entry, { now, timeZone }) : getMissedEntryValues(params.dayKey)),
+      ...(entry
+        ? getCorrectionValues(entry, { now, timeZone })
+        : getMissedEntryValues(params.dayKey)),
       ...params.values,
     },
   });
@@ -76,7 +78,11 @@ function EntryForm({ navigation, diary, entry, params, text }) {
 
   const { submit, errorMessage } = useFormSubmit(form, async (values) => {
     const entries = planEntryForm({ values, entry, entries: diary.entries, timeZone });
-    const conflict = findConflict({ entries: diary.entries, newEntries: entries, now: clock.now() });
+    const conflict = findConflict({
+      entries: diary.entries,
+      newEntries: entries,
+      now: clock.now(),
+    });
     setConflictMessage(conflict && describeConflict(conflict, { now, timeZone }));
     if (conflict || !(await confirmEntryOdometer(entries[0]))) return;
     await saveCorrection({
@@ -90,9 +96,13 @@ function EntryForm({ navigation, diary, entry, params, text }) {
   });
 
   const todayKey = getDayKey(now, timeZone);
-  const dayLimits = { minimumDate: addDaysToKey(todayKey, -DIARY_DAY_COUNT), maximumDate: todayKey };
+  const dayLimits = {
+    minimumDate: addDaysToKey(todayKey, -DIARY_DAY_COUNT),
+    maximumDate: todayKey,
+  };
   const subtitle =
-    entry && joinDetails(ACTIVITY_LABELS[entry.activity], describeEntryTimes(entry, { now, timeZone }));
+    entry &&
+    joinDetails(ACTIVITY_LABELS[entry.activity], describeEntryTimes(entry, { now, timeZone }));
   const message = errorMessage ?? conflictMessage;
 
   return (

@@ -82,7 +82,9 @@ export function EntrySheet({ entry, onClose }) {
             {...NOT_STATIONARY_SWITCH}
             value={!entry.isStationary}
             onChange={(isOn) =>
-              runWithErrorDialog('Could not save this change', () => setRestStationary(entry, !isOn))
+              runWithErrorDialog('Could not save this change', () =>
+                setRestStationary(entry, !isOn),
+              )
             }
           />
         ) : null}

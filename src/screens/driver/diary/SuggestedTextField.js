@@ -16,9 +16,9 @@ export function SuggestedTextField({ control, name, label, suggestions }) {
         multiline
         maxLength={MAX_NOTE_LENGTH}
       />
-      {hasOwnText ? null : <ChipGroup>
-        {suggestions
-          .map((suggestion) => (
+      {hasOwnText ? null : (
+        <ChipGroup>
+          {suggestions.map((suggestion) => (
             <Chip
               key={suggestion}
               label={suggestion}
@@ -26,7 +26,8 @@ export function SuggestedTextField({ control, name, label, suggestions }) {
               onPress={() => field.onChange(suggestion)}
             />
           ))}
-      </ChipGroup>}
+        </ChipGroup>
+      )}
     </Stack>
   );
 }
