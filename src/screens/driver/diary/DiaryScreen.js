@@ -10,14 +10,15 @@ import {
   Skeleton,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
-import { DIARY_DAY_COUNT, findCurrentVersion } from '../../../domain/diary';
+import { findCurrentVersion } from '../../../domain/diary';
 import { findDayToConfirm } from '../../../domain/diary/confirmation';
+import { getFirstDayKey } from '../../../domain/diaryDay';
 import { useNow } from '../../../hooks/useClock';
 import { useDiary } from '../../../hooks/useDiary';
 import { useFatigue } from '../../../hooks/useFatigue';
 import { useSyncStatus } from '../../../hooks/useOutbox';
 import { formatRelativeDay } from '../../../utils/format';
-import { addDaysToKey, getDayKey } from '../../../utils/time';
+import { getDayKey } from '../../../utils/time';
 import { WorkTimeLeftCard } from '../fatigue/WorkTimeLeftCard';
 import { ActivityButtons } from './ActivityButtons';
 import { DayConfirmation } from './DayConfirmation';
@@ -61,7 +62,7 @@ function DiaryDay({ navigation, diary }) {
       <DiaryDayCard
         diary={diary}
         dayKey={dayKey}
-        minDayKey={addDaysToKey(todayKey, -DIARY_DAY_COUNT)}
+        minDayKey={getFirstDayKey(todayKey)}
         restDueAt={fatigue?.isWorking ? fatigue.restDueAt : null}
         onChangeDay={(newDayKey) => setPastDayKey(newDayKey === todayKey ? null : newDayKey)}
       />

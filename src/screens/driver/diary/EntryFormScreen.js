@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
-import { DIARY_DAY_COUNT, findCurrentVersion } from '../../../domain/diary';
+import { findCurrentVersion } from '../../../domain/diary';
 import { findConflict } from '../../../domain/diary/conflicts';
 import {
   entryFormSchema,
@@ -20,6 +20,7 @@ import {
   getMissedEntryValues,
   planEntryForm,
 } from '../../../domain/diary/entryForm';
+import { getFirstDayKey } from '../../../domain/diaryDay';
 import { useConfirmOdometer } from '../../../hooks/useConfirmOdometer';
 import { useClock, useNow } from '../../../hooks/useClock';
 import { useDiary } from '../../../hooks/useDiary';
@@ -30,7 +31,7 @@ import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { describeConflict, describeEntryTimes } from '../../../utils/diaryEntryText';
 import { ACTIVITY_LABELS } from '../../../utils/diaryLabels';
 import { joinDetails } from '../../../utils/format';
-import { addDaysToKey, getDayKey } from '../../../utils/time';
+import { getDayKey } from '../../../utils/time';
 import { EntryFields } from './EntryFields';
 import { SuggestedTextField } from './SuggestedTextField';
 
@@ -97,7 +98,7 @@ function EntryForm({ navigation, diary, entry, params, text }) {
 
   const todayKey = getDayKey(now, timeZone);
   const dayLimits = {
-    minimumDate: addDaysToKey(todayKey, -DIARY_DAY_COUNT),
+    minimumDate: getFirstDayKey(todayKey),
     maximumDate: todayKey,
   };
   const subtitle =
