@@ -43,7 +43,7 @@ function renderTimeCells(block, day) {
 }
 
 function renderGap(gap, day) {
-  return html`<tbody class="entry gap">
+  return html`<tbody class="gap">
     <tr>
       <td>${GAP_LABELS[gap.kind]}</td>
       ${renderTimeCells(gap, day)}
@@ -75,7 +75,7 @@ function renderRemarks(remarks) {
 function renderEntry(row, day) {
   const { entry } = row;
   const remarks = listRemarks(row, day);
-  return html`<tbody class="entry">
+  return html`<tbody>
     <tr class="${remarks.length > 0 && 'has-remarks'}">
       <td><b>${ACTIVITY_LABELS[entry.activity]}</b></td>
       ${renderTimeCells(row, day)}
@@ -88,7 +88,7 @@ function renderEntry(row, day) {
 }
 
 function renderFormerEntry(row, day) {
-  return html`<tbody class="entry">
+  return html`<tbody>
     <tr class="has-remarks">
       <td colspan="7"><b>${describeFormerRow(row, day)}</b></td>
     </tr>
@@ -128,8 +128,11 @@ function renderSignatureBlock(day, driver) {
     ? renderSignature(day.confirmation.signature)
     : html`<div class="signature"></div>`;
   return html`<div class="confirmation">
-    <b>Driver’s signature</b> ${renderBadge(getConfirmationBadge(day))} ${signature}
-    <p class="secondary">${describeConfirmation(day, driver.name)}</p>
+    <div>
+      <b>Driver’s signature</b> ${renderBadge(getConfirmationBadge(day))}
+      <p class="secondary">${describeConfirmation(day, driver.name)}</p>
+    </div>
+    ${signature}
   </div>`;
 }
 
@@ -146,6 +149,7 @@ function listDriverFacts(driver) {
   ];
 }
 
+// The entries come last, so that the signature stays on the grid's page however long they run.
 function renderDailySheet(day, { driver, operatorName, origin }) {
   const regos = [...new Set(day.rows.map((row) => row.entry.rego).filter(Boolean))];
   const clockChange = describeClockChange(day);
@@ -161,17 +165,17 @@ function renderDailySheet(day, { driver, operatorName, origin }) {
       ['Total work, with driving', formatMinutes(day.totals.workAndDrive)],
     ])}
     ${clockChange && html`<div class="banner primary">${clockChange}</div>`} ${renderGrid(day)}
-    ${renderEntries(day, driver)}
-    <div class="unbroken">${renderSignatureBlock(day, driver)} ${renderFooter(origin)}</div>
+    ${renderSignatureBlock(day, driver)} ${renderFooter(origin)} ${renderEntries(day, driver)}
   </section>`;
 }
 
 function renderSummaryRow(day) {
+  const formatTotal = (minutes) => (day.rows.length > 0 ? formatMinutes(minutes) : '–');
   return html`<tr>
     <td><b>${formatWeekday(day.dayKey)}</b></td>
     <td>${renderStrip(day)}</td>
-    <td>${formatMinutes(day.totals.workAndDrive)}</td>
-    <td>${formatMinutes(day.totals.rest)}</td>
+    <td>${formatTotal(day.totals.workAndDrive)}</td>
+    <td>${formatTotal(day.totals.rest)}</td>
     <td>${renderBadge(getConfirmationBadge(day))}</td>
   </tr>`;
 }

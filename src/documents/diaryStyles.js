@@ -18,9 +18,6 @@ export const DIARY_STYLES = html`<style>
   .sheet td {
     font-variant-numeric: tabular-nums;
   }
-  .sheet tbody.entry {
-    break-inside: avoid;
-  }
   .sheet .caption {
     padding-top: 10pt;
     border: 0;
@@ -28,15 +25,21 @@ export const DIARY_STYLES = html`<style>
     font-size: 10pt;
     text-transform: none;
   }
-  .days td {
-    padding-block: 2pt !important;
+  .sheet .days td {
+    padding-block: 2pt;
     vertical-align: middle;
+  }
+  .has-remarks {
+    break-after: avoid;
   }
   .has-remarks td {
     border: 0;
   }
-  .remarks td {
-    padding-top: 0 !important;
+  .remarks {
+    break-inside: auto;
+  }
+  .sheet .remarks td {
+    padding-top: 0;
   }
   .remarks p {
     margin: 0 0 2pt;
@@ -53,6 +56,10 @@ export const DIARY_STYLES = html`<style>
     width: 100%;
   }
   .confirmation {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    gap: 12pt;
     margin-top: 12pt;
     padding: 8pt 12pt;
     border: 0.75pt solid #7c869e;
@@ -60,7 +67,8 @@ export const DIARY_STYLES = html`<style>
   }
   .confirmation .signature {
     height: 44pt;
-    min-width: 180pt;
+    width: 150pt;
+    flex: none;
   }
   .legal {
     margin-top: 6pt;

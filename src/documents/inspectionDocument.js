@@ -24,8 +24,8 @@ function renderRow({ label, guidance, note, badge }) {
     <td>
       <b>${label}</b>
       <div class="secondary">${guidance}</div>
+      ${note && html`<p><b>Driver’s note:</b> <span class="note">${note}</span></p>`}
     </td>
-    <td class="note">${note}</td>
     <td>${renderBadge(badge)}</td>
   </tr>`;
 }
@@ -34,9 +34,8 @@ function renderTable(title, rows) {
   return html`<h2>${title}</h2>
     <table>
       <tr>
-        <th width="48%">Item</th>
-        <th>Driver’s note</th>
-        <th width="16%">Result</th>
+        <th>Item</th>
+        <th width="18%">Result</th>
       </tr>
       ${rows.map(renderRow)}
     </table>`;
@@ -79,11 +78,6 @@ export function buildInspectionDocument({ inspection, photoUris, operatorName, t
     ])}
     ${renderTable(`Checklist, version ${inspection.checklistVersion}`, itemRows)}
     ${repairRows.length > 0 && renderTable('Repairs checked', repairRows)}
-    ${
-      photos.length > 0 &&
-      html`<h2>Photos</h2>
-        ${photos}`
-    }
     <div class="unbroken">
       <h2>Declaration</h2>
       <p>${INSPECTION_DECLARATIONS[kind]}</p>
@@ -91,6 +85,11 @@ export function buildInspectionDocument({ inspection, photoUris, operatorName, t
       <p><b>${driver.name}</b> · ${signedAtText}</p>
       ${renderReceipt(inspection, timeZone)}
     </div>
+    ${
+      photos.length > 0 &&
+      html`<h2>Photos of ${vehicle.rego}</h2>
+        ${photos}`
+    }
   `;
 
   const kindLabel = INSPECTION_KIND_LABELS[kind];

@@ -54,7 +54,7 @@ const STYLES = html`<style>
   }
   th,
   td {
-    padding: 5pt 8pt 5pt 0;
+    padding: 4pt 8pt 4pt 0;
     border-bottom: 0.5pt solid #d4d9e6;
     vertical-align: top;
   }
@@ -88,11 +88,14 @@ const STYLES = html`<style>
     margin: 0 1% 8pt 0;
     vertical-align: top;
   }
-  figure img {
+  .photo {
+    display: flex;
+    align-items: center;
+    justify-content: center;
     width: 100%;
-    max-height: 200pt;
+    height: 160pt;
+    border-radius: 6pt;
     object-fit: contain;
-    object-position: left top;
   }
   .brand {
     color: #213ea7;
@@ -211,9 +214,9 @@ export function renderSignature(signature) {
 }
 
 export function renderPhoto({ uri, caption }) {
-  const missingPhoto = html`<div class="banner neutral">Photo not on this phone</div>`;
+  const missingPhoto = html`<div class="photo neutral">Photo not on this phone</div>`;
   return html`<figure>
-    ${uri ? html`<img src="${uri}" alt="" />` : missingPhoto}
+    ${uri ? html`<img class="photo neutral" src="${uri}" alt="" />` : missingPhoto}
     <figcaption class="secondary">${caption}</figcaption>
   </figure>`;
 }

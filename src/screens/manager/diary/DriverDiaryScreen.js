@@ -1,59 +1,74 @@
-import { useState } from 'react';
-import {
-  DiaryConfirmationCard,
-  DiaryDayCard,
-  DiaryEntryList,
-  DiaryLegalNotice,
-  ShareDiarySheet,
-  SharePdfButton,
-} from '../../../components/diary';
-import { Header, ListSkeleton, QueryState, Screen, Skeleton } from '../../../components/ui';
+import { useRef, useState } from 'react';
+import { ShareDiarySheet, SharePdfButton } from '../../../components/diary';
+import { Banner, Header, ListSkeleton, QueryState, Screen, Skeleton } from '../../../components/ui';
 import { getFirstDayKey } from '../../../domain/diaryDay';
 import { useNow } from '../../../hooks/useClock';
 import { useDriverDiary, useShareDriverDiary } from '../../../hooks/useDriverDiary';
+import { useDriverFatigue } from '../../../hooks/useFleetFatigue';
 import { getDayKey } from '../../../utils/time';
+import { DriverDay } from './DriverDay';
+import { DriverStatusCard } from './DriverStatusCard';
 
-const SKELETON = (
+const DAY_SKELETON = (
   <>
     <Skeleton height={240} />
     <ListSkeleton />
   </>
 );
 
+function DriverStatus({ query, isDiaryLoaded }) {
+  if (query.data) return <DriverStatusCard fatigue={query.data} />;
+  if (!query.error) return <Skeleton height={90} />;
+  // Without the diary, the screen's own error state already offers a retry.
+  if (!isDiaryLoaded) return null;
+  return (
+    <Banner
+      tone="warning"
+      message="Could not load the driver’s fatigue status."
+      action={{ label: 'Try again', onPress: query.refetch }}
+    />
+  );
+}
+
 export function DriverDiaryScreen({ navigation, route }) {
   const { driverId, dayKey: chosenDayKey } = route.params;
   const query = useDriverDiary(driverId, chosenDayKey);
+  const fatigueQuery = useDriverFatigue(driverId);
   const shareSheets = useShareDriverDiary(driverId);
   const now = useNow();
+  const scrollRef = useRef(null);
   const [isSharing, setIsSharing] = useState(false);
   const driver = query.data?.driver;
   const todayKey = driver && getDayKey(now, driver.timeZone);
   const dayKey = chosenDayKey ?? todayKey;
+
+  function openDay(nextDayKey) {
+    navigation.setParams({ dayKey: nextDayKey });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <Screen
       header={
         <Header
           title="Work diary"
-          subtitle={driver?.name}
+          subtitle={(driver ?? fatigueQuery.data?.driver)?.name}
           onBack={navigation.goBack}
           trailing={driver && <SharePdfButton onPress={() => setIsSharing(true)} />}
         />
       }
-      onRefresh={query.refetch}
+      scrollRef={scrollRef}
+      onRefresh={() => Promise.all([query.refetch(), fatigueQuery.refetch()])}
     >
-      <QueryState query={query} skeleton={SKELETON}>
+      <DriverStatus query={fatigueQuery} isDiaryLoaded={Boolean(driver)} />
+      <QueryState query={query} skeleton={DAY_SKELETON}>
         {(diary) => (
-          <>
-            <DiaryDayCard
-              diary={diary}
-              dayKey={dayKey}
-              onChangeDay={(nextDayKey) => navigation.setParams({ dayKey: nextDayKey })}
-            />
-            <DiaryEntryList diary={diary} dayKey={dayKey} />
-            <DiaryConfirmationCard diary={diary} dayKey={dayKey} />
-            <DiaryLegalNotice />
-          </>
+          <DriverDay
+            diary={diary}
+            dayKey={dayKey}
+            fatigue={dayKey === todayKey ? fatigueQuery.data : undefined}
+            onChangeDay={openDay}
+          />
         )}
       </QueryState>
       {isSharing ? (
