@@ -31,7 +31,7 @@ test('the roadside view and its PDF', async ({ openDemoPhone }) => {
 });
 
 test('a driver’s diary today, for a manager', async ({ openDemoPhone }) => {
-  const phone = await openDemoPhone('dan');
+  const phone = await openDemoPhone('manager');
   await openFatigue(phone);
   await phone.tap(/Tom Walker/);
   await capture(phone, 'manager-driver-diary', 'Entries');
@@ -40,7 +40,7 @@ test('a driver’s diary today, for a manager', async ({ openDemoPhone }) => {
 });
 
 test('a day with a possible breach', async ({ openDemoPhone }) => {
-  const phone = await openDemoPhone('dan');
+  const phone = await openDemoPhone('manager');
   await openFatigue(phone);
   await phone.tap('Possible breaches');
   await phone.tap(/Ben Tuala/);

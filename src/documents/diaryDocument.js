@@ -7,6 +7,7 @@ import {
   describeFormerRow,
   describeMidnightCrossing,
   DIARY_LEGAL_NOTICE,
+  formatDayTotal,
   formatTimeInDay,
   GAP_EXPLANATIONS,
   GAP_LABELS,
@@ -162,7 +163,7 @@ function renderDailySheet(day, { driver, operatorName, origin }) {
       ...listDriverFacts(driver),
       ['Base time zone', `${day.timeZone}, ${describeDayZone(day)}`],
       ['Number plate', regos.join(', ') || 'None'],
-      ['Total work, with driving', formatMinutes(day.totals.workAndDrive)],
+      ['Total work, with driving', formatDayTotal(day, 'workAndDrive')],
     ])}
     ${clockChange && html`<div class="banner primary">${clockChange}</div>`} ${renderGrid(day)}
     ${renderSignatureBlock(day, driver)} ${renderFooter(origin)} ${renderEntries(day, driver)}
@@ -170,12 +171,11 @@ function renderDailySheet(day, { driver, operatorName, origin }) {
 }
 
 function renderSummaryRow(day) {
-  const formatTotal = (minutes) => (day.rows.length > 0 ? formatMinutes(minutes) : '–');
   return html`<tr>
     <td><b>${formatWeekday(day.dayKey)}</b></td>
     <td>${renderStrip(day)}</td>
-    <td>${formatTotal(day.totals.workAndDrive)}</td>
-    <td>${formatTotal(day.totals.rest)}</td>
+    <td>${formatDayTotal(day, 'workAndDrive')}</td>
+    <td>${formatDayTotal(day, 'rest')}</td>
     <td>${renderBadge(getConfirmationBadge(day))}</td>
   </tr>`;
 }

@@ -1,7 +1,6 @@
 import { buildTimelineGeometry } from '../domain/diaryDay';
 import { lightColors } from '../theme/tokens';
-import { ACTIVITY_LABELS, ACTIVITY_TONES } from '../utils/diaryLabels';
-import { formatMinutes } from '../utils/format';
+import { ACTIVITY_LABELS, ACTIVITY_TONES, formatDayTotal } from '../utils/diaryLabels';
 import { html } from './html';
 
 // In points. The margins hold the lane names, the totals and the hours.
@@ -43,9 +42,7 @@ function renderLane({ kind, y, height }, day) {
   return html`${renderLine(`M0 ${laneBottom}H${GRID.width}`, true)}
     <g font-size="9" font-weight="700" fill="${text}" transform="translate(0 ${middle + 3})">
       <text x="${-GRID.left}">${ACTIVITY_LABELS[kind]}</text>
-      <text x="${GRID.width + GRID.right}" text-anchor="end"
-        >${formatMinutes(day.totals[kind])}</text
-      >
+      <text x="${GRID.width + GRID.right}" text-anchor="end">${formatDayTotal(day, kind)}</text>
     </g>`;
 }
 

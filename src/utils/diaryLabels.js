@@ -44,6 +44,11 @@ export function describeClockChange({ minutes }) {
   return `Daylight saving ${change}: this day lasts ${formatMinutes(minutes)}.`;
 }
 
+/** Returns a dash on a day with no entries, whose totals are not known to be zero. */
+export function formatDayTotal({ rows, totals }, totalName) {
+  return rows.length > 0 ? formatMinutes(totals[totalName]) : '–';
+}
+
 /** "Rest 8 h, Work 45 min, Drive 6 h, Not recorded 2 h" */
 export function describeDayTotals({ totals }) {
   return Object.entries({ ...ACTIVITY_LABELS, ...GAP_LABELS })

@@ -4,6 +4,7 @@ import { useDiaryDay } from '../../hooks/useDiaryDay';
 import {
   ACTIVITY_LABELS,
   describeClockChange,
+  formatDayTotal,
   GAP_EXPLANATIONS,
   GAP_LABELS,
 } from '../../utils/diaryLabels';
@@ -13,7 +14,8 @@ import { DayStepper } from './DayStepper';
 import { DiaryTimeline } from './DiaryTimeline';
 import { LegendLabel } from './LegendLabel';
 
-function DayTotals({ totals }) {
+function DayTotals({ day }) {
+  const { totals } = day;
   const gapKinds = Object.keys(GAP_LABELS).filter((kind) => totals[kind] > 0);
   return (
     <>
@@ -21,7 +23,7 @@ function DayTotals({ totals }) {
         {TIMELINE_LANES.map((kind) => (
           <View key={kind} accessible style={styles.total}>
             <LegendLabel kind={kind} label={ACTIVITY_LABELS[kind]} />
-            <Text variant="bodyStrong">{formatMinutes(totals[kind])}</Text>
+            <Text variant="bodyStrong">{formatDayTotal(day, kind)}</Text>
           </View>
         ))}
       </Row>
@@ -49,7 +51,7 @@ export function DiaryDayCard({ diary, dayKey, onChangeDay, minDayKey, restDueAt 
         <DayStepper day={day} minDayKey={minDayKey} onChangeDay={onChangeDay} />
         <DiaryTimeline day={day} restDueAt={restDueAt} />
         <Divider />
-        <DayTotals totals={day.totals} />
+        <DayTotals day={day} />
         {clockChange ? (
           <Text variant="metaStrong" color="primary">
             {clockChange}
