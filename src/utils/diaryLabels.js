@@ -57,14 +57,15 @@ export function describeDayTotals({ totals }) {
     .join(', ');
 }
 
-export function getConfirmationBadge({ confirmation, isToday, rows }) {
+export function getConfirmationBadge({ confirmation, isToday, rows, totals }) {
   if (confirmation?.isChangedSince) {
     return { label: 'Changed since confirmed', tone: 'warning', icon: 'pencil-outline' };
   }
   if (confirmation) return { label: 'Confirmed', tone: 'success', icon: 'check' };
   if (isToday) return { label: 'In progress', tone: 'primary', icon: 'timer-outline' };
   if (rows.length === 0) return { label: 'No entries', tone: 'neutral', icon: 'minus' };
-  return { label: 'Not confirmed', tone: 'neutral', icon: 'draw' };
+  if (totals.workAndDrive === 0) return { label: 'No work', tone: 'neutral', icon: 'minus' };
+  return { label: 'Not confirmed', tone: 'warning', icon: 'draw' };
 }
 
 export function describeConfirmation({ confirmation, timeZone }, driverName) {
@@ -100,13 +101,12 @@ export function describeMidnightCrossing({ entry, startsEarlier, endsLater }, da
   );
 }
 
-/** "XB18RD · 268,914 km · -34.4278, 150.8931" */
-export function describeEntryPlace(entry) {
-  const odometer = entry.startOdo !== null && formatKm(entry.startOdo);
-  return joinDetails(entry.rego, odometer, formatCoordinates(entry));
+/** "XB18RD · 268,914 km" */
+export function describeEntryVehicle({ rego, startOdo }) {
+  return joinDetails(rego, startOdo !== null && formatKm(startOdo));
 }
 
-export function listEntryQualifiers({ activity, isOtherEmployer, isStationary }) {
+function listEntryQualifiers({ activity, isOtherEmployer, isStationary }) {
   return [
     isOtherEmployer && 'Another employer',
     activity === 'rest' && !isStationary && 'Not stationary',
@@ -122,15 +122,20 @@ export function listRowBadges({ entry, isAfterConfirmation }) {
   ].filter(Boolean);
 }
 
-function describeVersion(entry, day) {
+function listDetails(entry) {
+  return [describeEntryVehicle(entry), formatCoordinates(entry), entry.note && `“${entry.note}”`];
+}
+
+/** Leaves out the details that the entry in force repeats. */
+function describeVersion(entry, currentEntry, day) {
+  const currentDetails = currentEntry.isRemoved ? [] : listDetails(currentEntry);
   const start = formatTimeInDay(entry.start, day);
   const times =
     entry.end === null ? `from ${start}` : `${start} – ${formatTimeInDay(entry.end, day)}`;
   return joinDetails(
     `${ACTIVITY_LABELS[entry.activity]} ${times}`,
-    describeEntryPlace(entry),
     ...listEntryQualifiers(entry),
-    entry.note && `“${entry.note}”`,
+    ...listDetails(entry).filter((detail) => !currentDetails.includes(detail)),
   );
 }
 
@@ -157,7 +162,7 @@ export function listHistoryLines({ entry, originals }, day) {
     };
     const versionLine = version !== entry && {
       label: index === 0 ? 'Original' : 'Changed to',
-      text: describeVersion(version, day),
+      text: describeVersion(version, entry, day),
     };
     return [reasonLine, versionLine].filter(Boolean);
   });

@@ -6,14 +6,26 @@ import {
   ACTIVITY_LABELS,
   ACTIVITY_TONES,
   describeBlockTimes,
-  describeEntryPlace,
+  describeEntryVehicle,
   describeFormerRow,
   describeMidnightCrossing,
   listHistoryLines,
   listRowBadges,
 } from '../../utils/diaryLabels';
-import { formatMinutes, joinDetails } from '../../utils/format';
+import { formatCoordinates, formatMinutes, joinDetails } from '../../utils/format';
 import { Icon, IconTile, Pill, Row, Stack, Text, Touchable } from '../ui';
+
+function DetailLine({ icon, text }) {
+  if (!text) return null;
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size={14} color="secondary" />
+      <Text variant="meta" color="secondary">
+        {text}
+      </Text>
+    </Row>
+  );
+}
 
 function RowChanges({ row, day }) {
   const styles = useStyles(createStyles);
@@ -47,7 +59,6 @@ function RowChanges({ row, day }) {
 export function DiaryEntryRow({ row, day, onPress }) {
   const styles = useStyles(createStyles);
   const { entry, kind } = row;
-  const midnightCrossing = describeMidnightCrossing(row, day);
 
   const content = (
     <>
@@ -59,13 +70,10 @@ export function DiaryEntryRow({ row, day, onPress }) {
               {joinDetails(ACTIVITY_LABELS[kind], describeBlockTimes(row, day))}
             </Text>
             <Text variant="meta" color="secondary">
-              {joinDetails(formatMinutes(row.minutes), describeEntryPlace(entry))}
+              {joinDetails(formatMinutes(row.minutes), describeEntryVehicle(entry))}
             </Text>
-            {midnightCrossing ? (
-              <Text variant="meta" color="secondary">
-                {midnightCrossing}
-              </Text>
-            ) : null}
+            <DetailLine icon="map-marker-outline" text={formatCoordinates(entry)} />
+            <DetailLine icon="weather-night" text={describeMidnightCrossing(row, day)} />
           </View>
           {onPress ? <Icon name="chevron-right" color="secondary" /> : null}
         </Row>

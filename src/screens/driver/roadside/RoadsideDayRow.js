@@ -6,15 +6,18 @@ import { spacing } from '../../../theme/tokens';
 import { GAP_LABELS, getConfirmationBadge } from '../../../utils/diaryLabels';
 import { formatCount, formatMinutes, formatWeekday, joinDetails } from '../../../utils/format';
 
-function describeDay({ rows, formerRows, totals }) {
-  const correctionCount = rows.filter((row) => row.entry.isCorrected).length + formerRows.length;
+function describeCorrections({ rows, formerRows }) {
+  const count = rows.filter((row) => row.entry.isCorrected).length + formerRows.length;
+  return count > 0 ? formatCount(count, 'correction') : null;
+}
+
+function describeDay({ totals }) {
   return joinDetails(
-    rows.length > 0 && `Total work ${formatMinutes(totals.workAndDrive)}`,
+    totals.workAndDrive > 0 && `Total work ${formatMinutes(totals.workAndDrive)}`,
     totals.rest > 0 && `Rest ${formatMinutes(totals.rest)}`,
     ...Object.entries(GAP_LABELS).map(
       ([kind, label]) => totals[kind] > 0 && `${label} ${formatMinutes(totals[kind])}`,
     ),
-    correctionCount > 0 && formatCount(correctionCount, 'correction'),
   );
 }
 
@@ -23,9 +26,10 @@ export function RoadsideDayRow({ day, onPress }) {
   const title = formatWeekday(day.dayKey);
   const badge = getConfirmationBadge(day);
   const summary = describeDay(day);
+  const corrections = describeCorrections(day);
   return (
     <Touchable
-      aria-label={joinDetails(title, badge.label, summary)}
+      aria-label={joinDetails(title, badge.label, summary, corrections)}
       onPress={onPress}
       style={styles.row}
       pressedStyle={styles.pressed}
@@ -43,6 +47,11 @@ export function RoadsideDayRow({ day, onPress }) {
       <Text variant="meta" color="secondary">
         {summary}
       </Text>
+      {corrections ? (
+        <Text variant="metaStrong" color="primary">
+          {corrections}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
