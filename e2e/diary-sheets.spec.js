@@ -25,7 +25,7 @@ async function recordCorrectedDrive(server, driver) {
 async function openRoadside(phone) {
   await phone.openTab('More');
   await phone.tap(/Roadside view/);
-  await expect(phone.getText('Australia/Sydney')).toBeVisible();
+  await expect(phone.getText('Sydney, AEDT')).toBeVisible();
 }
 
 async function openRoadsideAfterOfflineRestart({ server, openPhone }) {

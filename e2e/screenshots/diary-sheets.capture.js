@@ -13,7 +13,7 @@ test('the roadside view and its PDF', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('tom');
   await phone.openTab('More');
   await phone.tap(/Roadside view/);
-  await capture(phone, 'driver-roadside', 'Australia/Sydney');
+  await capture(phone, 'driver-roadside', 'Sydney, AEDT');
   await phone.tap('Share PDF');
   await capture(phone, 'driver-roadside-share', 'Share diary sheets');
   await captureDocument(

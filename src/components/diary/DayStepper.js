@@ -5,7 +5,7 @@ import { sizes, spacing } from '../../theme/tokens';
 import { describeDayZone } from '../../utils/diaryLabels';
 import { formatDate, formatWeekday, joinDetails } from '../../utils/format';
 import { addDaysToKey, getDayKey, getInstant } from '../../utils/time';
-import { Icon, IconButton, Row, Text, Touchable } from '../ui';
+import { Icon, IconButton, Row, Text, Touchable, useIsNarrow } from '../ui';
 
 function formatDayTitle(dayKey, todayKey) {
   if (dayKey === todayKey) return `Today, ${formatWeekday(dayKey)}`;
@@ -14,6 +14,7 @@ function formatDayTitle(dayKey, todayKey) {
 
 export function DayStepper({ day, minDayKey, onChangeDay }) {
   const { DateTimePicker } = useDevice();
+  const isNarrow = useIsNarrow();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { dayKey, timeZone } = day;
   const todayKey = getDayKey(day.nowMs, timeZone);
@@ -28,7 +29,7 @@ export function DayStepper({ day, minDayKey, onChangeDay }) {
   }
 
   return (
-    <Row gap="xs" style={styles.row}>
+    <Row style={styles.row}>
       <IconButton
         variant="plain"
         icon="chevron-left"
@@ -41,7 +42,7 @@ export function DayStepper({ day, minDayKey, onChangeDay }) {
         onPress={() => setIsPickerOpen(true)}
         style={styles.title}
       >
-        <Text variant="bodyStrong" align="center">
+        <Text variant={isNarrow ? 'metaStrong' : 'bodyStrong'} align="center">
           {title}
         </Text>
         <Icon name="menu-down" size={20} color="secondary" />
@@ -70,7 +71,7 @@ export function DayStepper({ day, minDayKey, onChangeDay }) {
 
 const styles = StyleSheet.create({
   // The touch targets reach into the card's padding.
-  row: { margin: -spacing.md },
+  row: { gap: 0, margin: -spacing.md },
   title: {
     flex: 1,
     flexDirection: 'row',

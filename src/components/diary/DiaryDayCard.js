@@ -9,12 +9,13 @@ import {
   GAP_LABELS,
 } from '../../utils/diaryLabels';
 import { formatMinutes, joinDetails } from '../../utils/format';
-import { Card, Divider, Row, Stack, Text } from '../ui';
+import { Card, Divider, Row, Stack, Text, useIsNarrow } from '../ui';
 import { DayStepper } from './DayStepper';
 import { DiaryTimeline } from './DiaryTimeline';
 import { LegendLabel } from './LegendLabel';
 
 function DayTotals({ day }) {
+  const isNarrow = useIsNarrow();
   const { totals } = day;
   const gapKinds = Object.keys(GAP_LABELS).filter((kind) => totals[kind] > 0);
   return (
@@ -23,7 +24,9 @@ function DayTotals({ day }) {
         {TIMELINE_LANES.map((kind) => (
           <View key={kind} accessible style={styles.total}>
             <LegendLabel kind={kind} label={ACTIVITY_LABELS[kind]} />
-            <Text variant="bodyStrong">{formatDayTotal(day, kind)}</Text>
+            <Text variant={isNarrow ? 'metaStrong' : 'bodyStrong'}>
+              {formatDayTotal(day, kind)}
+            </Text>
           </View>
         ))}
       </Row>

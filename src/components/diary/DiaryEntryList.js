@@ -2,13 +2,14 @@ import { useDiaryDay } from '../../hooks/useDiaryDay';
 import { describeBlockTimes, GAP_EXPLANATIONS, GAP_LABELS } from '../../utils/diaryLabels';
 import { formatMinutes, joinDetails } from '../../utils/format';
 import { ListCard, ListRow } from '../ui';
-import { DiaryEntryRow, FormerEntryRow } from './DiaryEntryRow';
+import { DiaryEntryRow, FormerEntryRow, RowTile } from './DiaryEntryRow';
 
 function GapRow({ gap, day }) {
   return (
     <ListRow
-      icon={gap.kind === 'unknown' ? 'help' : 'dots-horizontal'}
-      tone="neutral"
+      leading={
+        <RowTile icon={gap.kind === 'unknown' ? 'help' : 'dots-horizontal'} tone="neutral" />
+      }
       title={joinDetails(GAP_LABELS[gap.kind], describeBlockTimes(gap, day))}
       subtitle={joinDetails(formatMinutes(gap.minutes), GAP_EXPLANATIONS[gap.kind])}
     />

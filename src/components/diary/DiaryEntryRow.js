@@ -13,7 +13,11 @@ import {
   listRowBadges,
 } from '../../utils/diaryLabels';
 import { formatCoordinates, formatMinutes, joinDetails } from '../../utils/format';
-import { Icon, IconTile, Pill, Row, Stack, Text, Touchable } from '../ui';
+import { Icon, IconTile, Pill, Row, Stack, Text, Touchable, useIsNarrow } from '../ui';
+
+export function RowTile(tileProps) {
+  return <IconTile size={useIsNarrow() ? 30 : 42} {...tileProps} />;
+}
 
 function DetailLine({ icon, text }) {
   if (!text) return null;
@@ -62,7 +66,7 @@ export function DiaryEntryRow({ row, day, onPress }) {
 
   const content = (
     <>
-      <IconTile icon={ACTIVITY_ICONS[kind]} tone={ACTIVITY_TONES[kind]} />
+      <RowTile icon={ACTIVITY_ICONS[kind]} tone={ACTIVITY_TONES[kind]} />
       <Stack gap="sm" style={styles.body}>
         <Row gap="xs" style={styles.summary}>
           <View style={styles.body}>
@@ -96,7 +100,7 @@ export function FormerEntryRow({ row, day }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.row}>
-      <IconTile icon="history" tone="neutral" />
+      <RowTile icon="history" tone="neutral" />
       <Stack gap="sm" style={styles.body}>
         <Row style={styles.summary}>
           <Text variant="bodyStrong">{describeFormerRow(row, day)}</Text>

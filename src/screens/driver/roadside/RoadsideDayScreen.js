@@ -8,7 +8,6 @@ import {
 import { Header, QueryState, Screen } from '../../../components/ui';
 import { useRoadsideDiary } from '../../../hooks/useDiarySheets';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
-import { joinDetails } from '../../../utils/format';
 
 export function RoadsideDayScreen({ navigation, route }) {
   const { dayKey } = route.params;
@@ -26,7 +25,7 @@ export function RoadsideDayScreen({ navigation, route }) {
       header={
         <Header
           title="Daily sheet"
-          subtitle={joinDetails(driver?.name, 'read-only')}
+          subtitle={driver?.name}
           onBack={navigation.goBack}
           trailing={driver && <SharePdfButton onPress={shareDay} />}
         />

@@ -18,6 +18,7 @@ function Fact({ label, value }) {
 
 export function RoadsideDriverCard({ driver, today }) {
   const { operatorName } = useUser();
+  const zoneCity = driver.timeZone.split('/').at(-1).replaceAll('_', ' ');
   const zoneAbbreviation = formatZoneAbbreviation(today.nowMs, driver.timeZone);
   return (
     <Card tone="primary">
@@ -31,7 +32,7 @@ export function RoadsideDriverCard({ driver, today }) {
         <Row wrap align="flex-start">
           <Fact label="Licence" value={driver.licenceNo ?? 'Not recorded'} />
           <Fact label="Hours" value="Standard, solo" />
-          <Fact label={`Base zone (${zoneAbbreviation})`} value={driver.timeZone} />
+          <Fact label="Base time zone" value={`${zoneCity}, ${zoneAbbreviation}`} />
           <Fact label="Today" value={formatDate(today.dayKey)} />
         </Row>
       </Stack>

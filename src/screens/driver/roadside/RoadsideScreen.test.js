@@ -20,7 +20,7 @@ test('shows the licence and the base time zone', async () => {
   await openRoadside();
 
   expect(await screen.findByText('21458876')).toBeVisible();
-  expect(screen.getByText('Australia/Sydney')).toBeVisible();
+  expect(screen.getByText('Sydney, AEDT')).toBeVisible();
 });
 
 test('opens a day with its entries', async () => {
