@@ -69,3 +69,13 @@ test('drivers', async ({ openDemoPhone }) => {
   await scrollTo(phone, 'Recent shifts');
   await capture(phone, 'manager-driver-activity', 'Recent shifts');
 });
+
+test('the pickers', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await openFromMore(phone, /Inspections/);
+  await phone.tap(/^Vehicle/);
+  await capture(phone, 'manager-vehicle-picker', 'Scania P360');
+  await phone.page.mouse.click(100, 8);
+  await phone.tap(/^Driver/);
+  await capture(phone, 'manager-driver-picker', 'Choose a driver');
+});

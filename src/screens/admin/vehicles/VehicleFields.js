@@ -8,7 +8,6 @@ import {
   Row,
   Section,
   SegmentedChoice,
-  Stack,
   Text,
 } from '../../../components/ui';
 import { VehicleDrawing } from '../../../components/vehicle';
@@ -32,16 +31,14 @@ export function VehicleFields({ control, isNew }) {
   return (
     <>
       <Card>
-        <Stack align="stretch">
-          <VehicleDrawing types={[typeField.value]} maxHeight={80} />
-          <SegmentedChoice
-            label="Type"
-            options={TYPE_OPTIONS}
-            value={typeField.value}
-            onChange={typeField.onChange}
-          />
-        </Stack>
+        <VehicleDrawing types={[typeField.value]} maxHeight={80} />
       </Card>
+      <SegmentedChoice
+        label="Type"
+        options={TYPE_OPTIONS}
+        value={typeField.value}
+        onChange={typeField.onChange}
+      />
       <Row align="flex-start">
         <FormTextField
           {...halfProps}

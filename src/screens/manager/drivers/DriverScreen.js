@@ -25,8 +25,9 @@ import { useInspectionList } from '../../../hooks/useInspections';
 import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
 import { formatDate, joinDetails } from '../../../utils/format';
 import { ALERT_KINDS } from '../../../utils/labels';
+import { describeLastSync } from '../fatigue/describeDriverFatigue';
 import { DriverFatigueSummary } from '../fatigue/DriverFatigueSummary';
-import { describeLastSync, getLicenceStatus, getShiftBadge } from './driverLabels';
+import { getLicenceStatus, getShiftBadge } from './driverLabels';
 import { ClosedShiftRow, CurrentShiftRow, NextShiftRow } from './ShiftRows';
 
 const RECENT_INSPECTION_COUNT = 4;
@@ -113,6 +114,7 @@ export function DriverScreen({ navigation, route }) {
             <DriverFatigueSummary driverId={driverId} />
             <Section
               title="Inspections"
+              isCompact
               action={{
                 label: 'See all',
                 onPress: () => navigation.push('Inspections', { driverId }),
@@ -132,7 +134,7 @@ export function DriverScreen({ navigation, route }) {
                 }
               </QueryState>
             </Section>
-            <Section title="Recent shifts">
+            <Section title="Recent shifts" isCompact>
               <QueryState query={shiftsQuery} skeleton={<ListSkeleton rowCount={2} />}>
                 {({ recent }) =>
                   recent.length > 0 ? (

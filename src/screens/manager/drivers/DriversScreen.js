@@ -17,7 +17,8 @@ import { useNow } from '../../../hooks/useClock';
 import { useDriverList } from '../../../hooks/useDrivers';
 import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
 import { useSearch } from '../../../hooks/useSearch';
-import { describeLastSync, getLicenceStatus, getShiftBadge } from './driverLabels';
+import { describeLastSync } from '../fatigue/describeDriverFatigue';
+import { getLicenceStatus, getShiftBadge } from './driverLabels';
 
 const SHIFT_OPTIONS = [
   { value: undefined, label: 'All' },
@@ -66,7 +67,7 @@ export function DriversScreen({ navigation }) {
     <ListScreen
       header={<Header title="Drivers" onBack={navigation.goBack} />}
       listHeader={
-        <Stack gap="xs">
+        <Stack gap="sm">
           <SearchField placeholder="Search name or licence" {...searchFieldProps} />
           <ChipRow options={SHIFT_OPTIONS} value={isOnShift} onChange={setIsOnShift} />
         </Stack>

@@ -1,6 +1,5 @@
 import { getExpiryStatus } from '../../../utils/compliance';
-import { formatAge } from '../../../utils/format';
-import { getDayKey, toEpochMs } from '../../../utils/time';
+import { getDayKey } from '../../../utils/time';
 
 export function getShiftBadge(isOnShift) {
   return isOnShift
@@ -10,8 +9,4 @@ export function getShiftBadge(isOnShift) {
 
 export function getLicenceStatus(driver, now) {
   return getExpiryStatus(driver.licenceExpiry, getDayKey(now, driver.timeZone));
-}
-
-export function describeLastSync({ lastSyncedAt }, now) {
-  return lastSyncedAt ? `Synced ${formatAge(now - toEpochMs(lastSyncedAt))}` : 'Never synced';
 }

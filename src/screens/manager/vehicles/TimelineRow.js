@@ -28,10 +28,10 @@ export const TIMELINE_FILTER_OPTIONS = [
 const MAX_EXCERPT_LENGTH = 80;
 
 const DEFECT_OUTCOME_BADGES = {
-  deferred: { label: 'Deferred', tone: 'warning' },
+  deferred: { label: 'Deferred', tone: 'neutral' },
   repaired: { label: 'Repaired', tone: 'primary' },
   no_repair_needed: { label: 'No repair', tone: 'primary' },
-  confirmed: { label: 'Closed', tone: 'success', icon: 'check' },
+  confirmed: { label: 'Confirmed', tone: 'success', icon: 'check' },
 };
 
 function getExcerpt(text) {
@@ -50,7 +50,7 @@ export function DefectRow({ defect }) {
       icon={getChecklistItemIcon(defect.itemCode)}
       tone={severityBadge.tone}
       title={`${defect.itemLabel} defect`}
-      subtitle={joinDetails(day, getExcerpt(defect.note))}
+      subtitle={`${getExcerpt(defect.note)}\n${day}`}
       trailing={<Pill {...(DEFECT_OUTCOME_BADGES[defect.status] ?? severityBadge)} />}
       onPress={() => navigation.push('Defect', { defectId: defect.id })}
     />
@@ -65,7 +65,7 @@ function SignedInspectionRow({ inspection }) {
       icon="clipboard-check-outline"
       tone="neutral"
       title={INSPECTION_KIND_LABELS[inspection.kind]}
-      subtitle={joinDetails(signedTime, inspection.driver.name)}
+      subtitle={`${inspection.driver.name}\n${signedTime}`}
       trailing={<Pill {...INSPECTION_RESULT_BADGES[inspection.result]} />}
       onPress={() => navigation.push('Inspection', { inspectionId: inspection.id })}
     />

@@ -96,6 +96,15 @@ export function VehicleScreen({ navigation, route }) {
           <StaleBanner query={overviewQuery} />
           <VehicleBanner overview={overview} />
           <VehicleCard vehicle={vehicle} />
+          {openDefects.length > 0 ? (
+            <Section title="Open defects" isCompact>
+              <ListCard>
+                {openDefects.map((defect) => (
+                  <DefectRow key={defect.id} defect={defect} />
+                ))}
+              </ListCard>
+            </Section>
+          ) : null}
           {vehicle.archivedAt ? null : (
             <Row gap="sm">
               {isPowered(vehicle) ? (
@@ -109,15 +118,6 @@ export function VehicleScreen({ navigation, route }) {
             </Row>
           )}
           <VehicleFacts overview={overview} />
-          {openDefects.length > 0 ? (
-            <Section title="Open defects">
-              <ListCard>
-                {openDefects.map((defect) => (
-                  <DefectRow key={defect.id} defect={defect} />
-                ))}
-              </ListCard>
-            </Section>
-          ) : null}
           <Section title="History">
             <ChipRow options={TIMELINE_FILTER_OPTIONS} value={entryType} onChange={setEntryType} />
           </Section>

@@ -49,7 +49,7 @@ export function VehiclesScreen({ navigation }) {
         />
       }
       listHeader={
-        <Stack gap="xs">
+        <Stack gap="sm">
           <SearchField placeholder="Search rego, make or model" {...searchFieldProps} />
           <ChipRow
             options={isAdmin ? [...STATUS_OPTIONS, ARCHIVED_OPTION] : STATUS_OPTIONS}
