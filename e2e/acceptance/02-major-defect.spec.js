@@ -28,6 +28,7 @@ test('a major defect takes the vehicle out of service and alerts the manager', a
   await managerPhone.tap(/XB18RD out of service.*Critical/);
   await managerPhone.tap('Open inspection');
   await expect(managerPhone.getText('Pre-trip inspection')).toBeVisible();
-  await expect(managerPhone.getControl('Brakes photo', 'img')).toBeVisible();
+  const photo = managerPhone.getControl('Open photo 1').locator('img');
+  await expect(photo).toHaveAttribute('src', /^data:image/);
   await expect(managerPhone.getControl('Signature', 'img')).toBeVisible();
 });
