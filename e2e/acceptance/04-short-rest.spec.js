@@ -12,6 +12,9 @@ test('a 10 min rest does not count, and the countdown keeps running', async ({
   const phone = await openPhone(users.mia);
   await startShift(phone);
   const deadline = await phone.getText(/^Rest by/).textContent();
+  await expect(phone.getText('All sent')).toBeVisible();
+  // A response that arrives while advanceTime moves the two clocks would be taken as clock skew.
+  await phone.goOffline();
 
   await advanceTime(180 * MINUTE_MS);
   await phone.tap('Rest');

@@ -1,10 +1,16 @@
-const { capture, test } = require('./capture');
+const { capture, expect, test } = require('./capture');
 
 const MINUTE_MS = 60_000;
 
 async function allowNotifications(phone) {
   await phone.tap('Turn on');
   await phone.tap('Continue');
+}
+
+async function waitForNotificationToast(phone) {
+  const toast = phone.getText(/^Notification:/);
+  await expect(toast).toBeVisible();
+  await expect(toast).toBeHidden();
 }
 
 test('the manager’s fatigue screen', async ({ openDemoPhone }) => {
@@ -25,8 +31,10 @@ test('a drive that reaches its limit, offline', async ({ openDemoPhone, advanceT
   await capture(phone, 'driver-home-driving', 'until rest');
   await phone.goOffline();
   await advanceTime(68 * MINUTE_MS);
+  await waitForNotificationToast(phone);
   await capture(phone, 'driver-fatigue-warning', /^Rest due in/);
   await advanceTime(22 * MINUTE_MS);
+  await waitForNotificationToast(phone);
   await capture(phone, 'driver-fatigue-critical', /^Rest was due/);
   await phone.tap('Rest');
   await phone.tap('Skip');

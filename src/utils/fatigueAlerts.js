@@ -1,5 +1,5 @@
 import { UNCHANGED_DIARY_MINUTES, WARNING_MINUTES } from '../domain/fatigue/rules';
-import { describeRequiredRest, RULE_NAMES } from './fatigueLabels';
+import { describeRest, RULE_NAMES } from './fatigueLabels';
 import { formatMinutes, formatTime, joinDetails } from './format';
 import { toEpochMs } from './time';
 
@@ -10,11 +10,11 @@ export function formatRestDueTitle(minutesRemaining) {
   return `Rest due in ${formatMinutes(minutesRemaining)}`;
 }
 
-/** "Rest by 1:55 pm · 15 min break needed · 5½-hour limit" */
+/** "Start 15 min break by 1:55 pm · 5½-hour limit" */
 export function describeRestDue(fatigue, { isOverdue, timeZone }) {
+  const rest = describeRest(fatigue.requiredRestMinutes);
   return joinDetails(
-    !isOverdue && `Rest by ${formatTime(fatigue.restDueAt, timeZone)}`,
-    describeRequiredRest(fatigue.requiredRestMinutes),
+    isOverdue ? `${rest} needed` : `Start ${rest} by ${formatTime(fatigue.restDueAt, timeZone)}`,
     RULE_NAMES[fatigue.effectiveRule],
   );
 }

@@ -62,12 +62,13 @@ export function describeBreach({ rule, kind, actualMinutes, nightRestCount }) {
 /** "1:55 pm" today, otherwise "1:55 am tomorrow" or "1:55 am Mon 11 Jan". */
 export function formatDueTime(instant, now, timeZone) {
   const day = formatRelativeDay(getDayKey(instant, timeZone), getDayKey(now, timeZone));
-  const time = formatTime(instant, timeZone);
+  // The no-break space keeps "pm" on the line of its time.
+  const time = formatTime(instant, timeZone).replace(' ', '\u00A0');
   if (day === 'Today') return time;
   return `${time} ${['Tomorrow', 'Yesterday'].includes(day) ? day.toLowerCase() : day}`;
 }
 
-/** "15 min break needed", "7 h rest needed" */
-export function describeRequiredRest(minutes) {
-  return `${formatMinutes(minutes)} ${minutes <= 60 ? 'break' : 'rest'} needed`;
+/** "15 min break", "7 h rest" */
+export function describeRest(minutes) {
+  return `${formatMinutes(minutes)} ${minutes <= 60 ? 'break' : 'rest'}`;
 }

@@ -16,6 +16,6 @@ test('names the day of a time that is not today', () => {
   const now = Date.parse('2027-03-01T22:00:00+11:00');
 
   expect(formatDueTime('2027-03-02T05:00:00+11:00', now, 'Australia/Sydney')).toBe(
-    '5:00 am tomorrow',
+    '5:00\u00A0am tomorrow',
   );
 });

@@ -1,6 +1,6 @@
 import { getMinutesUntil, mustKeepResting } from '../../../domain/fatigue/driverFatigue';
 import { MIN_REST_BLOCK_MINUTES } from '../../../domain/fatigue/rules';
-import { describeRequiredRest, formatDueTime, RULE_NAMES } from '../../../utils/fatigueLabels';
+import { describeRest, formatDueTime, RULE_NAMES } from '../../../utils/fatigueLabels';
 import { formatMinutes } from '../../../utils/format';
 
 /**
@@ -39,10 +39,10 @@ function describeWork(fatigue, formatInstant) {
   const dueTime = formatInstant(fatigue.restDueAt);
   return {
     ...getWorkTimeLeft(fatigue),
-    caption: 'until rest',
+    caption: isOverdue ? 'of work left' : 'until rest',
     title: isOverdue ? `Rest was due ${dueTime}` : `Rest by ${dueTime}`,
     details: [
-      describeRequiredRest(fatigue.requiredRestMinutes),
+      `${describeRest(fatigue.requiredRestMinutes)} needed`,
       RULE_NAMES[fatigue.effectiveRule],
       `${formatMinutes(fatigue.workedMinutesToday)} worked today`,
     ],

@@ -1,6 +1,6 @@
 import { ListRow, Pill } from '../../../components/ui';
 import { describeBreach, RISK_CATEGORY_BADGES } from '../../../utils/fatigueLabels';
-import { formatTime, formatWeekday, joinDetails } from '../../../utils/format';
+import { formatTime, formatWeekday } from '../../../utils/format';
 
 const REMOVED_BADGE = { label: 'Removed', tone: 'neutral' };
 
@@ -12,11 +12,13 @@ export function BreachRow({ breach, showsDriver = false, onPress }) {
       icon={kind === 'max_work' ? 'timer-alert-outline' : 'sleep-off'}
       tone={badge?.tone ?? 'warning'}
       title={describeBreach(breach)}
-      subtitle={joinDetails(
+      subtitle={[
         showsDriver && driver.name,
         `${formatWeekday(day)}, ${formatTime(occurredAt, timeZone)}`,
         removedAt && 'No longer in the diary',
-      )}
+      ]
+        .filter(Boolean)
+        .join('\n')}
       trailing={badge ? <Pill {...badge} /> : null}
       onPress={onPress}
     />
