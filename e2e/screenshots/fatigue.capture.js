@@ -17,7 +17,7 @@ test('the manager’s fatigue screen', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await phone.openTab('More');
   await phone.tap(/Fatigue/);
-  await capture(phone, 'manager-fatigue', 'rest due soon');
+  await capture(phone, 'manager-fatigue', 'rest soon');
   await phone.tap('Possible breaches');
   await capture(phone, 'manager-breaches', /over the/);
 });

@@ -21,7 +21,7 @@ export function RestRequiredNotice() {
     <Banner
       tone="danger"
       icon="timer-alert-outline"
-      message={`Do not start work before ${startTime}. ${RULE_NAMES[fatigue.effectiveRule]}: you need more rest.`}
+      message={`Do not start work before ${startTime} (${RULE_NAMES[fatigue.effectiveRule].toLowerCase()}). You need more rest.`}
     />
   );
 }

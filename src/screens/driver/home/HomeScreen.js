@@ -42,7 +42,8 @@ function HomeContent({ overview }) {
   return (
     <>
       {isActive && !swap ? <OutOfServiceNotice vehicles={vehicles} /> : null}
-      {isActive ? <DutyPanel isOnShift /> : <Greeting shift={assignment.shift} />}
+      {isActive ? null : <Greeting shift={assignment.shift} />}
+      <DutyPanel isOnShift={isActive} />
       {isActive ? null : <RestRequiredNotice />}
       {draft && !isGateDraft ? <DraftCard draft={draft} /> : null}
       {isAtGate ? (
@@ -55,7 +56,6 @@ function HomeContent({ overview }) {
       ) : null}
       {isActive && !swap ? <ActiveShiftCard overview={overview} assignment={assignment} /> : null}
       {vehicles.length === 0 ? <NoShiftCard overview={overview} assignment={assignment} /> : null}
-      {isActive ? null : <DutyPanel isOnShift={false} />}
       <NotificationNotice />
       <Shortcuts />
       <DriverAlerts alerts={overview.alerts} />

@@ -29,9 +29,9 @@ function FleetTotals({ summaries, now }) {
     <Card tone="primary">
       <StatRow
         stats={[
-          { value: workingCount, suffix: `/${summaries.length}`, label: 'working' },
-          { value: countTone('warning'), label: 'rest due soon' },
-          { value: countTone('danger'), label: 'must rest now' },
+          { value: workingCount, suffix: `/${summaries.length}`, label: 'at work' },
+          { value: countTone('warning'), label: 'rest soon' },
+          { value: countTone('danger'), label: 'rest now' },
         ]}
       />
     </Card>
