@@ -29,6 +29,7 @@ test('checklists, settings and the audit log', async ({ openDemoPhone }) => {
   await capture(phone, 'admin-checklists', 'Prime mover');
   await phone.tap(/Rigid truck/);
   await phone.tap('Add item');
+  await phone.tap('Name', 'textbox');
   await phone.fill('Name', 'Fire extinguisher');
   await phone.fill('Guidance', 'Charged and in date');
   await phone.fill('Common faults', 'Missing\nOut of date\nGauge in the red');

@@ -14,8 +14,8 @@ export function AuditEntryRow({ entry }) {
       <IconTile icon={getSubjectIcon(entry.subjectTable)} />
       <Stack gap="xs" style={styles.content}>
         <Text variant="bodyStrong">{describeAuditEntry(entry)}</Text>
-        {listAuditDetails(entry.details, timeZone).map(({ label, before, value }) => (
-          <Text key={label} variant="meta" color="secondary">
+        {listAuditDetails(entry.details, timeZone).map(({ label, before, value }, index) => (
+          <Text key={index} variant="meta" color="secondary">
             {label}: {before ? `${before} → ` : null}
             <Text variant="metaStrong">{value}</Text>
           </Text>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { ChipRow, EmptyState, Header, ListScreen } from '../../../components/ui';
+import { ChipRow, EmptyState, Header, ListScreen, Stack } from '../../../components/ui';
 import { useAuditActors, useAuditEntries } from '../../../hooks/useAuditLog';
 import { AuditEntryRow } from './AuditEntryRow';
 import { SUBJECT_OPTIONS } from './auditWording';
@@ -24,7 +23,7 @@ export function AuditLogScreen({ navigation }) {
       items={items}
       renderItem={renderEntry}
       listHeader={
-        <View>
+        <Stack gap="sm">
           <ChipRow
             options={SUBJECT_OPTIONS}
             value={filters.subjectTable}
@@ -35,7 +34,7 @@ export function AuditLogScreen({ navigation }) {
             value={filters.actorId}
             onChange={(actorId) => setFilters({ ...filters, actorId })}
           />
-        </View>
+        </Stack>
       }
       empty={
         filters.subjectTable || filters.actorId ? (

@@ -1,15 +1,10 @@
-import {
-  formatDate,
-  formatDateTime,
-  formatKm,
-  formatList,
-  formatMoney,
-} from '../../../utils/format';
+import { formatDate, formatDateTime, formatList, formatMoney } from '../../../utils/format';
 import { DEFECT_SEVERITY_BADGES, ROLE_LABELS, VEHICLE_TYPE_LABELS } from '../../../utils/labels';
 import { getTimeZoneLabel } from '../../../utils/timeZones';
 
 // Identifiers mean nothing to a reader, and the entry's sentence already names its record.
-const HIDDEN_NAME_PATTERN = /Ids?$|^condition$/;
+const HIDDEN_NAME_PATTERN = /Ids?$|^(condition|rego)$/;
+const UNIT_SUFFIX_PATTERN = /(^km|Km|Kg|M)$/;
 const DAY_PATTERN = /^\d{4}-\d\d-\d\d$/;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
 
@@ -18,6 +13,7 @@ const LABELS_BY_NAME = {
   fields: 'Changed',
   km: 'Odometer',
   licenceNo: 'Licence number',
+  telematicsId: 'Telematics ID',
 };
 
 const FORMATTERS_BY_NAME = {
@@ -29,32 +25,35 @@ const FORMATTERS_BY_NAME = {
   type: (type) => VEHICLE_TYPE_LABELS[type],
 };
 
+const NUMBER_FORMAT = new Intl.NumberFormat('en-AU');
+
 const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 const uncapitalize = (text) => text.charAt(0).toLowerCase() + text.slice(1);
 
 function getDetailLabel(name) {
   const words = name
-    .replace(/Km$/, '')
+    .replace(UNIT_SUFFIX_PATTERN, '')
     .replace(/([A-Z])/g, ' $1')
     .replaceAll('_', ' ');
   return LABELS_BY_NAME[name] ?? capitalize(words.toLowerCase());
 }
 
-function formatValue(name, value, timeZone) {
-  if (value === null || value === '') return 'None';
-  if (Array.isArray(value))
-    return formatList(value.map((each) => formatValue(name, each, timeZone)));
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (typeof value === 'number' && /^km$|Km$/.test(name)) return formatKm(value);
-  if (typeof value === 'object')
-    return formatList(listAuditDetails(value, timeZone).map(joinDetail));
-  if (DAY_PATTERN.test(value) && Date.parse(value)) return formatDate(value);
-  if (INSTANT_PATTERN.test(value) && Date.parse(value)) return formatDateTime(value, timeZone);
-  return FORMATTERS_BY_NAME[name]?.(value) ?? String(value);
+function formatNumber(name, value) {
+  const unit = name.match(UNIT_SUFFIX_PATTERN)?.[0].toLowerCase();
+  return unit ? `${NUMBER_FORMAT.format(value)} ${unit}` : NUMBER_FORMAT.format(value);
 }
 
-function joinDetail({ label, before, value }) {
-  return before ? `${label}: ${before} to ${value}` : `${label}: ${value}`;
+function formatValue(name, value, timeZone) {
+  if (value === null || value === '') return 'None';
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'object') {
+    return formatList(Object.values(value).map((each) => formatValue(name, each, timeZone)));
+  }
+  if (name in FORMATTERS_BY_NAME) return FORMATTERS_BY_NAME[name](value) ?? value;
+  if (typeof value === 'number') return formatNumber(name, value);
+  if (DAY_PATTERN.test(value) && Date.parse(value)) return formatDate(value);
+  if (INSTANT_PATTERN.test(value) && Date.parse(value)) return formatDateTime(value, timeZone);
+  return value;
 }
 
 /** Returns "Role" for "fromRole" or "toRole" when details holds both, and otherwise null. */
@@ -63,15 +62,23 @@ function getPairSuffix(details, key) {
   return suffix && `from${suffix}` in details && `to${suffix}` in details ? suffix : null;
 }
 
-/** @returns {{label: string, before?: string, value: string}[]} before is set for a change. */
-export function listAuditDetails(details, timeZone) {
-  return Object.entries(details).flatMap(([key, value]) => {
+/** A change is either a pair of keys, or an entry of details.changes in the form {from, to}. */
+function listFields({ changes = {}, ...details }) {
+  const changedFields = Object.entries(changes).map(([name, change]) => ({ name, ...change }));
+  const otherFields = Object.entries(details).flatMap(([key, value]) => {
     const suffix = getPairSuffix(details, key);
     if (HIDDEN_NAME_PATTERN.test(key) || (suffix && key.startsWith('from'))) return [];
-
-    const name = suffix ? uncapitalize(suffix) : key;
-    const detail = { label: getDetailLabel(name), value: formatValue(name, value, timeZone) };
-    if (!suffix) return detail;
-    return { ...detail, before: formatValue(name, details[`from${suffix}`], timeZone) };
+    if (!suffix) return { name: key, to: value };
+    return { name: uncapitalize(suffix), from: details[`from${suffix}`], to: value };
   });
+  return [...changedFields, ...otherFields];
+}
+
+/** @returns {{label: string, before?: string, value: string}[]} before is set for a change. */
+export function listAuditDetails(details, timeZone) {
+  return listFields(details).map(({ name, from, to = null }) => ({
+    label: getDetailLabel(name),
+    before: from === undefined ? undefined : formatValue(name, from, timeZone),
+    value: formatValue(name, to, timeZone),
+  }));
 }

@@ -6,6 +6,10 @@ test.each([
     { fromKm: 990_000, toKm: 99_000 },
     { label: 'Odometer', before: '990,000 km', value: '99,000 km' },
   ],
+  [
+    { changes: { heightM: { from: null, to: 4.3 } } },
+    { label: 'Height', before: 'None', value: '4.3 m' },
+  ],
   [{ deferredUntil: '2027-03-20' }, { label: 'Deferred until', value: '20 Mar 2027' }],
   [
     { plannedStart: '2027-02-28T19:00:00Z' },

@@ -2,7 +2,6 @@ const SUBJECTS = {
   users: { label: 'Users', icon: 'account-outline' },
   vehicles: { label: 'Vehicles', icon: 'truck-outline' },
   defects: { label: 'Defects', icon: 'car-wrench' },
-  service_records: { label: 'Services', icon: 'wrench-outline' },
   shifts: { label: 'Shifts', icon: 'calendar-outline' },
   alerts: { label: 'Alerts', icon: 'bell-outline' },
   checklists: { label: 'Checklists', icon: 'format-list-checks' },
@@ -27,7 +26,13 @@ const PREDICATES_BY_ACTION = {
   'user.reactivated': (name) => `reactivated ${name}`,
   'user.role_changed': (name) => `changed ${name}’s role`,
   'user.updated': (name) => `edited ${name}’s details`,
+  'vehicle.archived': (rego) => `archived ${rego}`,
   'vehicle.odometer_corrected': (rego) => `corrected the odometer of ${rego}`,
+  'vehicle.odometer_saved': (rego) => `saved an odometer reading for ${rego}`,
+  'vehicle.registered': (rego) => `registered ${rego}`,
+  'vehicle.restored': (rego) => `restored ${rego} from the archive`,
+  'vehicle.serviced': (rego) => `recorded a service of ${rego}`,
+  'vehicle.updated': (rego) => `edited the details of ${rego}`,
 };
 
 export const SUBJECT_OPTIONS = [

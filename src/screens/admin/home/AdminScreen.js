@@ -21,7 +21,7 @@ export function AdminScreen({ navigation }) {
           label="Add driver"
           onPress={open('UserForm', { role: 'driver' })}
         />
-        <ActionTile icon="truck-plus-outline" label="Add vehicle" onPress={open('VehicleForm')} />
+        <ActionTile icon="truck-outline" label="Add vehicle" onPress={open('VehicleForm')} />
       </Row>
       <Section title="People and fleet" isCompact>
         <ListCard>
@@ -40,7 +40,7 @@ export function AdminScreen({ navigation }) {
           <ListRow
             icon="format-list-checks"
             title="Checklists"
-            subtitle="What drivers check on each vehicle type"
+            subtitle="What drivers check each day"
             onPress={open('Checklists')}
           />
         </ListCard>

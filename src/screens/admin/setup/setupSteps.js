@@ -9,7 +9,7 @@ export function listSetupSteps(progress) {
     {
       key: 'vehicle',
       isDone: progress.hasPoweredVehicle,
-      icon: 'truck-plus-outline',
+      icon: 'truck-outline',
       title: getVehicleTitle(progress),
       message: 'Have its rego and odometer reading ready.',
       managerMessage: 'Only an admin can add vehicles. Ask yours to add a truck.',
