@@ -26,7 +26,7 @@ test('profile', async ({ openDemoPhone }) => {
 test('users', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('admin');
   await openUsers(phone);
-  await capture(phone, 'admin-users', 'admin@example.com');
+  await capture(phone, 'admin-users', 'Aisha Rahman');
   await phone.page.getByRole('searchbox').fill('Mia');
   await phone.tap(/Mia Nguyen/);
   await capture(phone, 'admin-user', 'Added');
@@ -34,8 +34,9 @@ test('users', async ({ openDemoPhone }) => {
   await capture(phone, 'admin-user-deactivate', 'Keep active');
   await phone.tap('Keep active');
   await phone.tap(/Change role/);
-  await phone.tap(/Manager/, 'radio');
   await capture(phone, 'admin-user-role', 'Save role');
+  await phone.tap(/Manager/, 'radio');
+  await capture(phone, 'admin-user-role-warning', /All sent first/);
 });
 
 test('an invitation', async ({ server, openDemoPhone, advanceTime }) => {
@@ -52,7 +53,7 @@ test('an invitation', async ({ server, openDemoPhone, advanceTime }) => {
   await capture(phone, 'admin-user-invited', 'Sending their one-time password');
   await advanceTime(MAIL_DELAY_MS);
   await phone.tap('Back');
-  await capture(phone, 'admin-users-mail-delayed', /waiting since/);
+  await capture(phone, 'admin-users-mail-delayed', 'E-mail delayed');
 
   const driverPhone = await openDemoPhone();
   const password = await readMailValue(server, email, 'One-time password');

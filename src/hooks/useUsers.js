@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import {
   changeUserRole,
   createUser,
@@ -19,7 +20,16 @@ const CHANGED_RESOURCES = ['users', 'drivers', 'today', 'alerts'];
 const POLLING_OPTIONS = { refetchInterval: MINUTE_MS };
 
 export function useUserList(params) {
-  return usePagedQuery({ resource: 'users', listPage: listUsers, params });
+  const list = usePagedQuery({ resource: 'users', listPage: listUsers, params });
+  const { refetch } = list.query;
+  const delayedCount = useMailStatus()?.delayedCount;
+
+  // The rows say whose e-mail is delayed, so they follow the polled count.
+  useEffect(() => {
+    if (delayedCount) refetch();
+  }, [delayedCount, refetch]);
+
+  return list;
 }
 
 export function useUserDetail(userId) {

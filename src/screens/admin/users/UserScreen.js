@@ -21,7 +21,7 @@ import { getErrorMessage } from '../../../utils/errorMessages';
 import { formatDate } from '../../../utils/format';
 import { ROLE_LABELS } from '../../../utils/labels';
 import { getDayKey } from '../../../utils/time';
-import { getTimeZoneLabel } from '../../../utils/timeZones';
+import { formatTimeZoneCity } from '../../../utils/formatTimeZoneCity';
 import { DeactivationSheet } from './DeactivationSheet';
 import { DriverActivityCard } from './DriverActivityCard';
 import { InvitationCard } from './InvitationCard';
@@ -85,7 +85,7 @@ function UserDetails({ user }) {
       <ListCard>
         {isDriver || user.licenceNo ? <LicenceRow user={user} /> : null}
         <DetailRow label="Phone" value={user.phone} />
-        <DetailRow label="Time zone" value={getTimeZoneLabel(user.timeZone)} />
+        <DetailRow label="Time zone" value={formatTimeZoneCity(user.timeZone)} />
         <DetailRow label="Added" value={formatDate(getDayKey(user.createdAt, timeZone))} />
       </ListCard>
       <AccessSection user={user} />

@@ -49,14 +49,14 @@ function MailDelayBanner() {
   );
 }
 
-function UserRow({ user, onPress }) {
+function UserRow({ user, isEmailShown, onPress }) {
   const isSelf = user.id === useUser().id;
   const badge = getUserBadge(user);
   return (
     <ListRow
       leading={<Avatar name={user.name} />}
       title={isSelf ? `${user.name} (you)` : user.name}
-      subtitle={joinDetails(ROLE_LABELS[user.role], user.email)}
+      subtitle={joinDetails(ROLE_LABELS[user.role], isEmailShown && user.email)}
       trailing={badge ? <Pill {...badge} /> : null}
       onPress={onPress}
     />
@@ -101,7 +101,11 @@ export function UsersScreen({ navigation }) {
         </>
       }
       renderItem={({ item }) => (
-        <UserRow user={item} onPress={() => navigation.navigate('User', { userId: item.id })} />
+        <UserRow
+          user={item}
+          isEmailShown={Boolean(search)}
+          onPress={() => navigation.navigate('User', { userId: item.id })}
+        />
       )}
       empty={
         <EmptyState

@@ -17,7 +17,7 @@ import { useRuntime } from '../../../context/AuthContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { PERMISSION_DETAILS } from '../../../hooks/usePermissions';
 import { ROLE_LABELS } from '../../../utils/labels';
-import { getTimeZoneLabel } from '../../../utils/timeZones';
+import { formatTimeZoneCity } from '../../../utils/formatTimeZoneCity';
 import { PermissionRow } from './PermissionRow';
 
 const MANAGER_PERMISSION_NAMES = ['camera'];
@@ -43,7 +43,7 @@ export function ProfileScreen({ navigation }) {
         {isDriver || user.licenceNo ? <LicenceRow user={user} /> : null}
         <DetailRow label="Operator" value={user.operatorName} />
         <DetailRow label="Phone" value={user.phone} />
-        <DetailRow label="Time zone" value={getTimeZoneLabel(user.timeZone)} />
+        <DetailRow label="Time zone" value={formatTimeZoneCity(user.timeZone)} />
         {user.role === 'admin' ? (
           <ListRow
             icon="pencil-outline"
