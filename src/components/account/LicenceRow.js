@@ -1,27 +1,19 @@
 import { useNow } from '../../hooks/useClock';
-import { formatCount, formatDate } from '../../utils/format';
-import { countDaysBetween, getDayKey } from '../../utils/time';
+import { getExpiryStatus } from '../../utils/compliance';
+import { formatDate } from '../../utils/format';
+import { getDayKey } from '../../utils/time';
 import { ListRow, Pill } from '../ui';
-
-const EXPIRY_WARNING_DAYS = 30;
-
-function getExpiryBadge(daysLeft) {
-  if (daysLeft < 0) return { label: 'Expired', tone: 'danger' };
-  if (daysLeft === 0) return { label: 'Expires today', tone: 'danger' };
-  if (daysLeft > EXPIRY_WARNING_DAYS) return { label: 'Current', tone: 'success', icon: 'check' };
-  return { label: `${formatCount(daysLeft, 'day')} left`, tone: 'warning' };
-}
 
 export function LicenceRow({ user: { licenceNo, licenceExpiry, timeZone } }) {
   const todayKey = getDayKey(useNow(), timeZone);
-  const badge = licenceExpiry && getExpiryBadge(countDaysBetween(todayKey, licenceExpiry));
+  const { label, tone } = getExpiryStatus(licenceExpiry, todayKey);
   return (
     <ListRow
       icon="card-account-details-outline"
-      tone={badge?.tone ?? 'neutral'}
+      tone={tone}
       title={licenceNo ? `Licence ${licenceNo}` : 'No licence number'}
       subtitle={licenceExpiry ? `Expiry ${formatDate(licenceExpiry)}` : 'No expiry recorded'}
-      trailing={badge ? <Pill {...badge} /> : null}
+      trailing={licenceExpiry ? <Pill label={label} tone={tone} /> : null}
     />
   );
 }
