@@ -36,7 +36,7 @@ test('users', async ({ openDemoPhone }) => {
   await phone.tap(/Change role/);
   await capture(phone, 'admin-user-role', 'Save role');
   await phone.tap(/Manager/, 'radio');
-  await capture(phone, 'admin-user-role-warning', /All sent first/);
+  await capture(phone, 'admin-user-role-warning', /First check that/);
 });
 
 test('an invitation', async ({ server, openDemoPhone, advanceTime }) => {

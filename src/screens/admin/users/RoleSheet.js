@@ -42,7 +42,7 @@ export function RoleSheet({ user, isSelf, onClose }) {
         <>
           <Banner
             tone="warning"
-            message="Check that their phone shows All sent first. Driver records that arrive later are kept, but not accepted."
+            message="First check that their phone shows ‘All sent’. Driver records that arrive later are kept, but not accepted."
           />
           <DriverActivityCard user={user} />
         </>
