@@ -1,6 +1,6 @@
 const { correctEndTime, getDiary, writeActivityChanges } = require('./support/diarySteps');
 const { expect, test } = require('./support/fixtures');
-const { completeCleanInspection } = require('./support/inspectionSteps');
+const { completeCleanInspection, startShift } = require('./support/inspectionSteps');
 
 const MINUTE_MS = 60_000;
 
@@ -53,6 +53,22 @@ test('an offline pre-trip and shift start reach the diary after a restart', asyn
   await expect
     .poll(async () => (await getDiary(server, users.mia)).entries)
     .toMatchObject(['work', 'rest', 'work'].map((activity) => ({ activity, startOdo: 99_050 })));
+});
+
+test('ending a shift records Rest with the end odometer', async ({ server, openPhone }) => {
+  const { users } = await server.createFleet({ shifts: [{ driver: 'mia' }] });
+  const phone = await openPhone(users.mia);
+  await startShift(phone);
+
+  await phone.tap('End shift');
+  await phone.tap('End without a post-trip');
+  await phone.fill('End odometer', '99200');
+  await phone.fill('Why is there no post-trip?', 'Truck went straight to the workshop');
+  await phone.tap('End shift');
+
+  await expect
+    .poll(async () => (await getDiary(server, users.mia)).entries.at(-1))
+    .toMatchObject({ activity: 'rest', end: null, startOdo: 99_200 });
 });
 
 test('a missed entry that crosses a recorded one names it', async ({ server, openPhone }) => {

@@ -15,6 +15,13 @@ async function openDiary({ entries = [WORK, DRIVE], ...options } = {}) {
   return app;
 }
 
+/** Offline, because the fake API's diary does not include what it has acknowledged. */
+async function openDiaryOffline() {
+  const app = await openDiary();
+  await app.setConnected(false);
+  return app;
+}
+
 function openDiaryOnShift() {
   const vehicle = buildVehicleSummary({ odometerKm: 1000 });
   const shift = buildShift({ vehicle, status: 'active', startedAt: WORK.start });
@@ -35,8 +42,7 @@ test('records a change before the history has arrived', async () => {
 });
 
 test('keeps an offline change across a restart', async () => {
-  const { restart, setConnected } = await openDiary();
-  await setConnected(false);
+  const { restart } = await openDiaryOffline();
   await press('Rest');
 
   await restart();
@@ -100,7 +106,7 @@ test('ends a rest that counts without asking', async () => {
 });
 
 test('shows a note on its entry', async () => {
-  await openDiary();
+  await openDiaryOffline();
   await press(/Work · 3:00 am/);
   await press(/Add a note/);
 
@@ -133,7 +139,7 @@ test('marks a rest as not stationary with a correction', async () => {
 });
 
 test('removes a mistaken entry and resumes the one before it', async () => {
-  await openDiary();
+  await openDiaryOffline();
   await press(/Drive · since/);
   await press(/Remove this entry/);
 
@@ -154,8 +160,7 @@ test('confirms the day with a signature', async () => {
 });
 
 test('names the entry that a refused correction overlaps', async () => {
-  const { account, setConnected } = await openDiary();
-  await setConnected(false);
+  const { account } = await openDiaryOffline();
   const { id, activity, start } = buildDiaryEntry({ start: NOW - 4 * HOUR_MS });
   const entries = [{ id, activity, start, end: DRIVE.start }];
   await act(async () => {
