@@ -19,8 +19,8 @@ test('the diary and its changes, offline', async ({ openDemoPhone, advanceTime }
   await phone.tap(/Rest · since/);
   await capture(phone, 'driver-diary-entry', 'Correct this entry');
   await phone.tap(/Add a note/);
-  await phone.tap('Refuelling');
   await capture(phone, 'driver-diary-note', 'Save note');
+  await phone.tap('Refuelling');
   await phone.tap('Save note');
 
   await phone.tap(/Drive · /);
@@ -34,8 +34,8 @@ test('the diary and its changes, offline', async ({ openDemoPhone, advanceTime }
 
   await phone.tap(/Rest · since/);
   await phone.tap(/Remove this entry/);
-  await phone.tap('Tapped by mistake');
   await capture(phone, 'driver-diary-removal', 'Remove entry');
+  await phone.tap('Tapped by mistake');
   await phone.tap('Remove entry');
 
   await phone.tap('Previous day');

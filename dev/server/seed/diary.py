@@ -13,6 +13,7 @@ from haulbook.diary.models import Activity, DiaryEntry
 from haulbook.diary.schemas import CorrectionEntry, DiaryConfirmationCreate, DiaryCorrection
 from haulbook.diary.service import build_entry, confirm_day, correct_diary
 from haulbook.sync.service import record_sync_time
+from haulbook.vehicles.service import lock_vehicles, record_odometer
 
 WORK, DRIVE, REST = Activity.WORK, Activity.DRIVE, Activity.REST
 MINUTE = timedelta(minutes=1)
@@ -51,6 +52,9 @@ def _write_diary(context: Context, driver: DemoDriver) -> None:
         context.session.add_all(entries)
         if shift.closed_at is None:
             record_sync_time(context)
+            [vehicle] = lock_vehicles(context, [driver.vehicles[0].id])
+            latest = entries[-1]
+            record_odometer(context, vehicle, reading_km=latest.start_odo, captured_at=latest.start)
             continue
         if shifts_ago in CORRECTED_SHIFTS_AGO:
             entries_to_correct.append(entries[:3])

@@ -7,20 +7,22 @@ import {
   Banner,
   Button,
   Card,
+  DetailRow,
   Header,
   QueryState,
   Screen,
   Stack,
   Text,
 } from '../../../components/ui';
+import { ACTIVITIES } from '../../../domain/diary/entryForm';
 import { signatureSchema } from '../../../domain/validation';
 import { useDiary } from '../../../hooks/useDiary';
 import { useDiaryActions } from '../../../hooks/useDiaryActions';
 import { useDiaryDay } from '../../../hooks/useDiaryDay';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { describeDayTotals } from '../../../utils/diaryLabels';
-import { formatWeekday } from '../../../utils/format';
+import { ACTIVITY_LABELS } from '../../../utils/diaryLabels';
+import { formatMinutes, formatWeekday } from '../../../utils/format';
 
 const confirmationSchema = z.object({ signature: signatureSchema });
 
@@ -30,7 +32,13 @@ function DaySummary({ diary, dayKey }) {
     <Card>
       <Stack gap="sm">
         <DiaryTimeline day={day} />
-        <Text variant="bodyStrong">{describeDayTotals(day)}</Text>
+        {ACTIVITIES.map((activity) => (
+          <DetailRow
+            key={activity}
+            label={ACTIVITY_LABELS[activity]}
+            value={formatMinutes(day.totals[activity])}
+          />
+        ))}
         <Text variant="meta" color="secondary">
           You can still correct this day. Later changes are marked as made after confirmation.
         </Text>

@@ -17,7 +17,7 @@ import { ACTIVITY_ICONS, ACTIVITY_LABELS } from '../../../utils/diaryLabels';
 
 export const NOT_STATIONARY_SWITCH = {
   label: 'In the seat or a moving vehicle',
-  hint: 'Counts as a short break, not as stationary rest',
+  hint: 'Counts only as a short break',
 };
 
 const ACTIVITY_OPTIONS = ACTIVITIES.map((value) => ({
@@ -92,7 +92,7 @@ export function EntryFields({ form: { control, setValue }, entry, dayLimits }) {
           ) : (
             <SwitchRow
               label="For another employer"
-              hint="Counts towards your limits, not your pay here"
+              hint="Counts for fatigue, not for pay"
               value={isOtherEmployer}
               onChange={(value) => change('isOtherEmployer', value)}
             />

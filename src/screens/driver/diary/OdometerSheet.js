@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StyleSheet } from 'react-native';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { OdometerField } from '../../../components/OdometerField';
 import { Banner, Button, Row, Sheet } from '../../../components/ui';
