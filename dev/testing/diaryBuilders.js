@@ -1,3 +1,4 @@
+import { ENTRY_DEFAULTS } from '../../src/domain/diary/pendingItems';
 import { createId } from '../../src/utils/ids';
 import { toIsoString } from '../../src/utils/time';
 import { buildUser } from './builders';
@@ -5,21 +6,11 @@ import { buildUser } from './builders';
 /** start, end and recordedAt accept epoch milliseconds or ISO 8601. */
 export function buildDiaryEntry({ start, end = null, recordedAt = start, ...overrides }) {
   return {
+    ...ENTRY_DEFAULTS,
     id: createId(),
     activity: 'work',
     start: toIsoString(start),
     end: end === null ? null : toIsoString(end),
-    startOdo: null,
-    lat: null,
-    lng: null,
-    vehicleId: null,
-    rego: null,
-    correctsId: null,
-    reason: null,
-    note: null,
-    isStationary: true,
-    isOtherEmployer: false,
-    isRemoved: false,
     recordedAt: toIsoString(recordedAt),
     ...overrides,
   };

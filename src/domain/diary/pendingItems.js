@@ -1,6 +1,6 @@
 import { listReplacedIds } from './entries';
 
-const ENTRY_DEFAULTS = {
+export const ENTRY_DEFAULTS = {
   end: null,
   startOdo: null,
   lat: null,
