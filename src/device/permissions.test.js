@@ -1,0 +1,37 @@
+import * as ImagePicker from 'expo-image-picker';
+import * as Location from 'expo-location';
+import { requestNotificationPermission } from './notifications';
+import { permissions } from './permissions';
+
+jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
+jest.mock('./notifications', () => ({
+  getNotificationPermission: jest.fn(),
+  requestNotificationPermission: jest.fn(),
+}));
+
+test.each([
+  [{ granted: true, canAskAgain: false }, 'granted'],
+  [{ granted: false, canAskAgain: true }, 'askable'],
+  [{ granted: false, canAskAgain: false }, 'blocked'],
+])('maps the response %j to %s', async (response, expected) => {
+  ImagePicker.getCameraPermissionsAsync.mockResolvedValueOnce(response);
+
+  expect(await permissions.getStatus('camera')).toBe(expected);
+});
+
+test.each([
+  ['camera', ImagePicker.requestCameraPermissionsAsync],
+  ['location', Location.requestForegroundPermissionsAsync],
+  ['notifications', requestNotificationPermission],
+])('requests %s from its own module', async (name, requestPermission) => {
+  requestPermission.mockResolvedValueOnce({ granted: true, canAskAgain: true });
+
+  expect(await permissions.request(name)).toBe('granted');
+});
