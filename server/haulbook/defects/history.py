@@ -52,6 +52,5 @@ def append_event(
 
 
 def queue_defect_change(context: Context) -> None:
-    # A shift shows whether its vehicles are out of service.
-    queue_change(context, "defects", "shifts", "today")
+    queue_change(context, "defects", "today")
     queue_all_drivers_change(context, "driverOverview")
