@@ -6,7 +6,7 @@ import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { useVehicleActions } from '../../../hooks/useVehicles';
 import { formatCount, formatList, formatRelativeTime } from '../../../utils/format';
 
-const MAX_LISTED_SHIFT_COUNT = 4;
+const MAX_LISTED_SHIFT_COUNT = 2;
 
 function describeArchiving(plannedShifts, now, timeZone) {
   const effect = 'Drivers can no longer choose it. Its records are kept, and you can restore it.';

@@ -18,8 +18,6 @@ export function OdometerSheet({ vehicle, onClose }) {
   const form = useForm({
     resolver: zodResolver(buildOdometerUpdateSchema(vehicle)),
     defaultValues: { odometerKm: '', reason: '' },
-    // Focusing the reason while the sheet grows to fit it scrolls the sheet out of position.
-    shouldFocusError: false,
   });
   const { control } = form;
   const { errors, isDirty, isSubmitted } = form.formState;
