@@ -19,6 +19,7 @@ from haulbook.auth.router import router as auth_router
 from haulbook.checklists.router import router as checklists_router
 from haulbook.core.resources import Resources
 from haulbook.defects.router import router as defects_router
+from haulbook.deliveries.router import router as deliveries_router
 from haulbook.diary.router import router as diary_router
 from haulbook.driver_overview.router import router as driver_overview_router
 from haulbook.drivers.router import router as drivers_router
@@ -27,8 +28,11 @@ from haulbook.events.router import router as events_router
 from haulbook.fatigue_status.router import router as fatigue_status_router
 from haulbook.inspections.router import router as inspections_router
 from haulbook.operators.router import router as operators_router
+from haulbook.reports.router import router as reports_router
+from haulbook.runsheets.router import router as runsheets_router
 from haulbook.service_records.router import router as service_records_router
 from haulbook.shifts.router import router as shifts_router
+from haulbook.sites.router import router as sites_router
 from haulbook.sync.router import router as sync_router
 from haulbook.today.router import router as today_router
 from haulbook.uploads.images import MAX_PHOTO_BYTES
@@ -45,6 +49,7 @@ ROUTERS = [
     auth_router,
     checklists_router,
     defects_router,
+    deliveries_router,
     diary_router,
     driver_overview_router,
     drivers_router,
@@ -52,8 +57,11 @@ ROUTERS = [
     fatigue_status_router,
     inspections_router,
     operators_router,
+    reports_router,
+    runsheets_router,
     service_records_router,
     shifts_router,
+    sites_router,
     sync_router,
     today_router,
     uploads_router,

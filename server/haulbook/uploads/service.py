@@ -34,6 +34,12 @@ def get_photos_by_id(context: Context, photo_ids: Iterable[UUID]) -> dict[UUID, 
     return {photo.id: photo for photo in context.session.scalars(statement)}
 
 
+def list_photos(context: Context, photo_ids: Sequence[UUID]) -> list[Photo]:
+    """Return the photos in the order of `photo_ids`."""
+    photos = get_photos_by_id(context, photo_ids)
+    return [photos[photo_id] for photo_id in photo_ids]
+
+
 def store_photo(context: Context, photo_id: UUID, content: bytes) -> Photo:
     photo = context.session.scalar(
         select_visible(context, Photo)
@@ -54,7 +60,7 @@ def store_photo(context: Context, photo_id: UUID, content: bytes) -> Photo:
         storage.write_file(get_storage_key(photo, PhotoSize.THUMBNAIL), decoded.thumbnail)
         photo.media_type = decoded.media_type
         photo.uploaded_at = context.now
-        queue_change(context, "inspections", "defects", "today")
+        queue_change(context, "inspections", "defects", "today", "runsheets", "reports")
     return photo
 
 
