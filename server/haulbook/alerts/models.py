@@ -17,6 +17,7 @@ class AlertKind(StrEnum):
     REGO = "rego"
     SHIFT = "shift"
     SYNC = "sync"
+    REPORT = "report"
 
 
 class AlertSubjectType(StrEnum):
@@ -25,6 +26,7 @@ class AlertSubjectType(StrEnum):
     DRIVER = "driver"
     SHIFT = "shift"
     REJECTED_ITEM = "rejected_item"
+    REPORT = "report"
 
 
 class AlertSeverity(StrEnum):
