@@ -2,12 +2,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { camera } from './camera';
 import { DateTimePicker } from './DateTimePicker';
 import { documents } from './documents';
+import { fileSharing } from './fileSharing';
+import { FleetMap } from './FleetMap';
+import { geocoder } from './geocoder';
 import { location } from './location';
 import { createNetwork } from './network';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { photoFiles } from './photoFiles';
+import { positionWatcher } from './positionWatcher';
+import { speech } from './speech';
 import { toast } from './toast';
+import { wakeLock } from './wakeLock';
 
 const doNothing = () => {};
 
@@ -17,6 +23,12 @@ export function createPreviewDevice({ apiUrl }) {
     camera,
     DateTimePicker,
     documents,
+    FleetMap,
+    geocoder,
+    speech,
+    wakeLock,
+    positionWatcher,
+    fileSharing,
     haptics: { tap: doNothing, success: doNothing, warning: doNothing },
     location,
     network: createNetwork(apiUrl),

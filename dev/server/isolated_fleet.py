@@ -6,12 +6,15 @@ from uuid import UUID
 
 from pydantic import Field
 
+from dev.server.sites import SOUTHERN_SITES
+from dev.server.stops import build_demo_stops
 from dev.server.users import DEMO_PASSWORD, create_demo_user
 from dev.server.vehicles import create_demo_vehicle
 from haulbook.core.context import Context, Transaction
 from haulbook.core.schemas import Instant, RequestSchema, Schema
 from haulbook.operators.schemas import OperatorCreate
 from haulbook.operators.service import create_operator
+from haulbook.runsheets.planning import add_stops
 from haulbook.shifts.planning import plan_shift
 from haulbook.shifts.queries import get_shift
 from haulbook.shifts.schemas import Shift, ShiftPlan
@@ -24,6 +27,7 @@ UserKey = Literal["admin", "manager", "mia", "tom"]
 VehicleKey = Literal["rigid", "primeMover", "trailer"]
 
 SHIFT_DURATION = timedelta(hours=9)
+STOP_INTERVAL = timedelta(minutes=90)
 USERS: dict[UserKey, tuple[Role, str]] = {
     "admin": (Role.ADMIN, "Grace Kelleher"),
     "manager": (Role.MANAGER, "Dan Murphy"),
@@ -42,6 +46,7 @@ class FleetShift(RequestSchema, extra="forbid"):
     vehicles: list[VehicleKey] = Field(default=["rigid"], min_length=1)
     # Defaults to the present, so that the shift is today's at any hour.
     planned_start: Instant | None = None
+    stops: int = Field(default=0, ge=0, le=len(SOUTHERN_SITES), description="How many to add.")
 
 
 class FleetCreate(RequestSchema, extra="forbid"):
@@ -84,7 +89,12 @@ def create_isolated_fleet(transaction: Transaction, options: FleetCreate) -> Iso
             planned_start=planned_start,
             planned_end=planned_start + SHIFT_DURATION,
         )
-        shifts.append(get_shift(context, plan_shift(context, plan).id))
+        shift_id = plan_shift(context, plan).id
+        stops = build_demo_stops(
+            SOUTHERN_SITES[: shift.stops], first_window_start=planned_start, interval=STOP_INTERVAL
+        )
+        add_stops(context, shift_id, stops)
+        shifts.append(get_shift(context, shift_id))
     return IsolatedFleet(
         operator_id=context.operator.id,
         users=users,

@@ -65,6 +65,12 @@ export function createTestDevice(api = {}) {
     },
     DateTimePicker: jest.fn(() => null),
     documents: { sharePdf: jest.fn(async () => {}) },
+    FleetMap: jest.fn(() => null),
+    geocoder: { findPosition: jest.fn(async () => null) },
+    speech: { speak: jest.fn(), stop: jest.fn() },
+    wakeLock: { acquire: jest.fn(), release: jest.fn() },
+    positionWatcher: { subscribe: jest.fn(() => () => {}) },
+    fileSharing: { shareDownload: jest.fn(async () => {}) },
     haptics: { tap: jest.fn(), success: jest.fn(), warning: jest.fn() },
     location: {
       getRecentPosition: jest.fn(async () => null),

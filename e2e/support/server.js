@@ -14,7 +14,7 @@ const START_TIME = '2027-03-01T06:00:00+11:00';
 /** Starts the real server on its own database and port, so that each worker has its own clock. */
 async function startServer({ workerIndex, demoFleetTime }) {
   const databaseUrl = new URL(DATABASE_URL);
-  databaseUrl.pathname += `_${workerIndex}`;
+  databaseUrl.pathname += `${demoFleetTime ? '_demo' : ''}_${workerIndex}`;
   const port = FIRST_PORT + workerIndex;
   const url = `http://127.0.0.1:${port}`;
   const processOptions = {
@@ -23,10 +23,12 @@ async function startServer({ workerIndex, demoFleetTime }) {
     stdio: ['ignore', 'ignore', 'inherit'],
   };
 
+  // Set KEEP_DEMO_FLEET to skip seeding again when only screens have changed.
+  const resetArgs = demoFleetTime && process.env.KEEP_DEMO_FLEET ? [] : ['--reset'];
   const seedArgs = demoFleetTime ? ['--now', demoFleetTime] : ['--no-seed'];
   execFileSync(
     PYTHON_PATH,
-    ['-m', 'dev.server', 'prepare', '--reset', ...seedArgs],
+    ['-m', 'dev.server', 'prepare', ...resetArgs, ...seedArgs],
     processOptions,
   );
   const apiArgs = ['-m', 'dev.server', 'api', '--port', String(port), '--test-controls'];

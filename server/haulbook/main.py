@@ -25,16 +25,22 @@ from haulbook.driver_overview.router import router as driver_overview_router
 from haulbook.drivers.router import router as drivers_router
 from haulbook.events.hub import EventHub
 from haulbook.events.router import router as events_router
+from haulbook.evidence.router import router as evidence_router
 from haulbook.fatigue_status.router import router as fatigue_status_router
 from haulbook.inspections.router import router as inspections_router
 from haulbook.operators.router import router as operators_router
+from haulbook.pay.router import router as pay_router
+from haulbook.readiness.router import router as readiness_router
 from haulbook.reports.router import router as reports_router
+from haulbook.routing.router import router as routing_router
 from haulbook.runsheets.router import router as runsheets_router
+from haulbook.schedule.router import router as schedule_router
 from haulbook.service_records.router import router as service_records_router
 from haulbook.shifts.router import router as shifts_router
 from haulbook.sites.router import router as sites_router
 from haulbook.sync.router import router as sync_router
 from haulbook.today.router import router as today_router
+from haulbook.tracking.router import router as tracking_router
 from haulbook.uploads.images import MAX_PHOTO_BYTES
 from haulbook.uploads.router import router as uploads_router
 from haulbook.users.router import router as users_router
@@ -54,16 +60,22 @@ ROUTERS = [
     driver_overview_router,
     drivers_router,
     events_router,
+    evidence_router,
     fatigue_status_router,
     inspections_router,
     operators_router,
+    pay_router,
+    readiness_router,
     reports_router,
+    routing_router,
     runsheets_router,
+    schedule_router,
     service_records_router,
     shifts_router,
     sites_router,
     sync_router,
     today_router,
+    tracking_router,
     uploads_router,
     users_router,
     vehicles_router,

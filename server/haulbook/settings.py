@@ -23,6 +23,7 @@ class Settings(DatabaseSettings):
     storage_url: str
     cors_origins: list[str] = []
     cors_origin_regex: str | None = None
+    ping_retention_days: int = Field(default=30, ge=1)
 
     # Only the worker sends mail. It needs smtp_host and mail_from.
     smtp_host: str | None = None

@@ -9,8 +9,10 @@ from haulbook.auth.tasks import delete_expired_sign_ins
 from haulbook.compliance.tasks import scan_compliance
 from haulbook.core.resources import Resources
 from haulbook.defects.tasks import reopen_overdue_deferrals
+from haulbook.evidence.tasks import build_pending_exports
 from haulbook.fatigue_status.tasks import scan_fatigue
 from haulbook.mail.tasks import send_pending_mail
+from haulbook.tracking.tasks import delete_old_pings
 
 
 @dataclass(frozen=True)
@@ -26,6 +28,8 @@ SCHEDULED_JOBS = [
     ScheduledJob(reopen_overdue_deferrals, interval=timedelta(minutes=15)),
     ScheduledJob(scan_compliance, interval=timedelta(minutes=15)),
     ScheduledJob(send_pending_mail, interval=timedelta(seconds=10)),
+    ScheduledJob(delete_old_pings, interval=timedelta(hours=1)),
+    ScheduledJob(build_pending_exports, interval=timedelta(seconds=5)),
     ScheduledJob(delete_expired_sign_ins, interval=timedelta(hours=1)),
 ]
 

@@ -3,14 +3,20 @@ import { camera } from './camera';
 import { DateTimePicker } from './DateTimePicker';
 import { documents } from './documents';
 import { haptics, toast } from './feedback';
+import { fileSharing } from './fileSharing';
+import { FleetMap } from './FleetMap';
+import { geocoder } from './geocoder';
 import { location } from './location';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
 import { photoFiles } from './photoFiles';
+import { positionWatcher } from './positionWatcher';
 import { secureStore } from './secureStore';
+import { speech } from './speech';
 import { createSplashScreen } from './splashScreen';
 import { telephone } from './telephone';
+import { wakeLock } from './wakeLock';
 
 /** Creates the phone's adapters. The rest of the app reaches the device only through them. */
 export function createDevice() {
@@ -18,6 +24,12 @@ export function createDevice() {
     camera,
     DateTimePicker,
     documents,
+    FleetMap,
+    geocoder,
+    speech,
+    wakeLock,
+    positionWatcher,
+    fileSharing,
     haptics,
     location,
     network: createNetwork({ apiUrl: process.env.EXPO_PUBLIC_API_URL, isRelease: !__DEV__ }),

@@ -4,12 +4,17 @@ import { FatigueAlertFrame } from '../screens/driver/fatigue/FatigueAlertFrame';
 import { HomeScreen } from '../screens/driver/home/HomeScreen';
 import { InspectScreen } from '../screens/driver/inspection/InspectScreen';
 import { DriverMoreScreen } from '../screens/driver/more/DriverMoreScreen';
+import { RunSheetScreen } from '../screens/driver/runSheet/RunSheetScreen';
 import { SCREEN_OPTIONS, Stack, Tabs } from './navigators';
 import { accountScreens } from './screens/accountScreens';
 import { commonScreens } from './screens/commonScreens';
+import { deliveryScreens } from './screens/deliveryScreens';
 import { diaryViewScreens } from './screens/diaryViewScreens';
+import { driverDeliveryScreens } from './screens/driverDeliveryScreens';
 import { driverDiaryScreens } from './screens/driverDiaryScreens';
 import { driverInspectionScreens } from './screens/driverInspectionScreens';
+import { driverNavigationScreens } from './screens/driverNavigationScreens';
+import { reportScreens } from './screens/reportScreens';
 import { TabBar } from './TabBar';
 
 const renderTabBar = (props) => <TabBar variant="floating" {...props} />;
@@ -21,6 +26,11 @@ function DriverTabs() {
         name="Home"
         component={HomeScreen}
         options={{ title: 'Home', tabBarIconName: 'home-outline' }}
+      />
+      <Tabs.Screen
+        name="RunSheet"
+        component={RunSheetScreen}
+        options={{ title: 'Run-sheet', tabBarIconName: 'map-marker-path' }}
       />
       <Tabs.Screen
         name="Diary"
@@ -50,6 +60,10 @@ export function DriverNavigator() {
           {driverInspectionScreens}
           {driverDiaryScreens}
           {diaryViewScreens}
+          {driverDeliveryScreens}
+          {driverNavigationScreens}
+          {reportScreens}
+          {deliveryScreens}
           {accountScreens}
           {commonScreens}
         </Stack.Navigator>

@@ -1,17 +1,26 @@
 import { useUser } from '../context/AccountContext';
 import { useOpenAlertCount } from '../hooks/useAlerts';
 import { AlertsScreen } from '../screens/manager/alerts/AlertsScreen';
+import { LiveMapScreen } from '../screens/manager/map/LiveMapScreen';
 import { ManagerMoreScreen } from '../screens/manager/more/ManagerMoreScreen';
+import { ScheduleScreen } from '../screens/manager/schedule/ScheduleScreen';
 import { TodayScreen } from '../screens/manager/today/TodayScreen';
 import { SCREEN_OPTIONS, Stack, Tabs } from './navigators';
 import { accountScreens } from './screens/accountScreens';
+import { adminPayScreens } from './screens/adminPayScreens';
 import { adminSettingsScreens } from './screens/adminSettingsScreens';
 import { adminUserScreens } from './screens/adminUserScreens';
 import { commonScreens } from './screens/commonScreens';
+import { deliveryScreens } from './screens/deliveryScreens';
 import { diaryViewScreens } from './screens/diaryViewScreens';
 import { managerDefectScreens } from './screens/managerDefectScreens';
 import { managerFatigueScreens } from './screens/managerFatigueScreens';
 import { managerFleetScreens } from './screens/managerFleetScreens';
+import { managerPayScreens } from './screens/managerPayScreens';
+import { managerReadinessScreens } from './screens/managerReadinessScreens';
+import { managerRunSheetScreens } from './screens/managerRunSheetScreens';
+import { managerScheduleScreens } from './screens/managerScheduleScreens';
+import { reportScreens } from './screens/reportScreens';
 import { TabBar } from './TabBar';
 
 const renderTabBar = (props) => <TabBar variant="docked" {...props} />;
@@ -24,6 +33,16 @@ function ManagerTabs() {
         name="Today"
         component={TodayScreen}
         options={{ title: 'Today', tabBarIconName: 'home-outline' }}
+      />
+      <Tabs.Screen
+        name="Schedule"
+        component={ScheduleScreen}
+        options={{ title: 'Schedule', tabBarIconName: 'calendar-blank-outline' }}
+      />
+      <Tabs.Screen
+        name="LiveMap"
+        component={LiveMapScreen}
+        options={{ title: 'Live Map', tabBarIconName: 'map-marker-radius-outline', isRaised: true }}
       />
       <Tabs.Screen
         name="Alerts"
@@ -52,11 +71,18 @@ export function ManagerNavigator() {
       {managerFleetScreens}
       {managerFatigueScreens}
       {diaryViewScreens}
+      {managerScheduleScreens}
+      {managerRunSheetScreens}
+      {managerPayScreens}
+      {managerReadinessScreens}
+      {reportScreens}
+      {deliveryScreens}
       {accountScreens}
       {commonScreens}
       {isAdmin ? (
         <>
           {adminSettingsScreens}
+          {adminPayScreens}
           {adminUserScreens}
         </>
       ) : null}

@@ -68,6 +68,7 @@ export const ALERT_KINDS = {
   service: { label: 'Service', icon: 'wrench-clock-outline' },
   rego: { label: 'Rego', icon: 'file-certificate-outline' },
   shift: { label: 'Shifts', icon: 'calendar-alert-outline' },
+  report: { label: 'Reports', icon: 'alert-outline' },
   sync: { label: 'Records', icon: 'cloud-alert-outline' },
 };
 

@@ -5,6 +5,8 @@ from datetime import datetime
 from dev.server.seed.diary import seed_diary
 from dev.server.seed.fatigue import seed_fatigue
 from dev.server.seed.fleet import seed_fleet
+from dev.server.seed.pay import seed_pay
+from dev.server.seed.positions import seed_positions
 from dev.server.seed.reports import seed_reports
 from dev.server.seed.run_sheets import seed_run_sheets
 from dev.server.seed.second_operator import seed_second_operator
@@ -21,6 +23,8 @@ SEED_STEPS = [
     seed_fatigue,
     seed_run_sheets,
     seed_reports,
+    seed_positions,
+    seed_pay,
     seed_second_operator,
 ]
 

@@ -58,5 +58,5 @@ def plan_shift(context: Context, plan: ShiftPlan) -> Shift:
 
 
 def queue_shift_change(context: Context, shift: Shift) -> None:
-    queue_change(context, "shifts", "today")
-    queue_driver_change(context, shift.driver_id, "shifts", "driverOverview")
+    queue_change(context, "shifts", "runsheets", "today")
+    queue_driver_change(context, shift.driver_id, "shifts", "runsheets", "driverOverview")

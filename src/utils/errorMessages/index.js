@@ -1,8 +1,14 @@
 import { ACCOUNTS_MESSAGES } from './accounts';
 import { DEFECTS_MESSAGES } from './defects';
+import { DELIVERIES_MESSAGES } from './deliveries';
 import { DIARY_MESSAGES } from './diary';
+import { EVIDENCE_MESSAGES } from './evidence';
 import { GENERAL_MESSAGES } from './general';
 import { INSPECTIONS_MESSAGES } from './inspections';
+import { PAY_MESSAGES } from './pay';
+import { REPORTS_MESSAGES } from './reports';
+import { ROUTING_MESSAGES } from './routing';
+import { SCHEDULE_MESSAGES } from './schedule';
 import { SETTINGS_MESSAGES } from './settings';
 import { VEHICLES_MESSAGES } from './vehicles';
 
@@ -11,9 +17,15 @@ const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
 const MESSAGES_BY_CODE = {
   ...ACCOUNTS_MESSAGES,
   ...DEFECTS_MESSAGES,
+  ...DELIVERIES_MESSAGES,
   ...DIARY_MESSAGES,
+  ...EVIDENCE_MESSAGES,
   ...GENERAL_MESSAGES,
   ...INSPECTIONS_MESSAGES,
+  ...PAY_MESSAGES,
+  ...REPORTS_MESSAGES,
+  ...ROUTING_MESSAGES,
+  ...SCHEDULE_MESSAGES,
   ...SETTINGS_MESSAGES,
   ...VEHICLES_MESSAGES,
 };

@@ -54,6 +54,12 @@ export function AdminScreen({ navigation }) {
             onPress={open('OperatorSettings')}
           />
           <ListRow
+            icon="cash-multiple"
+            title="Pay rates"
+            subtitle="Hourly, overtime and per kilometre"
+            onPress={open('PayRates')}
+          />
+          <ListRow
             icon="history"
             title="Audit log"
             subtitle="Who changed what, and when"

@@ -9,6 +9,7 @@ import { DutyPanel } from '../fatigue/DutyPanel';
 import { RestRequiredNotice } from '../fatigue/FatigueNotices';
 import { NotificationNotice } from '../fatigue/NotificationNotice';
 import { DraftCard } from '../inspection/DraftCard';
+import { TrackingNotice } from '../tracking/TrackingNotice';
 import { ActiveShiftCard } from './ActiveShiftCard';
 import { DriverAlerts } from './DriverAlerts';
 import { Greeting } from './Greeting';
@@ -56,6 +57,7 @@ function HomeContent({ overview }) {
       ) : null}
       {isActive && !swap ? <ActiveShiftCard overview={overview} assignment={assignment} /> : null}
       {vehicles.length === 0 ? <NoShiftCard overview={overview} assignment={assignment} /> : null}
+      {isActive ? <TrackingNotice /> : null}
       <NotificationNotice />
       <Shortcuts />
       <DriverAlerts alerts={overview.alerts} />

@@ -25,6 +25,12 @@ export function DriverMoreScreen({ navigation }) {
           subtitle="Your last 28 days, for an officer"
           onPress={() => navigation.navigate('Roadside')}
         />
+        <ListRow
+          icon="alert-outline"
+          title="My reports"
+          subtitle="Incidents, infringements and damage"
+          onPress={() => navigation.navigate('Reports')}
+        />
         <OutboxRow />
         {officePhone ? (
           <ListRow

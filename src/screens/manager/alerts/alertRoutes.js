@@ -5,6 +5,7 @@ const SUBJECT_ROUTES = {
   vehicle: { name: 'Vehicle', paramName: 'vehicleId' },
   driver: { name: 'Driver', paramName: 'driverId' },
   shift: { name: 'Shift', paramName: 'shiftId' },
+  report: { name: 'Report', paramName: 'reportId' },
   rejected_item: { name: 'RejectedItem', paramName: 'rejectedItemId' },
 };
 

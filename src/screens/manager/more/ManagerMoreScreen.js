@@ -22,15 +22,22 @@ export function ManagerMoreScreen({ navigation }) {
           <ListRow icon="truck-outline" title="Vehicles" onPress={open('Vehicles')} />
           <ListRow icon="account-multiple-outline" title="Drivers" onPress={open('Drivers')} />
           <ListRow icon="timer-outline" title="Fatigue" onPress={open('Fatigue')} />
+          <ListRow icon="alert-outline" title="Reports" onPress={open('Reports')} />
         </ListCard>
       </Section>
-      {role === 'admin' ? (
-        <Section title="Office" isCompact>
-          <ListCard>
+      <Section title="Office" isCompact>
+        <ListCard>
+          <ListRow icon="cash-multiple" title="Pay reconciliation" onPress={open('Pay')} />
+          <ListRow
+            icon="shield-check-outline"
+            title="Audit readiness"
+            onPress={open('AuditReadiness')}
+          />
+          {role === 'admin' ? (
             <ListRow icon="cog-outline" title="Admin" onPress={open('Admin')} />
-          </ListCard>
-        </Section>
-      ) : null}
+          ) : null}
+        </ListCard>
+      </Section>
       <ListCard>
         <OutboxRow />
         <SignOutRow />

@@ -1,0 +1,5 @@
+from haulbook.core.resources import Resources
+
+
+def delete_old_pings(resources: Resources) -> None:
+    pass

@@ -1,0 +1,3 @@
+export function TrackingNotice() {
+  return null;
+}

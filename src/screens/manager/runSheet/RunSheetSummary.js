@@ -1,0 +1,3 @@
+export function RunSheetSummary() {
+  return null;
+}
