@@ -11,8 +11,8 @@ import { useStore } from './useStore';
 /** Refetches queries on server events, acknowledged writes, reconnection and foregrounding. */
 export function useLiveUpdates() {
   const { network } = useDevice();
-  const { reloadUser, syncNow } = useRuntime();
-  const { credentials, outbox } = useAccount();
+  const { reloadUser } = useRuntime();
+  const { checkIn, credentials, outbox } = useAccount();
   const queryClient = useQueryClient();
   const { isLinkUp } = useConnection();
   const isForeground = useIsForeground();
@@ -32,7 +32,7 @@ export function useLiveUpdates() {
       credentials,
       onReady() {
         queryClient.invalidateQueries();
-        syncNow();
+        checkIn();
       },
       onChange(resources) {
         queryClient.invalidateQueries({
@@ -41,5 +41,5 @@ export function useLiveUpdates() {
         if (resources.includes('users')) reloadUser();
       },
     });
-  }, [credentials, isForeground, isLinkUp, network, queryClient, reloadUser, syncNow]);
+  }, [checkIn, credentials, isForeground, isLinkUp, network, queryClient, reloadUser]);
 }

@@ -1,5 +1,6 @@
 import { hasSendableWork } from '../domain/outboxItem';
 import { createClient } from '../services/client';
+import { syncItems } from '../services/sync';
 import { createCredentials } from './credentials';
 import { createLocalStore } from './localStore';
 import { createLocalValues } from './localValues';
@@ -60,6 +61,12 @@ export async function openAccount({
     offlineCopies,
     outbox,
     syncLoop,
+
+    /** Sends what is waiting, then tells the server, so that managers see a current sync time. */
+    async checkIn() {
+      await syncLoop.runNow();
+      if (!hasSendableWork(outbox.getState().items)) await syncItems(client, []).catch(() => {});
+    },
 
     /** Stores a write durably, then starts sending it without waiting for the network. */
     async submit(write) {

@@ -1,5 +1,3 @@
-import { tzOffset } from '@date-fns/tz';
-
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -14,8 +12,30 @@ export function toIsoString(instant) {
   return new Date(instant).toISOString();
 }
 
+const WALL_CLOCK_FIELDS = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+};
+const formatsByZone = new Map();
+
+// Time zone libraries read Intl's zone names or parts, which Hermes gets wrong without polyfills.
+// The plain en-US form, "3/1/2027, 6:00 AM", needs neither.
 function lookUpOffsetMs(instant, timeZone) {
-  return tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+  if (!formatsByZone.has(timeZone)) {
+    formatsByZone.set(
+      timeZone,
+      new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FIELDS, timeZone }),
+    );
+  }
+  const minuteStartMs = Math.floor(toEpochMs(instant) / MINUTE_MS) * MINUTE_MS;
+  const text = formatsByZone.get(timeZone).format(minuteStartMs);
+  const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
+  // An iPhone set to 24-hour time can leave out AM and PM.
+  const hourOfDay = /[AP]M/.test(text) ? (hour % 12) + (text.includes('PM') ? 12 : 0) : hour % 24;
+  return Date.UTC(year, month - 1, day, hourOfDay, minute) - minuteStartMs;
 }
 
 // A lookup goes through Intl, which is slow under Hermes, so there is one per zone and UTC day.
