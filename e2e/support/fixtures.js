@@ -36,8 +36,18 @@ const test = baseTest.extend({
   /** advanceTime(durationMs) moves the server and every open phone forward together. */
   async advanceTime({ browser, server }, use) {
     await use(async (durationMs) => {
+      // A request answered between the two jumps would look like a wrong phone clock, so they wait.
+      let releaseRequests;
+      const release = new Promise((resolve) => {
+        releaseRequests = resolve;
+      });
+      const holdRequest = (route) => release.then(() => route.fallback());
+      for (const context of browser.contexts()) {
+        await context.route(`${server.url}/**`, holdRequest);
+        await context.clock.fastForward(durationMs);
+      }
       await server.setTime((await server.getTime()) + durationMs);
-      await Promise.all(browser.contexts().map((context) => context.clock.fastForward(durationMs)));
+      releaseRequests();
     });
   },
 });
