@@ -327,6 +327,108 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/stops/arrive": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Arrival */
+        post: operations["record_arrival"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stops/fail": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Failure */
+        post: operations["record_failure"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/load-sheets": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Load Sheet */
+        post: operations["record_load_sheet"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/pods": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Pod */
+        post: operations["record_pod"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/pods/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Pod */
+        get: operations["get_pod"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/pods/{id}/signature": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Pod Signature */
+        get: operations["get_pod_signature"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/diary": {
         parameters: {
             query?: never;
@@ -554,6 +656,145 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Reports */
+        get: operations["list_reports"];
+        put?: never;
+        /** Submit Report */
+        post: operations["submit_report"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Report */
+        get: operations["get_report"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Advance Report */
+        patch: operations["advance_report"];
+        trace?: never;
+    };
+    "/runsheets": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Run Sheets */
+        get: operations["list_run_sheets"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/runsheets/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Run Sheet */
+        get: operations["get_run_sheet"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/runsheets/{id}/stops": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Add Stop */
+        post: operations["add_stop"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/runsheets/{id}/order": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Reorder Stops */
+        put: operations["reorder_stops"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/runsheets/{id}/distance": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Set Planned Distance */
+        put: operations["set_planned_distance"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stops/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Update Stop */
+        put: operations["update_stop"];
+        post?: never;
+        /** Remove Stop */
+        delete: operations["remove_stop"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/service-records": {
         parameters: {
             query?: never;
@@ -651,6 +892,41 @@ export interface paths {
         /** Close Shift As Manager */
         post: operations["close_shift_as_manager"];
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Sites */
+        get: operations["list_sites"];
+        put?: never;
+        /** Save Site */
+        post: operations["save_site"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sites/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete Site */
+        delete: operations["delete_site"];
         options?: never;
         head?: never;
         patch?: never;
@@ -1119,7 +1395,7 @@ export interface components {
          * AlertKind
          * @enum {string}
          */
-        AlertKind: "fatigue" | "licence" | "service" | "defect" | "rego" | "shift" | "sync";
+        AlertKind: "fatigue" | "licence" | "service" | "defect" | "rego" | "shift" | "sync" | "report";
         /** AlertPage */
         AlertPage: {
             /** Items */
@@ -1141,7 +1417,7 @@ export interface components {
          * AlertSubjectType
          * @enum {string}
          */
-        AlertSubjectType: "defect" | "vehicle" | "driver" | "shift" | "rejected_item";
+        AlertSubjectType: "defect" | "vehicle" | "driver" | "shift" | "rejected_item" | "report";
         /** AlertUpdate */
         AlertUpdate: {
             /**
@@ -1715,6 +1991,11 @@ export interface components {
              */
             recordedAt: string;
         };
+        /**
+         * DistanceSource
+         * @enum {string}
+         */
+        DistanceSource: "route" | "manager";
         /** DriverFatigue */
         DriverFatigue: {
             driver: components["schemas"]["PersonSummary"];
@@ -2183,6 +2464,66 @@ export interface components {
             /** Repairwork */
             repairWork: string | null;
         };
+        /** Load */
+        Load: {
+            /** Consignmentno */
+            consignmentNo: string | null;
+            /** Items */
+            items: string | null;
+            /** Weightkg */
+            weightKg: number | null;
+        };
+        /** LoadSheet */
+        LoadSheet: {
+            /** Consignmentno */
+            consignmentNo: string | null;
+            /** Items */
+            items: string | null;
+            /** Weightkg */
+            weightKg: number | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Capturedat
+             * Format: date-time
+             */
+            capturedAt: string;
+            /** Photos */
+            photos: components["schemas"]["Photo"][];
+        };
+        /** LoadSheetCreate */
+        LoadSheetCreate: {
+            /** Consignmentno */
+            consignmentNo?: string | null;
+            /** Items */
+            items?: string | null;
+            /** Weightkg */
+            weightKg?: number | null;
+            /**
+             * Id
+             * Format: uuid
+             * @description Idempotency key, generated by the client.
+             */
+            id: string;
+            /**
+             * Stopid
+             * Format: uuid
+             */
+            stopId: string;
+            /**
+             * Capturedat
+             * Format: date-time
+             */
+            capturedAt: string;
+            /**
+             * Photos
+             * @default []
+             */
+            photos: components["schemas"]["PhotoReference"][];
+        };
         /** LoginRequest */
         LoginRequest: {
             /** Email */
@@ -2371,6 +2712,140 @@ export interface components {
          * @enum {string}
          */
         PhotoSource: "camera" | "library";
+        /** PlannedDistance */
+        PlannedDistance: {
+            /** Plannedkm */
+            plannedKm: number | null;
+            /** @default manager */
+            source: components["schemas"]["DistanceSource"];
+        };
+        /** Pod */
+        Pod: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Drivername */
+            driverName: string;
+            /** Receivername */
+            receiverName: string | null;
+            /** Unavailablereason */
+            unavailableReason: string | null;
+            /**
+             * Capturedat
+             * Format: date-time
+             */
+            capturedAt: string;
+            /** Photocount */
+            photoCount: number;
+            /**
+             * Stopid
+             * Format: uuid
+             */
+            stopId: string;
+            /**
+             * Shiftid
+             * Format: uuid
+             */
+            shiftId: string;
+            /**
+             * Driverid
+             * Format: uuid
+             */
+            driverId: string;
+            /** Rego */
+            rego: string | null;
+            /** @description The stop as the driver saw it. */
+            stop: components["schemas"]["StopDetails"];
+            /** @description The driver's load sheet, or else the planned load. */
+            load: components["schemas"]["Load"];
+            signature: components["schemas"]["Signature"] | null;
+            /** Signatureuri */
+            signatureUri: string | null;
+            /** Photos */
+            photos: components["schemas"]["Photo"][];
+            /** Photouris */
+            photoUris: string[];
+            /** Lat */
+            lat: number | null;
+            /** Lng */
+            lng: number | null;
+            /** Flags */
+            flags: components["schemas"]["PodFlag"][];
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            /** Contenthash */
+            contentHash: string;
+        };
+        /** PodCreate */
+        PodCreate: {
+            /** Lat */
+            lat?: number | null;
+            /** Lng */
+            lng?: number | null;
+            /**
+             * Id
+             * Format: uuid
+             * @description Idempotency key, generated by the client.
+             */
+            id: string;
+            /**
+             * Stopid
+             * Format: uuid
+             */
+            stopId: string;
+            /**
+             * Stoprevision
+             * @description The revision of the stop that the phone showed.
+             */
+            stopRevision?: number | null;
+            /**
+             * Capturedat
+             * Format: date-time
+             */
+            capturedAt: string;
+            /** Receivername */
+            receiverName?: string | null;
+            signature?: components["schemas"]["Signature"] | null;
+            /** Unavailablereason */
+            unavailableReason?: string | null;
+            /**
+             * Photos
+             * @default []
+             */
+            photos: components["schemas"]["PhotoReference"][];
+        };
+        /**
+         * PodFlag
+         * @description What the office had changed by the time that the POD arrived.
+         * @enum {string}
+         */
+        PodFlag: "stop_changed" | "stop_removed" | "shift_reassigned" | "shift_cancelled";
+        /** PodSummary */
+        PodSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Drivername */
+            driverName: string;
+            /** Receivername */
+            receiverName: string | null;
+            /** Unavailablereason */
+            unavailableReason: string | null;
+            /**
+             * Capturedat
+             * Format: date-time
+             */
+            capturedAt: string;
+            /** Photocount */
+            photoCount: number;
+        };
         /** RefreshRequest */
         RefreshRequest: {
             /** Refreshtoken */
@@ -2468,6 +2943,166 @@ export interface components {
             /** Note */
             note?: string | null;
         };
+        /** Report */
+        Report: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            type: components["schemas"]["ReportType"];
+            status: components["schemas"]["ReportStatus"];
+            vehicle: components["schemas"]["VehicleSummary"];
+            driver: components["schemas"]["PersonSummary"];
+            /**
+             * Occurredat
+             * Format: date-time
+             */
+            occurredAt: string;
+            /** Description */
+            description: string;
+            /** Location */
+            location: string | null;
+            /** Lat */
+            lat: number | null;
+            /** Lng */
+            lng: number | null;
+            /** Noticeno */
+            noticeNo: string | null;
+            /** Amount */
+            amount: number | string | null;
+            /** Photocount */
+            photoCount: number;
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            /** Reviewedat */
+            reviewedAt: string | null;
+            /** Reviewedbyname */
+            reviewedByName: string | null;
+            /** Reviewnote */
+            reviewNote: string | null;
+            /** Closedat */
+            closedAt: string | null;
+            /** Closedbyname */
+            closedByName: string | null;
+            /** Closenote */
+            closeNote: string | null;
+            /** Photos */
+            photos: components["schemas"]["Photo"][];
+            /** Photouris */
+            photoUris: string[];
+        };
+        /** ReportCreate */
+        ReportCreate: {
+            /** Lat */
+            lat?: number | null;
+            /** Lng */
+            lng?: number | null;
+            /**
+             * Id
+             * Format: uuid
+             * @description Idempotency key, generated by the client.
+             */
+            id: string;
+            type: components["schemas"]["ReportType"];
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /**
+             * Occurredat
+             * Format: date-time
+             */
+            occurredAt: string;
+            /** Description */
+            description: string;
+            /** Location */
+            location?: string | null;
+            /**
+             * Photos
+             * @default []
+             */
+            photos: components["schemas"]["PhotoReference"][];
+            /** Noticeno */
+            noticeNo?: string | null;
+            /** Amount */
+            amount?: number | string | null;
+        };
+        /** ReportPage */
+        ReportPage: {
+            /** Items */
+            items: components["schemas"]["ReportSummary"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /**
+         * ReportStatus
+         * @enum {string}
+         */
+        ReportStatus: "open" | "reviewed" | "closed";
+        /** ReportSummary */
+        ReportSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            type: components["schemas"]["ReportType"];
+            status: components["schemas"]["ReportStatus"];
+            vehicle: components["schemas"]["VehicleSummary"];
+            driver: components["schemas"]["PersonSummary"];
+            /**
+             * Occurredat
+             * Format: date-time
+             */
+            occurredAt: string;
+            /** Description */
+            description: string;
+            /** Location */
+            location: string | null;
+            /** Lat */
+            lat: number | null;
+            /** Lng */
+            lng: number | null;
+            /** Noticeno */
+            noticeNo: string | null;
+            /** Amount */
+            amount: number | string | null;
+            /** Photocount */
+            photoCount: number;
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            /** Reviewedat */
+            reviewedAt: string | null;
+            /** Reviewedbyname */
+            reviewedByName: string | null;
+            /** Reviewnote */
+            reviewNote: string | null;
+            /** Closedat */
+            closedAt: string | null;
+            /** Closedbyname */
+            closedByName: string | null;
+            /** Closenote */
+            closeNote: string | null;
+        };
+        /**
+         * ReportType
+         * @enum {string}
+         */
+        ReportType: "incident" | "infringement" | "damage";
+        /** ReportUpdate */
+        ReportUpdate: {
+            status: components["schemas"]["ReportStatus"];
+            /** Note */
+            note?: string | null;
+        };
         /**
          * ReviewOutcome
          * @enum {string}
@@ -2481,6 +3116,56 @@ export interface components {
         /** RoleChange */
         RoleChange: {
             role: components["schemas"]["Role"];
+        };
+        /** RunSheet */
+        RunSheet: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Equal to shiftId.
+             */
+            id: string;
+            /**
+             * Shiftid
+             * Format: uuid
+             */
+            shiftId: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            shiftStatus: components["schemas"]["ShiftStatus"];
+            /** Plannedstart */
+            plannedStart: string | null;
+            /** Plannedend */
+            plannedEnd: string | null;
+            driver: components["schemas"]["PersonSummary"];
+            /** Vehicles */
+            vehicles: components["schemas"]["VehicleSummary"][];
+            /** Plannedkm */
+            plannedKm: number | null;
+            plannedKmSource: components["schemas"]["DistanceSource"] | null;
+            progress: components["schemas"]["RunSheetProgress"];
+            /** Stops */
+            stops: components["schemas"]["Stop"][];
+        };
+        /** RunSheetList */
+        RunSheetList: {
+            /** Items */
+            items: components["schemas"]["RunSheet"][];
+        };
+        /** RunSheetProgress */
+        RunSheetProgress: {
+            /** Stopcount */
+            stopCount: number;
+            /** Completedcount */
+            completedCount: number;
+            /** Deliveredcount */
+            deliveredCount: number;
+            /** Failedcount */
+            failedCount: number;
+            currentStop: components["schemas"]["StopSummary"] | null;
         };
         /** ServiceEntry */
         ServiceEntry: {
@@ -2759,6 +3444,48 @@ export interface components {
             /** Strokes */
             strokes: number[][][];
         };
+        /** Site */
+        Site: {
+            /** Sitename */
+            siteName: string;
+            /** Address */
+            address: string;
+            /** Lat */
+            lat: number | null;
+            /** Lng */
+            lng: number | null;
+            /** Contactphone */
+            contactPhone: string | null;
+            /** Instructions */
+            instructions: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+        };
+        /** SiteInput */
+        SiteInput: {
+            /** Lat */
+            lat?: number | null;
+            /** Lng */
+            lng?: number | null;
+            /** Sitename */
+            siteName: string;
+            /** Address */
+            address: string;
+            /** Contactphone */
+            contactPhone?: string | null;
+            /** Instructions */
+            instructions?: string | null;
+        };
+        /** SitePage */
+        SitePage: {
+            /** Items */
+            items: components["schemas"]["Site"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** SkippedPostTrip */
         SkippedPostTrip: {
             /**
@@ -2775,6 +3502,306 @@ export interface components {
             closedAt: string;
             /** Reason */
             reason: string | null;
+        };
+        /** Stop */
+        Stop: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            status: components["schemas"]["StopStatus"];
+            /** Arrivedat */
+            arrivedAt: string | null;
+            /** Deliveredat */
+            deliveredAt: string | null;
+            /** Failedat */
+            failedAt: string | null;
+            /**
+             * Failurereason
+             * @description Kept after a later delivery.
+             */
+            failureReason: string | null;
+            /** Consignmentno */
+            consignmentNo: string | null;
+            /** Items */
+            items: string | null;
+            /** Weightkg */
+            weightKg: number | null;
+            /** Sitename */
+            siteName: string;
+            /** Address */
+            address: string;
+            /** Lat */
+            lat: number | null;
+            /** Lng */
+            lng: number | null;
+            /** Contactphone */
+            contactPhone: string | null;
+            /** Instructions */
+            instructions: string | null;
+            /** Windowstart */
+            windowStart: string | null;
+            /** Windowend */
+            windowEnd: string | null;
+            /**
+             * Runsheetid
+             * Format: uuid
+             */
+            runSheetId: string;
+            /** Seq */
+            seq: number;
+            /** Revision */
+            revision: number;
+            /** Externalsource */
+            externalSource: string | null;
+            /** Externalreference */
+            externalReference: string | null;
+            /**
+             * Removedat
+             * @description Set if it was completed after its removal.
+             */
+            removedAt: string | null;
+            /** @description The latest capture. */
+            loadSheet: components["schemas"]["LoadSheet"] | null;
+            /**
+             * Pods
+             * @description Oldest first. Two phones can each send one.
+             */
+            pods: components["schemas"]["PodSummary"][];
+        };
+        /** StopArrival */
+        StopArrival: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Idempotency key, generated by the client.
+             */
+            id: string;
+            /**
+             * Stopid
+             * Format: uuid
+             */
+            stopId: string;
+            /**
+             * Arrivedat
+             * Format: date-time
+             */
+            arrivedAt: string;
+        };
+        /** StopCreate */
+        StopCreate: {
+            /** Consignmentno */
+            consignmentNo?: string | null;
+            /** Items */
+            items?: string | null;
+            /** Weightkg */
+            weightKg?: number | null;
+            /** Lat */
+            lat?: number | null;
+            /** Lng */
+            lng?: number | null;
+            /** Sitename */
+            siteName: string;
+            /** Address */
+            address: string;
+            /** Contactphone */
+            contactPhone?: string | null;
+            /** Instructions */
+            instructions?: string | null;
+            /** Windowstart */
+            windowStart?: string | null;
+            /** Windowend */
+            windowEnd?: string | null;
+            /**
+             * Shouldsavesite
+             * @description Also save the site for reuse.
+             * @default false
+             */
+            shouldSaveSite: boolean;
+            /**
+             * Id
+             * Format: uuid
+             * @description Idempotency key, generated by the client.
+             */
+            id: string;
+            /** Externalsource */
+            externalSource?: string | null;
+            /** Externalreference */
+            externalReference?: string | null;
+        };
+        /**
+         * StopDetails
+         * @description Everything that a manager plans for a stop.
+         */
+        StopDetails: {
+            /** Consignmentno */
+            consignmentNo: string | null;
+            /** Items */
+            items: string | null;
+            /** Weightkg */
+            weightKg: number | null;
+            /** Sitename */
+            siteName: string;
+            /** Address */
+            address: string;
+            /** Lat */
+            lat: number | null;
+            /** Lng */
+            lng: number | null;
+            /** Contactphone */
+            contactPhone: string | null;
+            /** Instructions */
+            instructions: string | null;
+            /** Windowstart */
+            windowStart: string | null;
+            /** Windowend */
+            windowEnd: string | null;
+        };
+        /** StopFailure */
+        StopFailure: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Idempotency key, generated by the client.
+             */
+            id: string;
+            /**
+             * Stopid
+             * Format: uuid
+             */
+            stopId: string;
+            /**
+             * Failedat
+             * Format: date-time
+             */
+            failedAt: string;
+            /** Reason */
+            reason: string;
+        };
+        /** StopInput */
+        StopInput: {
+            /** Consignmentno */
+            consignmentNo?: string | null;
+            /** Items */
+            items?: string | null;
+            /** Weightkg */
+            weightKg?: number | null;
+            /** Lat */
+            lat?: number | null;
+            /** Lng */
+            lng?: number | null;
+            /** Sitename */
+            siteName: string;
+            /** Address */
+            address: string;
+            /** Contactphone */
+            contactPhone?: string | null;
+            /** Instructions */
+            instructions?: string | null;
+            /** Windowstart */
+            windowStart?: string | null;
+            /** Windowend */
+            windowEnd?: string | null;
+            /**
+             * Shouldsavesite
+             * @description Also save the site for reuse.
+             * @default false
+             */
+            shouldSaveSite: boolean;
+        };
+        /** StopOrder */
+        StopOrder: {
+            /**
+             * Stopids
+             * @description Every stop of the run-sheet, once.
+             */
+            stopIds: string[];
+        };
+        /** StopState */
+        StopState: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            status: components["schemas"]["StopStatus"];
+            /** Arrivedat */
+            arrivedAt: string | null;
+            /** Deliveredat */
+            deliveredAt: string | null;
+            /** Failedat */
+            failedAt: string | null;
+            /**
+             * Failurereason
+             * @description Kept after a later delivery.
+             */
+            failureReason: string | null;
+        };
+        /**
+         * StopStatus
+         * @enum {string}
+         */
+        StopStatus: "pending" | "arrived" | "delivered" | "failed";
+        /** StopSummary */
+        StopSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            status: components["schemas"]["StopStatus"];
+            /** Arrivedat */
+            arrivedAt: string | null;
+            /** Deliveredat */
+            deliveredAt: string | null;
+            /** Failedat */
+            failedAt: string | null;
+            /**
+             * Failurereason
+             * @description Kept after a later delivery.
+             */
+            failureReason: string | null;
+            /** Consignmentno */
+            consignmentNo: string | null;
+            /** Items */
+            items: string | null;
+            /** Weightkg */
+            weightKg: number | null;
+            /** Sitename */
+            siteName: string;
+            /** Address */
+            address: string;
+            /** Lat */
+            lat: number | null;
+            /** Lng */
+            lng: number | null;
+            /** Contactphone */
+            contactPhone: string | null;
+            /** Instructions */
+            instructions: string | null;
+            /** Windowstart */
+            windowStart: string | null;
+            /** Windowend */
+            windowEnd: string | null;
+            /**
+             * Runsheetid
+             * Format: uuid
+             */
+            runSheetId: string;
+            /** Seq */
+            seq: number;
+            /** Revision */
+            revision: number;
+            /** Externalsource */
+            externalSource: string | null;
+            /** Externalreference */
+            externalReference: string | null;
+            /**
+             * Removedat
+             * @description Set if it was completed after its removal.
+             */
+            removedAt: string | null;
         };
         /** SyncItem */
         SyncItem: {
@@ -4382,6 +5409,308 @@ export interface operations {
             };
         };
     };
+    record_arrival: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StopArrival"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StopState"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_failure: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StopFailure"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StopState"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_load_sheet: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LoadSheetCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StopState"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_pod: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PodCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Pod"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_pod: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Pod"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_pod_signature: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/svg+xml": unknown;
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_diary: {
         parameters: {
             query?: {
@@ -5184,6 +6513,572 @@ export interface operations {
             };
         };
     };
+    list_reports: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                status?: components["schemas"]["ReportStatus"][];
+                type?: components["schemas"]["ReportType"][];
+                vehicleId?: string | null;
+                driverId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReportPage"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    submit_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReportCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Report"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Report"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    advance_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReportUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Report"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_run_sheets: {
+        parameters: {
+            query?: {
+                date?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RunSheetList"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_run_sheet: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RunSheet"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    add_stop: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StopCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RunSheet"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    reorder_stops: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StopOrder"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RunSheet"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    set_planned_distance: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PlannedDistance"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RunSheet"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_stop: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StopInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RunSheet"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    remove_stop: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RunSheet"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     add_service_record: {
         parameters: {
             query?: never;
@@ -5460,6 +7355,155 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["ShiftDetail"];
                 };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_sites: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                search?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SitePage"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_site: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SiteInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Site"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_site: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Invalid input */
             422: {
