@@ -65,6 +65,9 @@ class Shift(TenantModel):
     closed_at: Mapped[datetime | None]
     post_trip_skip_reason: Mapped[str | None]
     manager_close_reason: Mapped[str | None]
+    # The whole combination's, for routing. Null means that the vehicles' own figures apply.
+    length_m: Mapped[float | None]
+    gross_mass_kg: Mapped[int | None]
     # Loaded by queries.select_shifts.
     is_post_trip_skipped: Mapped[bool] = query_expression()
 
