@@ -9,6 +9,7 @@ export function renderDriverApp({
   routes,
   user,
   diary = buildDiary({ user }),
+  runSheets = [],
   ...overrides
 } = {}) {
   const overview = buildOverview({
@@ -22,6 +23,7 @@ export function renderDriverApp({
       'GET /diary': diary,
       'GET /driver/overview': overview,
       'GET /inspections': buildPage(),
+      'GET /runsheets': { items: runSheets },
       ...routes,
     },
   });
