@@ -43,12 +43,18 @@ def get_sign_in(transaction: RequestTransaction, credentials: BearerCredentials)
     return authenticate_token(transaction, credentials.credentials if credentials else "")
 
 
+def authorize_request(
+    transaction: Transaction, credentials: BearerCredentials, roles: frozenset[Role]
+) -> Context:
+    user = get_sign_in(transaction, credentials).user
+    require_permanent_password(user)
+    require_role(user, roles)
+    return transaction.bind_user(user)
+
+
 def build_context_dependency(roles: frozenset[Role]) -> Callable[..., Context]:
     def get_context(transaction: RequestTransaction, credentials: BearerCredentials) -> Context:
-        user = get_sign_in(transaction, credentials).user
-        require_permanent_password(user)
-        require_role(user, roles)
-        return transaction.bind_user(user)
+        return authorize_request(transaction, credentials, roles)
 
     return get_context
 

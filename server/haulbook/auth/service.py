@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from limits import RateLimitItemPerMinute
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import joinedload
 
 from haulbook.auth.models import PasswordReset, SignIn
@@ -21,6 +21,15 @@ SIGN_IN_LIFETIME = timedelta(days=60)
 # Only failures count, so that a depot behind one address can all sign in at once.
 FAILURES_PER_ACCOUNT = RateLimitItemPerMinute(10, 15)
 FAILURES_PER_ADDRESS = RateLimitItemPerMinute(100, 15)
+
+# Built once, because every request runs one of them and building costs as much as running.
+UNEXPIRED_SIGN_INS = (
+    select(SignIn)
+    .where(SignIn.expires_at > bindparam("now"))
+    .options(joinedload(SignIn.user).joinedload(User.operator))
+)
+SIGN_IN_BY_ID = UNEXPIRED_SIGN_INS.where(SignIn.id == bindparam("id"))
+SIGN_IN_BY_TOKEN_HASH = UNEXPIRED_SIGN_INS.where(SignIn.refresh_token_hash == bindparam("hash"))
 
 
 def verify_credentials(
@@ -66,8 +75,7 @@ def issue_access_token(transaction: Transaction, sign_in: SignIn) -> str:
 
 
 def extend_sign_in(transaction: Transaction, refresh_token: str) -> SignIn:
-    token_hash = hash_refresh_token(refresh_token)
-    sign_in = _find_sign_in(transaction, SignIn.refresh_token_hash == token_hash)
+    sign_in = _find_sign_in(transaction, refresh_token)
     if sign_in is None:
         raise UnauthorizedError("session_expired", "refreshToken is expired or revoked")
     _require_active(sign_in.user)
@@ -77,8 +85,7 @@ def extend_sign_in(transaction: Transaction, refresh_token: str) -> SignIn:
 
 
 def revoke_sign_in(transaction: Transaction, refresh_token: str) -> None:
-    token_hash = hash_refresh_token(refresh_token)
-    sign_in = _find_sign_in(transaction, SignIn.refresh_token_hash == token_hash)
+    sign_in = _find_sign_in(transaction, refresh_token)
     if sign_in:
         transaction.session.execute(delete(SignIn).where(SignIn.id == sign_in.id))
         queue_access_check(transaction, sign_in.user)
@@ -129,7 +136,7 @@ def authenticate_token(transaction: Transaction, token: str) -> SignIn:
 
 
 def get_valid_sign_in(transaction: Transaction, sign_in_id: UUID) -> SignIn:
-    sign_in = _find_sign_in(transaction, SignIn.id == sign_in_id)
+    sign_in = transaction.session.scalar(SIGN_IN_BY_ID, {"id": sign_in_id, "now": transaction.now})
     if sign_in is None:
         raise UnauthorizedError("token_invalid", "Access token was revoked")
     _require_active(sign_in.user)
@@ -152,9 +159,6 @@ def _require_active(user: User) -> None:
         raise ForbiddenError("account_disabled", "Account disabled – contact your operator")
 
 
-def _find_sign_in(transaction: Transaction, criterion: ColumnElement[bool]) -> SignIn | None:
-    return transaction.session.scalar(
-        select(SignIn)
-        .where(criterion, SignIn.expires_at > transaction.now)
-        .options(joinedload(SignIn.user).joinedload(User.operator))
-    )
+def _find_sign_in(transaction: Transaction, refresh_token: str) -> SignIn | None:
+    parameters = {"hash": hash_refresh_token(refresh_token), "now": transaction.now}
+    return transaction.session.scalar(SIGN_IN_BY_TOKEN_HASH, parameters)
