@@ -983,6 +983,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/pings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Pings */
+        post: operations["record_pings"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicles/live": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Live Vehicles */
+        get: operations["list_live_vehicles"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/uploads": {
         parameters: {
             query?: never;
@@ -2464,6 +2498,63 @@ export interface components {
             /** Repairwork */
             repairWork: string | null;
         };
+        /** LiveFatigue */
+        LiveFatigue: {
+            /**
+             * Activity
+             * @enum {string}
+             */
+            activity: "work" | "drive" | "rest";
+            /** Restdueat */
+            restDueAt: string | null;
+            /** Severity */
+            severity: ("warn" | "critical") | null;
+        };
+        /** LiveFleet */
+        LiveFleet: {
+            /**
+             * Items
+             * @description Ordered by rego.
+             */
+            items: components["schemas"]["LiveVehicle"][];
+        };
+        /** LivePosition */
+        LivePosition: {
+            /** Lat */
+            lat: number;
+            /** Lng */
+            lng: number;
+            /** Speedkmh */
+            speedKmh: number | null;
+            /** Headingdeg */
+            headingDeg: number | null;
+            /**
+             * Capturedat
+             * Format: date-time
+             */
+            capturedAt: string;
+            source: components["schemas"]["PingSource"];
+        };
+        /** LiveProgress */
+        LiveProgress: {
+            /** Stopcount */
+            stopCount: number;
+            /** Completedcount */
+            completedCount: number;
+        };
+        /** LiveVehicle */
+        LiveVehicle: {
+            vehicle: components["schemas"]["VehicleSummary"];
+            /** Trailerregos */
+            trailerRegos: string[];
+            position: components["schemas"]["LivePosition"] | null;
+            driver: components["schemas"]["PersonSummary"] | null;
+            /** Shiftid */
+            shiftId: string | null;
+            fatigue: components["schemas"]["LiveFatigue"] | null;
+            /** @description Null when the shift has no stops. */
+            progress: components["schemas"]["LiveProgress"] | null;
+        };
         /** Load */
         Load: {
             /** Consignmentno */
@@ -2712,6 +2803,50 @@ export interface components {
          * @enum {string}
          */
         PhotoSource: "camera" | "library";
+        /** Ping */
+        Ping: {
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /**
+             * Ts
+             * Format: date-time
+             */
+            ts: string;
+            /** Lat */
+            lat: number;
+            /** Lng */
+            lng: number;
+            /** Speedkmh */
+            speedKmh?: number | null;
+            /** Headingdeg */
+            headingDeg?: number | null;
+            /** Accuracym */
+            accuracyM?: number | null;
+        };
+        /** PingBatch */
+        PingBatch: {
+            /**
+             * Pings
+             * @description An invalid ping is skipped.
+             */
+            pings: components["schemas"]["Ping"][];
+        };
+        /** PingResponse */
+        PingResponse: {
+            /**
+             * Vehicles
+             * @description Empty when the driver has no active shift.
+             */
+            vehicles: components["schemas"]["VehicleState"][];
+        };
+        /**
+         * PingSource
+         * @enum {string}
+         */
+        PingSource: "phone" | "telematics";
         /** PlannedDistance */
         PlannedDistance: {
             /** Plannedkm */
@@ -7650,6 +7785,104 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Today"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_pings: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PingBatch"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PingResponse"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_live_vehicles: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LiveFleet"];
                 };
             };
             /** @description Invalid input */
