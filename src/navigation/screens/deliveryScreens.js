@@ -1,1 +1,8 @@
-export const deliveryScreens = null;
+import { PodScreen } from '../../screens/common/delivery/PodScreen';
+import { Stack } from '../navigators';
+
+export const deliveryScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Pod" component={PodScreen} />
+  </Stack.Group>
+);

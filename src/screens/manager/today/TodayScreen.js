@@ -19,10 +19,13 @@ import {
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useAnnounceCriticalAlerts } from '../../../hooks/useAlerts';
+import { useDayRunSheets } from '../../../hooks/useManagerRunSheets';
 import { useToday } from '../../../hooks/useToday';
+import { useTodayKey } from '../../../hooks/useTodayKey';
 import { formatWeekday, joinDetails } from '../../../utils/format';
 import { SetupGuide } from '../../admin/setup/SetupGuide';
 import { ActionList } from './ActionList';
+import { DeliveriesSection } from './DeliveriesSection';
 
 const SUMMARY_HEIGHT = 136;
 
@@ -84,6 +87,7 @@ function LatestInspections({ inspections }) {
 export function TodayScreen({ navigation }) {
   const { operatorName } = useUser();
   const query = useToday();
+  const runSheetsQuery = useDayRunSheets(useTodayKey());
   // The first tab stays mounted, so this covers every manager screen.
   useAnnounceCriticalAlerts();
   const skeleton = (
@@ -96,7 +100,7 @@ export function TodayScreen({ navigation }) {
   return (
     <Screen
       header={<Header isBrand trailing={<Pill label={operatorName} tone="primary" />} />}
-      onRefresh={query.refetch}
+      onRefresh={() => Promise.all([query.refetch(), runSheetsQuery.refetch()])}
     >
       <OfflineSessionBanner />
       <SetupGuide />
@@ -110,6 +114,7 @@ export function TodayScreen({ navigation }) {
             >
               <ActionList today={today} />
             </Section>
+            <DeliveriesSection runSheets={runSheetsQuery.data ?? []} />
             <Section
               title="Latest inspections"
               action={{ label: 'See all', onPress: () => navigation.navigate('Inspections') }}

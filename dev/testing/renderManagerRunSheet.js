@@ -1,0 +1,14 @@
+import { press } from './renderApp';
+import { renderManagerToday } from './renderManagerToday';
+
+/** Renders the app for a manager, and opens runSheet through Today's Deliveries section. */
+export async function renderManagerRunSheet(runSheet, routes) {
+  const app = await renderManagerToday({
+    'GET /runsheets': { items: [runSheet] },
+    'GET /runsheets/{id}': runSheet,
+    ...routes,
+  });
+  await press(/1 run-sheet/);
+  await press(new RegExp(runSheet.driver.name));
+  return app;
+}

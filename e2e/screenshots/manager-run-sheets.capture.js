@@ -1,0 +1,69 @@
+const { capture, captureDocument, test } = require('./capture');
+
+const DELIVERIES_CARD = /\d+ run-sheets/;
+
+async function openRunSheet(phone, driverName) {
+  await phone.tap(DELIVERIES_CARD);
+  await phone.tap(new RegExp(`${driverName}.* delivered`));
+}
+
+function scrollToText(phone, text) {
+  return phone.getText(text).evaluate((element) => element.scrollIntoView());
+}
+
+test('the day’s run-sheets', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await scrollToText(phone, 'Deliveries');
+  await capture(phone, 'manager-today-deliveries', DELIVERIES_CARD);
+  await phone.tap(DELIVERIES_CARD);
+  await capture(phone, 'manager-run-sheets', /failed at/);
+  await phone.tap(/Aisha Rahman.* delivered/);
+  await phone.tap(/Refused by the receiver/);
+  await capture(phone, 'manager-stop-failed', /Could not deliver/);
+});
+
+test('a run-sheet and a proof of delivery', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await openRunSheet(phone, 'Tom Walker');
+  await capture(phone, 'manager-run-sheet', 'Stops');
+  await scrollToText(phone, /km planned/);
+  await capture(phone, 'manager-run-sheet-totals', /total load/);
+  await phone.tap(/^.?Coastal Grocers/);
+  await capture(phone, 'manager-stop-delivered', /Load sheet/);
+  await phone.tap(/Proof of delivery/);
+  await capture(phone, 'proof-of-delivery', 'Photos');
+  const documentPage = await phone.openDocument(() => phone.tap('Share PDF'));
+  await captureDocument(documentPage, 'proof-of-delivery-pdf');
+});
+
+test('reordering stops', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await openRunSheet(phone, 'Tom Walker');
+  await phone.tap('Reorder');
+  await capture(phone, 'manager-reorder-stops', 'Save order');
+});
+
+test('the planned distance', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await openRunSheet(phone, 'Tom Walker');
+  await phone.tap(/km planned/);
+  await capture(phone, 'manager-planned-distance', 'Use the truck route');
+});
+
+test('the stop form', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await openRunSheet(phone, 'Tom Walker');
+  await phone.tap(/14 Finlay Rd/);
+  await capture(phone, 'manager-stop', 'Edit stop');
+  await phone.tap('Edit stop');
+  await phone.fill('Address', '2 Sydney Rd, Goulburn');
+  await capture(phone, 'manager-stop-form-moved', /coordinates are still for/);
+  await scrollToText(phone, 'Delivery window');
+  await capture(phone, 'manager-stop-form-window', 'Delivery window');
+  await phone.tap('Back');
+  await phone.tap('Discard');
+  await phone.tap('Add stop');
+  await capture(phone, 'manager-stop-form', 'Find this address');
+  await phone.tap(/Choose a saved site/);
+  await capture(phone, 'manager-saved-sites', 'Botany Freight Store');
+});

@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+import { StopTimelineRow } from '../../../components/StopTimelineRow';
+import { Card, Icon, Pill, Row, Stack, Text } from '../../../components/ui';
+import { useUser } from '../../../context/AccountContext';
+import { useNow } from '../../../hooks/useClock';
+import { spacing } from '../../../theme/tokens';
+import { joinDetails } from '../../../utils/format';
+import { describeLoad, describeStopOutcome, STOP_STATUS_BADGES } from '../../../utils/stopLabels';
+import { describeWindow, listStopBadges } from './dispatchLabels';
+
+function StopLabels({ stop, runSheet }) {
+  const { timeZone } = useUser();
+  const badges = listStopBadges(stop, runSheet, useNow());
+  const plan = joinDetails(describeWindow(stop, runSheet, timeZone), describeLoad(stop));
+  const outcome = describeStopOutcome(stop, timeZone);
+  const statusBadge = STOP_STATUS_BADGES[stop.status];
+  const pills = stop.status === 'pending' ? badges : [statusBadge, ...badges];
+
+  return (
+    <Stack gap="xs" style={styles.fill}>
+      <Text variant="bodyStrong">{stop.siteName}</Text>
+      <Text variant="meta" color="secondary" numberOfLines={4}>
+        {[stop.address, plan].filter(Boolean).join('\n')}
+      </Text>
+      {outcome ? (
+        <Text variant="metaStrong" color={statusBadge.tone} numberOfLines={3}>
+          {outcome}
+        </Text>
+      ) : null}
+      {pills.length > 0 ? (
+        <Row gap="xs" wrap style={styles.pills}>
+          {pills.map((pill) => (
+            <Pill key={pill.label} {...pill} />
+          ))}
+        </Row>
+      ) : null}
+    </Stack>
+  );
+}
+
+export function StopTimeline({ runSheet, onSelect }) {
+  const { progress, shiftStatus, stops } = runSheet;
+
+  return stops.map((stop, index) => {
+    const isCurrent = shiftStatus === 'active' && stop.id === progress.currentStop?.id;
+    const isLast = index === stops.length - 1;
+    return (
+      <StopTimelineRow
+        key={stop.id}
+        stop={stop}
+        number={stop.seq}
+        isCurrent={isCurrent}
+        isLast={isLast}
+      >
+        <Card isHighlighted={isCurrent} onPress={() => onSelect(stop)} style={styles.fill}>
+          <Row gap="xs">
+            <StopLabels stop={stop} runSheet={runSheet} />
+            <Icon name="chevron-right" color="secondary" />
+          </Row>
+        </Card>
+      </StopTimelineRow>
+    );
+  });
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, pills: { marginTop: spacing.xs } });
