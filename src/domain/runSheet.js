@@ -113,3 +113,22 @@ export function applyItemsToRunSheets(runSheets, items) {
     return { ...runSheet, stops, progress: computeProgress(stops) };
   });
 }
+
+/** Returns what listStopChanges needs to remember of a run-sheet. */
+export function summarizeStops(stops) {
+  return stops.map(({ id, revision, siteName }) => ({ id, revision, siteName }));
+}
+
+/** Compares the stops with an earlier summarizeStops. Completed stops need no attention. */
+export function listStopChanges(seenStops, stops) {
+  const seenById = new Map(seenStops.map((stop) => [stop.id, stop]));
+  const openStops = stops.filter((stop) => !isStopCompleted(stop));
+  const keptStops = openStops.filter(({ id }) => seenById.has(id));
+  const seenOrder = seenStops.filter((seen) => keptStops.some(({ id }) => id === seen.id));
+  return {
+    added: openStops.filter(({ id }) => !seenById.has(id)),
+    changed: keptStops.filter(({ id, revision }) => revision !== seenById.get(id).revision),
+    removed: seenStops.filter((seen) => !stops.some(({ id }) => id === seen.id)),
+    isReordered: keptStops.some(({ id }, index) => id !== seenOrder[index].id),
+  };
+}

@@ -9,15 +9,21 @@ export function useStopActions() {
   const clock = useClock();
   const user = useUser();
   const { location } = useDevice();
-  const { submit } = useAccount();
+  const { outbox, submit } = useAccount();
 
   const getTimestamp = () => toIsoString(clock.now());
+
+  /** An updated load sheet repeats photos that its earlier version uploads. */
+  function listNewPhotoIds(photos = []) {
+    const queuedIds = outbox.getState().items.flatMap((item) => item.photos.map(({ id }) => id));
+    return photos.map(({ id }) => id).filter((id) => !queuedIds.includes(id));
+  }
 
   function submitRecord(stop, { table, title, icon, payload }) {
     return submit({
       table,
       payload: { ...payload, stopId: stop.id },
-      photoIds: payload.photos?.map((photo) => photo.id),
+      photoIds: listNewPhotoIds(payload.photos),
       // The copy of the stop keeps the record readable if the office removes the stop.
       localData: { stop, driverName: user.name },
       summary: { title, subtitle: stop.siteName, icon },

@@ -4,18 +4,23 @@ import { Header, QueryState, Screen, Skeleton, Stack } from '../../../components
 import { isDraftFor } from '../../../domain/inspectionDraft';
 import { getInspectionTarget } from '../../../domain/shift';
 import { useAssignmentState, useDriverOverview } from '../../../hooks/useDriverOverview';
+import { useDriverRunSheets } from '../../../hooks/useDriverRunSheets';
 import { useInspectionDraft } from '../../../hooks/useInspectionDraft';
 import { DutyPanel } from '../fatigue/DutyPanel';
 import { RestRequiredNotice } from '../fatigue/FatigueNotices';
 import { NotificationNotice } from '../fatigue/NotificationNotice';
 import { DraftCard } from '../inspection/DraftCard';
+import { RunSheetNotices } from '../runSheet/RunSheetNotices';
 import { TrackingNotice } from '../tracking/TrackingNotice';
-import { ActiveShiftCard } from './ActiveShiftCard';
+import { ActiveShiftRow } from './ActiveShiftRow';
+import { CurrentStopCard } from './CurrentStopCard';
+import { DailyPreTripNotice } from './DailyPreTripNotice';
 import { DriverAlerts } from './DriverAlerts';
 import { Greeting } from './Greeting';
 import { NoShiftCard } from './NoShiftCard';
 import { OutOfServiceNotice } from './OutOfServiceNotice';
 import { PreTripGateCard } from './PreTripGateCard';
+import { SecondaryLinks } from './SecondaryLinks';
 import { Shortcuts } from './Shortcuts';
 
 function HomeSkeleton() {
@@ -33,6 +38,7 @@ function HomeContent({ overview }) {
   const [draft] = useInspectionDraft();
   const { isActive, swap, vehicles } = assignment;
   const isAtGate = Boolean(swap) || (!isActive && vehicles.length > 0);
+  const isUnderWay = isActive && !swap;
   const preTripTarget = getInspectionTarget({ overview, assignment, kind: 'pre' });
   const isGateDraft =
     draft !== null &&
@@ -42,7 +48,7 @@ function HomeContent({ overview }) {
 
   return (
     <>
-      {isActive && !swap ? <OutOfServiceNotice vehicles={vehicles} /> : null}
+      {isUnderWay ? <OutOfServiceNotice vehicles={vehicles} /> : null}
       {isActive ? null : <Greeting shift={assignment.shift} />}
       <DutyPanel isOnShift={isActive} />
       {isActive ? null : <RestRequiredNotice />}
@@ -55,20 +61,26 @@ function HomeContent({ overview }) {
           hasDraft={isGateDraft}
         />
       ) : null}
-      {isActive && !swap ? <ActiveShiftCard overview={overview} assignment={assignment} /> : null}
+      {isUnderWay ? <DailyPreTripNotice overview={overview} assignment={assignment} /> : null}
       {vehicles.length === 0 ? <NoShiftCard overview={overview} assignment={assignment} /> : null}
+      <RunSheetNotices />
+      <CurrentStopCard />
       {isActive ? <TrackingNotice /> : null}
-      <NotificationNotice />
       <Shortcuts />
+      {isUnderWay ? <ActiveShiftRow overview={overview} assignment={assignment} /> : null}
+      <NotificationNotice />
       <DriverAlerts alerts={overview.alerts} />
+      <SecondaryLinks canSwapVehicle={isUnderWay} />
     </>
   );
 }
 
 export function HomeScreen() {
   const query = useDriverOverview();
+  const runSheetQuery = useDriverRunSheets();
+  const refresh = () => Promise.all([query.refetch(), runSheetQuery.refetch()]);
   return (
-    <Screen header={<Header isBrand trailing={<SyncStatusPill />} />} onRefresh={query.refetch}>
+    <Screen header={<Header isBrand trailing={<SyncStatusPill />} />} onRefresh={refresh}>
       <OfflineSessionBanner />
       {query.data ? (
         <HomeContent overview={query.data} />

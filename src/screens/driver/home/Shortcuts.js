@@ -12,14 +12,14 @@ export function Shortcuts() {
       />
       <ActionTile icon="timer-outline" label="Diary" onPress={() => navigation.navigate('Diary')} />
       <ActionTile
-        icon="car-wrench"
-        label="Defect"
-        onPress={() => navigation.navigate('ReportDefect')}
+        icon="map-marker-path"
+        label="Run-sheet"
+        onPress={() => navigation.navigate('RunSheet')}
       />
       <ActionTile
-        icon="calendar-blank-outline"
-        label="Roster"
-        onPress={() => navigation.navigate('Roster')}
+        icon="alert-outline"
+        label="Report"
+        onPress={() => navigation.navigate('ReportForm')}
       />
     </Row>
   );

@@ -1,3 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { SyncStatusPill } from '../../../components/SyncStatusPill';
+import {
+  Banner,
+  EmptyState,
+  Header,
+  ListCard,
+  ListRow,
+  QueryState,
+  Screen,
+  Section,
+} from '../../../components/ui';
+import { useCurrentRunSheet, useDriverRunSheets } from '../../../hooks/useDriverRunSheets';
+import { formatCount, formatRelativeDay, joinDetails } from '../../../utils/format';
+import { RunSheetNotices } from './RunSheetNotices';
+import { StopTimeline } from './StopTimeline';
+
+function OtherRunSheets({ title, runSheets, todayKey }) {
+  const navigation = useNavigation();
+  if (runSheets.length === 0) return null;
+  return (
+    <Section title={title}>
+      <ListCard>
+        {runSheets.map(({ id, date, stops }) => (
+          <ListRow
+            key={id}
+            icon="calendar-blank-outline"
+            title={formatRelativeDay(date, todayKey)}
+            subtitle={joinDetails(formatCount(stops.length, 'stop'), `First: ${stops[0].siteName}`)}
+            onPress={() => navigation.navigate('OtherRunSheet', { runSheetId: id })}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function RunSheets({ runSheets }) {
+  const navigation = useNavigation();
+  const { shift, runSheet, todayKey } = useCurrentRunSheet();
+  const otherRunSheets = runSheets.filter(({ id }) => id !== runSheet?.id);
+  const isUpcoming = ({ shiftStatus, date }) => shiftStatus === 'planned' && date >= todayKey;
+
+  return (
+    <>
+      <RunSheetNotices />
+      {runSheet && shift?.status === 'planned' && shift.id === runSheet.id ? (
+        <Banner
+          icon="clipboard-check-outline"
+          message="Start your shift before you drive."
+          action={{ label: 'Go to Home', onPress: () => navigation.navigate('Home') }}
+        />
+      ) : null}
+      {runSheet ? (
+        <StopTimeline runSheet={runSheet} isCurrent />
+      ) : (
+        <EmptyState
+          illustration="map"
+          title="No run-sheet today"
+          message="Stops appear here as soon as the office adds them to your shift."
+          action={{
+            label: 'See my roster',
+            variant: 'secondary',
+            onPress: () => navigation.navigate('Roster'),
+          }}
+        />
+      )}
+      <OtherRunSheets
+        title="Coming up"
+        runSheets={otherRunSheets.filter(isUpcoming)}
+        todayKey={todayKey}
+      />
+      <OtherRunSheets
+        title="Earlier"
+        runSheets={otherRunSheets.filter((other) => !isUpcoming(other))}
+        todayKey={todayKey}
+      />
+    </>
+  );
+}
+
 export function RunSheetScreen() {
-  return null;
+  const query = useDriverRunSheets();
+  return (
+    <Screen
+      header={<Header title="Run-sheet" trailing={<SyncStatusPill />} />}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>{(runSheets) => <RunSheets runSheets={runSheets} />}</QueryState>
+    </Screen>
+  );
 }

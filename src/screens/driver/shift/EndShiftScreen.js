@@ -26,11 +26,29 @@ import { formatRelativeTime, formatTime } from '../../../utils/format';
 import { useOpenInspection } from '../inspection/useOpenInspection';
 import { OverviewLoader } from '../OverviewLoader';
 import { useEndShift } from './useEndShift';
+import { useOpenStopsWarning } from './useOpenStopsWarning';
 
 const closeSchema = z.object({ odometerKm: odometerSchema });
 const skipSchema = closeSchema.extend({
   postTripSkipReason: buildNoteSchema('Say why there is no post-trip'),
 });
+
+function OpenStopsNotice() {
+  const navigation = useNavigation();
+  const warning = useOpenStopsWarning();
+  if (!warning) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="map-marker-path"
+      message={`${warning}.`}
+      action={{
+        label: 'See stops',
+        onPress: () => navigation.popTo('Tabs', { screen: 'RunSheet' }),
+      }}
+    />
+  );
+}
 
 function PostTripPrompt({ header, vehicles, onStart, onSkip }) {
   return (
@@ -43,6 +61,7 @@ function PostTripPrompt({ header, vehicles, onStart, onSkip }) {
         </>
       }
     >
+      <OpenStopsNotice />
       <Card tone="tint">
         <Stack>
           <CombinationPlates vehicles={vehicles} />
