@@ -11,6 +11,7 @@ from dev.server.clock import AdjustableClock
 from dev.server.controls import create_controls_router
 from dev.server.database import create_database, delete_database, has_operators
 from dev.server.mailbox import Mailbox
+from dev.server.sample_routes import SampleRouteProvider
 from dev.server.seed import DEMO_LOGINS, seed_demo
 from dev.server.settings import get_data_directory, load_settings
 from dev.server.users import DEMO_PASSWORD
@@ -113,7 +114,10 @@ def _create_resources(clock: Clock) -> Resources:
     if settings.smtp_host:
         check_smtp_settings(settings)
     mail_sender = SmtpSender(settings) if settings.smtp_host else Mailbox()
-    resources = create_resources(settings, clock=clock, mail_sender=mail_sender)
+    route_provider = None if settings.valhalla_url else SampleRouteProvider()
+    resources = create_resources(
+        settings, clock=clock, mail_sender=mail_sender, route_provider=route_provider
+    )
     click.get_current_context().call_on_close(resources.close)
     return resources
 

@@ -1,6 +1,6 @@
 from typing import Literal
 
-from pydantic import Field, NameEmail, SecretStr
+from pydantic import Field, HttpUrl, NameEmail, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -24,6 +24,8 @@ class Settings(DatabaseSettings):
     cors_origins: list[str] = []
     cors_origin_regex: str | None = None
     ping_retention_days: int = Field(default=30, ge=1)
+    # Without it, routing responds with routing_not_configured.
+    valhalla_url: HttpUrl | None = None
 
     # Only the worker sends mail. It needs smtp_host and mail_from.
     smtp_host: str | None = None

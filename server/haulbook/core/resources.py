@@ -9,6 +9,8 @@ from haulbook.core.models import load_metadata
 from haulbook.core.rate_limits import RateLimiter
 from haulbook.core.storage import FileStorage
 from haulbook.mail.sender import MailSender, SmtpSender
+from haulbook.routing.provider import RouteProvider
+from haulbook.routing.valhalla import ValhallaProvider
 from haulbook.settings import Settings
 
 
@@ -23,6 +25,7 @@ class Resources:
     storage: FileStorage
     rate_limiter: RateLimiter
     mail_sender: MailSender
+    route_provider: RouteProvider
 
     def close(self) -> None:
         self.engine.dispose()
@@ -30,7 +33,11 @@ class Resources:
 
 
 def create_resources(
-    settings: Settings, *, clock: Clock, mail_sender: MailSender | None = None
+    settings: Settings,
+    *,
+    clock: Clock,
+    mail_sender: MailSender | None = None,
+    route_provider: RouteProvider | None = None,
 ) -> Resources:
     """Build the collaborators. No connection is opened until its first use."""
     load_metadata()
@@ -43,4 +50,5 @@ def create_resources(
         storage=FileStorage(settings.storage_url),
         rate_limiter=RateLimiter(redis, namespace=settings.redis_namespace),
         mail_sender=mail_sender or SmtpSender(settings),
+        route_provider=route_provider or ValhallaProvider(settings.valhalla_url),
     )
