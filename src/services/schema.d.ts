@@ -692,6 +692,46 @@ export interface paths {
         patch: operations["advance_report"];
         trace?: never;
     };
+    "/route": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Route
+         * @description The `detail` of `route_dimensions_missing` names each vehicle as "<rego> has no <fields>".
+         */
+        get: operations["get_route"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/runsheets/{id}/route": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Route Run Sheet
+         * @description Route through the stops in order, and store the distance as plannedKm.
+         */
+        post: operations["route_run_sheet"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/runsheets": {
         parameters: {
             query?: never;
@@ -2651,6 +2691,11 @@ export interface components {
             reason: string;
         };
         /**
+         * Manoeuvre
+         * @enum {string}
+         */
+        Manoeuvre: "depart" | "straight" | "slight_left" | "left" | "slight_right" | "right" | "u_turn" | "merge" | "roundabout" | "ferry" | "arrive";
+        /**
          * MissingPreTrip
          * @description A shift that is due and lacks a pre-trip. `vehicle` is the first one not inspected.
          */
@@ -3251,6 +3296,42 @@ export interface components {
         /** RoleChange */
         RoleChange: {
             role: components["schemas"]["Role"];
+        };
+        /** RouteCombination */
+        RouteCombination: {
+            /**
+             * Vehicleids
+             * @description The powered vehicle first.
+             */
+            vehicleIds: string[];
+            /** Heightm */
+            heightM: number;
+            /** Widthm */
+            widthM: number;
+            /** Lengthm */
+            lengthM: number;
+            /** Grossmasskg */
+            grossMassKg: number;
+        };
+        /** RouteStep */
+        RouteStep: {
+            manoeuvre: components["schemas"]["Manoeuvre"];
+            /** Instruction */
+            instruction: string;
+            /** Spokeninstruction */
+            spokenInstruction: string;
+            /** Streetname */
+            streetName: string | null;
+            /**
+             * Pointindex
+             * @description The polyline's point at which the manoeuvre happens.
+             */
+            pointIndex: number;
+            /**
+             * Durationseconds
+             * @description From this manoeuvre to the next.
+             */
+            durationSeconds: number;
         };
         /** RunSheet */
         RunSheet: {
@@ -4035,6 +4116,22 @@ export interface components {
             otherAlertCount: number;
             /** Latestinspections */
             latestInspections: components["schemas"]["InspectionSummary"][];
+        };
+        /** TruckRoute */
+        TruckRoute: {
+            /**
+             * Polyline
+             * @description An encoded polyline of precision 6.
+             */
+            polyline: string;
+            /** Distancekm */
+            distanceKm: number;
+            /** Durationseconds */
+            durationSeconds: number;
+            /** Steps */
+            steps: components["schemas"]["RouteStep"][];
+            /** @description What the route was computed for. */
+            combination: components["schemas"]["RouteCombination"];
         };
         /** UrgentAlert */
         UrgentAlert: {
@@ -6824,6 +6921,111 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Report"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_route: {
+        parameters: {
+            query: {
+                /** @description lat,lng */
+                from: string;
+                /** @description lat,lng */
+                to: string;
+                /** @description Selects the combination. Defaults to the caller's active shift. */
+                shiftId?: string | null;
+                /** @description The direction of travel at `from`, in degrees. */
+                heading?: number | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TruckRoute"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    route_run_sheet: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RunSheet"];
                 };
             };
             /** @description Invalid input */
