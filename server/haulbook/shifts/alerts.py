@@ -11,6 +11,7 @@ from haulbook.alerts.service import AlertCondition, raise_alert, resolve_alert
 from haulbook.core.context import Context
 from haulbook.core.scoping import select_operator_rows
 from haulbook.defects.models import Defect, DefectEvent, DefectEventKind, DefectSeverity
+from haulbook.events.service import queue_change
 from haulbook.shifts.models import Allocation, Shift, ShiftStatus, VehicleUse
 from haulbook.vehicles.models import Vehicle
 
@@ -29,6 +30,8 @@ LEFT_OPEN = AlertCondition("shift_left_open", AlertKind.SHIFT, AlertSubjectType.
 
 def refresh_out_of_service_alerts(context: Context, vehicle: Vehicle) -> None:
     """Alert every shift that the locked `vehicle`'s out-of-service period affects."""
+    # The schedule shows which planned shifts need another vehicle.
+    queue_change(context, "shifts")
     is_affected: ColumnElement[bool] = VehicleUse.ended_at.is_(None)
     if vehicle.out_of_service_since:
         is_affected |= VehicleUse.ended_at > vehicle.out_of_service_since

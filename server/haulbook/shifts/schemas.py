@@ -1,5 +1,5 @@
-from datetime import datetime
-from typing import Self
+from datetime import datetime, timedelta
+from typing import Literal, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
@@ -11,6 +11,23 @@ from haulbook.sync.schemas import SyncPayload
 from haulbook.users.schemas import PersonSummary
 from haulbook.vehicles.models import MAX_TRAILERS
 from haulbook.vehicles.schemas import VehicleSummary
+
+MAX_SHIFT_DURATION = timedelta(days=7)
+
+ProblemCode = Literal[
+    "driver_inactive",
+    "not_a_driver",
+    "licence_expired",
+    "driver_overlap",
+    "vehicle_archived",
+    "vehicle_out_of_service",
+    "rego_expired",
+    "vehicle_overlap",
+    "vehicle_in_use",
+    "fatigue",
+    "already_copied",
+    "start_in_past",
+]
 
 
 class Combination(RequestSchema):
@@ -28,8 +45,7 @@ class Combination(RequestSchema):
         return self
 
 
-class ShiftPlan(Combination):
-    driver_id: UUID
+class PlannedPeriod(RequestSchema):
     planned_start: Instant
     planned_end: Instant
 
@@ -37,7 +53,25 @@ class ShiftPlan(Combination):
     def check_period(self) -> Self:
         if self.planned_end <= self.planned_start:
             raise ValueError(f"plannedEnd must be after {self.planned_start.isoformat()}")
+        if self.planned_end - self.planned_start > MAX_SHIFT_DURATION:
+            raise ValueError(
+                f"plannedEnd must be within {MAX_SHIFT_DURATION.days} days of plannedStart"
+            )
         return self
+
+
+class ShiftPlan(Combination, PlannedPeriod):
+    driver_id: UUID
+    length_m: float | None = Field(default=None, ge=2, le=60)
+    gross_mass_kg: int | None = Field(default=None, ge=500, le=200_000)
+
+
+class Problem(Schema):
+    """A reason to refuse a plan, or to warn about it."""
+
+    code: ProblemCode
+    message: str = Field(description="Names who and why, in the user's words.")
+    vehicle_id: UUID | None
 
 
 class ShiftStart(SyncPayload, Combination):

@@ -1,0 +1,29 @@
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+
+def format_day(instant: datetime, time_zone: str) -> str:
+    """Return text such as "Tue 10 Mar"."""
+    local = instant.astimezone(ZoneInfo(time_zone))
+    return f"{local:%a} {local.day} {local:%b}"
+
+
+def format_period(start: datetime, end: datetime, time_zone: str) -> str:
+    """Return text such as "Tue 10 Mar, 9:00 am – 6:00 pm"."""
+    start_day, end_day = format_day(start, time_zone), format_day(end, time_zone)
+    end_prefix = "" if end_day == start_day else f"{end_day}, "
+    start_time, end_time = _format_time(start, time_zone), _format_time(end, time_zone)
+    return f"{start_day}, {start_time} – {end_prefix}{end_time}"
+
+
+def format_minutes(total_minutes: int) -> str:
+    """Return text such as "6 h 30 min"."""
+    hours, minutes = divmod(total_minutes, 60)
+    if not hours:
+        return f"{minutes} min"
+    return f"{hours} h {minutes} min" if minutes else f"{hours} h"
+
+
+def _format_time(instant: datetime, time_zone: str) -> str:
+    local = instant.astimezone(ZoneInfo(time_zone))
+    return f"{local.hour % 12 or 12}:{local:%M} {'am' if local.hour < 12 else 'pm'}"
