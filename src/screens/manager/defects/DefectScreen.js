@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import {
   Button,
   Header,
@@ -11,23 +10,20 @@ import {
   Section,
 } from '../../../components/ui';
 import { VehicleLinkRow } from '../../../components/VehicleLinkRow';
-import { useUser } from '../../../context/AccountContext';
 import { isUnresolved } from '../../../domain/defect';
-import { useNow } from '../../../hooks/useClock';
 import { useDefect } from '../../../hooks/useDefects';
-import { formatRelativeTime, joinDetails } from '../../../utils/format';
+import { joinDetails } from '../../../utils/format';
 import {
   DEFECT_SEVERITY_BADGES,
   describeVehicle,
   getChecklistItemIcon,
 } from '../../../utils/labels';
+import { AffectedShifts } from './AffectedShifts';
 import { DefectEventRow } from './DefectEventRow';
 import { getDefectTitle } from './defectLabels';
 import { DefectStatusBanner } from './DefectStatusBanner';
 import { EvidenceCard } from './EvidenceCard';
 import { SignOffSteps } from './SignOffSteps';
-
-const COLLAPSED_SHIFT_COUNT = 3;
 
 function getDecisionParams(defect) {
   return { defectId: defect.id, seenReportCount: defect.reportCount };
@@ -53,36 +49,6 @@ function OtherDecisions({ defect }) {
         onPress={() => navigation.navigate('NoRepairNeeded', params)}
       />
     </ListCard>
-  );
-}
-
-function AffectedShifts({ shifts }) {
-  const navigation = useNavigation();
-  const { timeZone } = useUser();
-  const now = useNow();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const shownShifts = isExpanded ? shifts : shifts.slice(0, COLLAPSED_SHIFT_COUNT);
-  const showAll = { label: `Show all ${shifts.length}`, onPress: () => setIsExpanded(true) };
-
-  return (
-    <Section
-      title="Shifts affected"
-      isCompact
-      action={shownShifts.length < shifts.length ? showAll : null}
-    >
-      <ListCard>
-        {shownShifts.map(({ driver, id, plannedStart }) => (
-          <ListRow
-            key={id}
-            icon="calendar-blank-outline"
-            tone="warning"
-            title={formatRelativeTime(plannedStart, now, timeZone)}
-            subtitle={driver.name}
-            onPress={() => navigation.navigate('Shift', { shiftId: id })}
-          />
-        ))}
-      </ListCard>
-    </Section>
   );
 }
 
@@ -116,7 +82,9 @@ function DefectDetails({ defect }) {
         <SignOffSteps defect={defect} />
       </Section>
       {otherMajorDefects.length > 0 ? <OtherMajorDefects defects={otherMajorDefects} /> : null}
-      {affectedShifts.length > 0 ? <AffectedShifts shifts={affectedShifts} /> : null}
+      {affectedShifts.length > 0 ? (
+        <AffectedShifts shifts={affectedShifts} vehicle={defect.vehicle} />
+      ) : null}
       {isUnresolved(defect) ? (
         <Section title="Instead of a repair" isCompact>
           <OtherDecisions defect={defect} />

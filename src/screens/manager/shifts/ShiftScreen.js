@@ -15,6 +15,7 @@ import {
 } from '../../../components/ui';
 import { VehicleLinkRow } from '../../../components/VehicleLinkRow';
 import { useUser } from '../../../context/AccountContext';
+import { isOutOfService } from '../../../domain/vehicle';
 import { useShift } from '../../../hooks/useShifts';
 import {
   formatKm,
@@ -24,8 +25,11 @@ import {
   joinDetails,
 } from '../../../utils/format';
 import { getDayKey } from '../../../utils/time';
+import { RunSheetSummary } from '../runSheet/RunSheetSummary';
+import { CancelShiftCard } from './CancelShiftCard';
 import { CloseShiftSheet } from './CloseShiftSheet';
 import { PlanComparison } from './PlanComparison';
+import { PlanProblems } from './PlanProblems';
 
 const SHIFT_STATUS_BADGES = {
   planned: { label: 'Planned', tone: 'neutral' },
@@ -45,18 +49,17 @@ function describeUse({ endedAt, endOdometerKm, startedAt, startOdometerKm }, tim
   );
 }
 
-function listOutOfServiceVehicles({ plannedVehicles, status, uses }) {
-  const vehicles =
-    status === 'planned'
-      ? plannedVehicles
-      : uses.filter(({ endedAt }) => !endedAt).map(({ vehicle }) => vehicle);
-  return vehicles.filter((vehicle) => vehicle.status === 'out_of_service');
+function listOutOfServiceVehicles({ uses }) {
+  return uses
+    .filter(({ endedAt, vehicle }) => !endedAt && isOutOfService(vehicle))
+    .map(({ vehicle }) => vehicle);
 }
 
 function ShiftBanners({ shift }) {
   const navigation = useNavigation();
   return (
     <>
+      {shift.status === 'planned' ? <PlanProblems shift={shift} /> : null}
       {listOutOfServiceVehicles(shift).map(({ id, rego }) => (
         <Banner
           key={id}
@@ -94,6 +97,7 @@ function ShiftDetails({ shift }) {
       <ShiftBanners shift={shift} />
       <DriverContactCard driver={shift.driver} />
       <PlanComparison shift={shift} />
+      {shift.status === 'cancelled' ? null : <RunSheetSummary shiftId={shift.id} />}
       <Section title="Vehicles" isCompact>
         <ListCard>
           {uses.map((use) => (
@@ -127,6 +131,7 @@ function ShiftDetails({ shift }) {
           ) : null}
         </ListCard>
       </Section>
+      {shift.status === 'planned' ? <CancelShiftCard shift={shift} /> : null}
     </>
   );
 }
@@ -141,6 +146,16 @@ export function ShiftScreen({ navigation, route }) {
   const query = useShift(route.params.shiftId);
   const [isClosing, setIsClosing] = useState(false);
   const shift = query.data;
+  const footersByStatus = {
+    planned: (
+      <Button
+        label="Edit shift"
+        icon="pencil-outline"
+        onPress={() => navigation.navigate('ShiftForm', { shiftId: shift.id })}
+      />
+    ),
+    active: <Button label="Close shift" variant="secondary" onPress={() => setIsClosing(true)} />,
+  };
 
   return (
     <Screen
@@ -152,11 +167,7 @@ export function ShiftScreen({ navigation, route }) {
           onBack={navigation.goBack}
         />
       }
-      footer={
-        shift?.status === 'active' ? (
-          <Button label="Close shift" variant="secondary" onPress={() => setIsClosing(true)} />
-        ) : null
-      }
+      footer={footersByStatus[shift?.status]}
       onRefresh={query.refetch}
     >
       <QueryState query={query}>{() => <ShiftDetails shift={shift} />}</QueryState>

@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { buildShiftDetail } from '../../../../dev/testing/managerBuilders';
 import { fill, press } from '../../../../dev/testing/renderApp';
 import { renderAlertSubject } from '../../../../dev/testing/renderManagerToday';
+import { buildScheduledShift } from '../../../../dev/testing/scheduleBuilders';
 
+const CANCEL_ROUTE = 'POST /schedule/shifts/{id}/cancel';
 const CLOSE_ROUTE = 'POST /shifts/{id}/close';
 const ACTIVE = { status: 'active', startedAt: '2027-03-01T05:45:00+11:00' };
 
@@ -46,4 +48,14 @@ test('needs a reason to close a shift', async () => {
   await press('Close shift now');
 
   expect(await screen.findByText('Say why you are closing it')).toBeOnTheScreen();
+});
+
+test('cancels a planned shift after a confirmation', async () => {
+  const { api } = await renderShift();
+  api.on(CANCEL_ROUTE, buildScheduledShift({ status: 'cancelled' }));
+
+  await press('Cancel shift');
+  await press('Yes, cancel it');
+
+  expect(api.listRequests(CANCEL_ROUTE)).toHaveLength(1);
 });

@@ -1,0 +1,58 @@
+const { chooseOption, fillShiftForm, openShift } = require('../support/scheduleSteps');
+const { capture, test } = require('./capture');
+
+test('the day’s schedule', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await phone.openTab('Schedule');
+  await capture(phone, 'manager-schedule', /\d of \d stops/);
+  await phone.tap('Tuesday 2 March 2027');
+  await phone.tap('Vehicles');
+  await capture(phone, 'manager-schedule-vehicles', 'Needs a truck');
+  await phone.tap(/^Swap truck/);
+  await capture(phone, 'manager-swap-truck', 'Swap XK90PS');
+});
+
+test('copying a week', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await phone.openTab('Schedule');
+  await phone.tap('Next week');
+  await phone.tap('Next week');
+  await capture(phone, 'manager-schedule-free', 'Add a shift');
+  await phone.tap('Copy last week');
+  await capture(phone, 'manager-copy-week', /will be added/);
+});
+
+test('a shift with a refusal and a fatigue warning', async ({ openDemoPhone, server }) => {
+  const { users } = await server.createFleet({
+    shifts: [{ driver: 'tom', plannedStart: '2027-03-01T14:00:00+11:00' }],
+  });
+  const phone = await openDemoPhone();
+  await phone.signIn(users.manager);
+  await phone.openTab('Schedule');
+  await phone.tap('New shift');
+  await capture(phone, 'manager-shift-form', 'Choose a truck');
+  await phone.tap('Choose a truck');
+  await capture(phone, 'manager-choose-truck', /XB18RD is with/);
+  await chooseOption(phone, 'XB18RD');
+  await phone.tap('Choose a driver');
+  await chooseOption(phone, 'Mia Nguyen');
+  await capture(phone, 'manager-shift-refusal', /XB18RD is with/);
+  await phone.tap('Back');
+  await phone.tap('Discard');
+
+  await phone.tap('Tuesday 2 March 2027');
+  await phone.tap('New shift');
+  await fillShiftForm(phone, {
+    driverName: 'Tom Walker',
+    rego: 'XQ72LM',
+    trailerRegos: ['YT41KP'],
+    startTime: '05:00',
+  });
+  await capture(phone, 'manager-shift-warning', /gets 6 h rest/);
+  await phone.tap('Save anyway');
+  await capture(phone, 'manager-schedule-warning', '5 am – 3 pm');
+  await openShift(phone, 'Tom Walker');
+  await capture(phone, 'manager-shift-fatigue', /gets 6 h rest/);
+  await phone.tap('Cancel shift');
+  await capture(phone, 'manager-cancel-shift', 'Cancel this shift?');
+});

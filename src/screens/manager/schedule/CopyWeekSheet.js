@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import {
+  Banner,
+  Button,
+  ListCard,
+  ListRow,
+  QueryState,
+  Section,
+  Sheet,
+  Text,
+} from '../../../components/ui';
+import { useUser } from '../../../context/AccountContext';
+import { useDevice } from '../../../context/DeviceContext';
+import { useNow } from '../../../hooks/useClock';
+import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
+import { useScheduleActions, useWeekCopyPreview } from '../../../hooks/useSchedule';
+import { formatCount, formatRelativeTime, joinDetails } from '../../../utils/format';
+import { formatWeek } from './scheduleLabels';
+
+const SKIPPED_PAGE_SIZE = 20;
+
+// These need no action, so they are counted instead of listed.
+const COUNTED_REASONS = {
+  already_copied: { icon: 'check', text: 'already copied' },
+  start_in_past: { icon: 'history', text: 'would start in the past' },
+};
+
+function SkippedShifts({ skipped }) {
+  const { timeZone } = useUser();
+  const now = useNow();
+  const [shownCount, setShownCount] = useState(SKIPPED_PAGE_SIZE);
+  const refused = skipped.filter(({ problem }) => !COUNTED_REASONS[problem.code]);
+  const counts = Object.entries(COUNTED_REASONS)
+    .map(([code, reason]) => ({
+      ...reason,
+      count: skipped.filter(({ problem }) => problem.code === code).length,
+    }))
+    .filter(({ count }) => count > 0);
+
+  return (
+    <Section title={`${skipped.length} skipped`} isCompact>
+      <ListCard>
+        {counts.map(({ count, icon, text }) => (
+          <ListRow
+            key={text}
+            icon={icon}
+            tone="neutral"
+            title={`${formatCount(count, 'shift')} ${text}`}
+          />
+        ))}
+        {refused.slice(0, shownCount).map(({ driver, plannedStart, problem, sourceShiftId }) => (
+          <ListRow
+            key={sourceShiftId}
+            icon="calendar-remove-outline"
+            tone="warning"
+            title={joinDetails(driver.name, formatRelativeTime(plannedStart, now, timeZone))}
+            subtitle={problem.message}
+          />
+        ))}
+      </ListCard>
+      {refused.length > shownCount ? (
+        <Button
+          variant="secondary"
+          label="Show more"
+          onPress={() => setShownCount(shownCount + SKIPPED_PAGE_SIZE)}
+        />
+      ) : null}
+    </Section>
+  );
+}
+
+function CopyPreview({ preview: { copiedCount, skipped } }) {
+  if (copiedCount + skipped.length === 0) {
+    return <Text color="secondary">The week before has no shifts to copy.</Text>;
+  }
+  const message =
+    copiedCount > 0
+      ? `${formatCount(copiedCount, 'shift')} will be added with the same drivers, vehicles and times. Run-sheets are not copied.`
+      : 'There is nothing to add.';
+  return (
+    <>
+      <Banner icon="content-copy" message={message} />
+      {skipped.length > 0 ? <SkippedShifts skipped={skipped} /> : null}
+    </>
+  );
+}
+
+export function CopyWeekSheet({ weekStartKey, onClose }) {
+  const { toast } = useDevice();
+  const query = useWeekCopyPreview(weekStartKey);
+  const { copyWeek } = useScheduleActions();
+  const runWithErrorDialog = useRunWithErrorDialog();
+  const copyableCount = query.data?.copiedCount ?? 0;
+
+  const copy = () =>
+    runWithErrorDialog('The week was not copied', async () => {
+      const { copiedCount, skipped } = await copyWeek(weekStartKey);
+      const skippedText = skipped.length > 0 && `${skipped.length} skipped`;
+      toast.show(joinDetails(`${formatCount(copiedCount, 'shift')} copied`, skippedText));
+      onClose();
+    });
+
+  return (
+    <Sheet
+      isOpen
+      title="Copy last week"
+      subtitle={`Into ${formatWeek(weekStartKey)}`}
+      onClose={onClose}
+      footer={
+        copyableCount > 0 ? (
+          <Button label={`Copy ${formatCount(copyableCount, 'shift')}`} onPress={copy} />
+        ) : (
+          <Button label="Done" variant="secondary" onPress={onClose} />
+        )
+      }
+    >
+      <QueryState query={query}>{(preview) => <CopyPreview preview={preview} />}</QueryState>
+    </Sheet>
+  );
+}
