@@ -80,8 +80,9 @@ def load_bookings(
         )
     )
     bookings = Bookings(context.user.time_zone)
-    for driver_id, vehicle_id, *values in rows:
-        bookings.add_booking([driver_id, vehicle_id], Booking(*values))
+    for driver_id, vehicle_id, driver_name, planned_start, planned_end in rows:
+        booking = Booking(driver_name, planned_start, planned_end)
+        bookings.add_booking([driver_id, vehicle_id], booking)
     return bookings
 
 

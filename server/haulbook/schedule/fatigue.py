@@ -92,6 +92,7 @@ def _load_rosters(
         .with_only_columns(Shift.driver_id, Shift.id, Shift.planned_start, Shift.planned_end)
     )
     rosters = defaultdict(list)
-    for driver_id, *values in rows:
-        rosters[driver_id].append(RosteredPeriod(*values))
+    for driver_id, shift_id, planned_start, planned_end in rows:
+        if planned_start and planned_end:
+            rosters[driver_id].append(RosteredPeriod(shift_id, planned_start, planned_end))
     return rosters
