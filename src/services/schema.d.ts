@@ -835,6 +835,144 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/schedule": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Schedule */
+        get: operations["get_schedule"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/schedule/availability": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Availability */
+        get: operations["get_availability"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/schedule/check": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Check Plan */
+        post: operations["check_plan"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/schedule/copy": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Preview Week Copy */
+        get: operations["preview_week_copy"];
+        put?: never;
+        /** Copy Week */
+        post: operations["copy_week"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/schedule/shifts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Shift */
+        post: operations["create_shift"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/schedule/shifts/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Scheduled Shift */
+        get: operations["get_scheduled_shift"];
+        /** Update Shift */
+        put: operations["update_shift"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/schedule/shifts/{id}/swap": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Replace Vehicle */
+        post: operations["replace_vehicle"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/schedule/shifts/{id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel Shift */
+        post: operations["cancel_shift"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/service-records": {
         parameters: {
             query?: never;
@@ -1552,6 +1690,13 @@ export interface components {
             /** Nextcursor */
             nextCursor: string | null;
         };
+        /** Availability */
+        Availability: {
+            /** Drivers */
+            drivers: components["schemas"]["DriverAvailability"][];
+            /** Vehicles */
+            vehicles: components["schemas"]["VehicleAvailability"][];
+        };
         /** Body_upload_photo */
         Body_upload_photo: {
             /**
@@ -2070,6 +2215,11 @@ export interface components {
          * @enum {string}
          */
         DistanceSource: "route" | "manager";
+        /** DriverAvailability */
+        DriverAvailability: {
+            driver: components["schemas"]["PersonSummary"];
+            problem: components["schemas"]["Problem"] | null;
+        };
         /** DriverFatigue */
         DriverFatigue: {
             driver: components["schemas"]["PersonSummary"];
@@ -2892,6 +3042,22 @@ export interface components {
          * @enum {string}
          */
         PingSource: "phone" | "telematics";
+        /** PlanCheck */
+        PlanCheck: {
+            /** Refusals */
+            refusals: components["schemas"]["Problem"][];
+            /** Warnings */
+            warnings: components["schemas"]["Problem"][];
+        };
+        /** PlanCheckRequest */
+        PlanCheckRequest: {
+            /**
+             * Shiftid
+             * @description The shift being edited.
+             */
+            shiftId?: string | null;
+            plan: components["schemas"]["ShiftPlan"];
+        };
         /** PlannedDistance */
         PlannedDistance: {
             /** Plannedkm */
@@ -3025,6 +3191,24 @@ export interface components {
             capturedAt: string;
             /** Photocount */
             photoCount: number;
+        };
+        /**
+         * Problem
+         * @description A reason to refuse a plan, or to warn about it.
+         */
+        Problem: {
+            /**
+             * Code
+             * @enum {string}
+             */
+            code: "driver_inactive" | "not_a_driver" | "licence_expired" | "driver_overlap" | "vehicle_archived" | "vehicle_out_of_service" | "rego_expired" | "vehicle_overlap" | "vehicle_in_use" | "fatigue" | "already_copied" | "start_in_past";
+            /**
+             * Message
+             * @description Names who and why, in the user's words.
+             */
+            message: string;
+            /** Vehicleid */
+            vehicleId: string | null;
         };
         /** RefreshRequest */
         RefreshRequest: {
@@ -3383,6 +3567,49 @@ export interface components {
             failedCount: number;
             currentStop: components["schemas"]["StopSummary"] | null;
         };
+        /** Schedule */
+        Schedule: {
+            /** Drivers */
+            drivers: components["schemas"]["PersonSummary"][];
+            /** Vehicles */
+            vehicles: components["schemas"]["VehicleSummary"][];
+            /** Shifts */
+            shifts: components["schemas"]["ScheduledShift"][];
+        };
+        /** ScheduledShift */
+        ScheduledShift: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            status: components["schemas"]["ShiftStatus"];
+            driver: components["schemas"]["PersonSummary"];
+            /**
+             * Vehicles
+             * @description The powered vehicle, then its trailers.
+             */
+            vehicles: components["schemas"]["VehicleSummary"][];
+            /**
+             * Start
+             * Format: date-time
+             * @description Actual once started, and until then planned.
+             */
+            start: string;
+            /**
+             * End
+             * Format: date-time
+             * @description Actual once closed. An active shift ends no earlier than now.
+             */
+            end: string;
+            /** Lengthm */
+            lengthM: number | null;
+            /** Grossmasskg */
+            grossMassKg: number | null;
+            runSheet: components["schemas"]["RunSheetProgress"];
+            /** Problems */
+            problems: components["schemas"]["Problem"][];
+        };
         /** ServiceEntry */
         ServiceEntry: {
             /**
@@ -3567,6 +3794,15 @@ export interface components {
             /** Posttripskipreason */
             postTripSkipReason?: string | null;
         };
+        /** ShiftCreate */
+        ShiftCreate: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            plan: components["schemas"]["ShiftPlan"];
+        };
         /** ShiftDetail */
         ShiftDetail: {
             /**
@@ -3612,6 +3848,38 @@ export interface components {
             inspections: components["schemas"]["InspectionSummary"][];
             /** Managerclosereason */
             managerCloseReason: string | null;
+        };
+        /** ShiftPlan */
+        ShiftPlan: {
+            /**
+             * Plannedstart
+             * Format: date-time
+             */
+            plannedStart: string;
+            /**
+             * Plannedend
+             * Format: date-time
+             */
+            plannedEnd: string;
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /**
+             * Trailerids
+             * @default []
+             */
+            trailerIds: string[];
+            /**
+             * Driverid
+             * Format: uuid
+             */
+            driverId: string;
+            /** Lengthm */
+            lengthM?: number | null;
+            /** Grossmasskg */
+            grossMassKg?: number | null;
         };
         /** ShiftStart */
         ShiftStart: {
@@ -3718,6 +3986,22 @@ export interface components {
             closedAt: string;
             /** Reason */
             reason: string | null;
+        };
+        /** SkippedShift */
+        SkippedShift: {
+            /**
+             * Sourceshiftid
+             * Format: uuid
+             */
+            sourceShiftId: string;
+            driver: components["schemas"]["PersonSummary"];
+            /**
+             * Plannedstart
+             * Format: date-time
+             * @description The start that the copy would have.
+             */
+            plannedStart: string;
+            problem: components["schemas"]["Problem"];
         };
         /** Stop */
         Stop: {
@@ -4349,6 +4633,11 @@ export interface components {
             /** Archivedat */
             archivedAt: string | null;
         };
+        /** VehicleAvailability */
+        VehicleAvailability: {
+            vehicle: components["schemas"]["VehicleSummary"];
+            problem: components["schemas"]["Problem"] | null;
+        };
         /** VehicleCreate */
         VehicleCreate: {
             /** Rego */
@@ -4398,6 +4687,19 @@ export interface components {
             items: components["schemas"]["Vehicle"][];
             /** Nextcursor */
             nextCursor: string | null;
+        };
+        /** VehicleReplacement */
+        VehicleReplacement: {
+            /**
+             * Fromvehicleid
+             * Format: uuid
+             */
+            fromVehicleId: string;
+            /**
+             * Tovehicleid
+             * Format: uuid
+             */
+            toVehicleId: string;
         };
         /** VehicleState */
         VehicleState: {
@@ -4571,6 +4873,22 @@ export interface components {
         WalkAroundResult: {
             /** Items */
             items: components["schemas"]["InspectionSummary"][];
+        };
+        /** WeekCopy */
+        WeekCopy: {
+            /** Copiedcount */
+            copiedCount: number;
+            /** Skipped */
+            skipped: components["schemas"]["SkippedShift"][];
+        };
+        /** WeekCopyRequest */
+        WeekCopyRequest: {
+            /**
+             * Weekstart
+             * Format: date
+             * @description The first day to fill, from the seven days before it.
+             */
+            weekStart: string;
         };
     };
     responses: never;
@@ -7385,6 +7703,516 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["RunSheet"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_schedule: {
+        parameters: {
+            query: {
+                from: string;
+                /** @description Included in the range. */
+                to: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Schedule"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_availability: {
+        parameters: {
+            query: {
+                plannedStart: string;
+                plannedEnd: string;
+                /** @description The shift being edited. */
+                shiftId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Availability"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    check_plan: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PlanCheckRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PlanCheck"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    preview_week_copy: {
+        parameters: {
+            query: {
+                /** @description The first day to fill, from the seven days before it. */
+                weekStart: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WeekCopy"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    copy_week: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["WeekCopyRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WeekCopy"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_shift: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ShiftCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ScheduledShift"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_scheduled_shift: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ScheduledShift"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_shift: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ShiftPlan"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ScheduledShift"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    replace_vehicle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VehicleReplacement"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ScheduledShift"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    cancel_shift: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ScheduledShift"];
                 };
             };
             /** @description Invalid input */
