@@ -42,9 +42,14 @@ export function sumProgress(runSheets) {
   };
 }
 
-/** Sorts by failed stops, most first, and keeps the order of the rest. */
-export function sortByFailures(runSheets) {
-  return [...runSheets].sort((a, b) => b.progress.failedCount - a.progress.failedCount);
+/** Sorts run-sheets with failed stops first and finished ones last, otherwise keeping their order. */
+export function sortByUrgency(runSheets) {
+  const isFinished = ({ progress }) => progress.currentStop === null;
+  return [...runSheets].sort(
+    (a, b) =>
+      b.progress.failedCount - a.progress.failedCount ||
+      Number(isFinished(a)) - Number(isFinished(b)),
+  );
 }
 
 /** Orders stops by stopIds. Stops added since stopIds was taken go last; removed ones drop out. */

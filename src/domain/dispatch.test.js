@@ -1,6 +1,12 @@
 import { buildLoadSheet } from '../../dev/testing/dispatchBuilders';
-import { buildRunSheet, buildStop } from '../../dev/testing/runSheetBuilders';
-import { computeLateMinutes, listLoadDifferences, orderStops, sumPlannedLoad } from './dispatch';
+import { buildDeliveredStop, buildRunSheet, buildStop } from '../../dev/testing/runSheetBuilders';
+import {
+  computeLateMinutes,
+  listLoadDifferences,
+  orderStops,
+  sortByUrgency,
+  sumPlannedLoad,
+} from './dispatch';
 
 // buildStop's window ends at 13:30.
 const NOW_MS = Date.parse('2027-03-01T14:00:00+11:00');
@@ -36,4 +42,11 @@ test('puts a stop that was added during reordering last', () => {
   const stops = [{ id: 'a' }, { id: 'b' }, { id: 'added' }];
 
   expect(orderStops(stops, ['b', 'removed', 'a']).map(({ id }) => id)).toEqual(['b', 'a', 'added']);
+});
+
+test('sorts a finished run-sheet after one with stops to go', () => {
+  const finished = buildRunSheet({ stops: [buildDeliveredStop()] });
+  const unfinished = buildRunSheet();
+
+  expect(sortByUrgency([finished, unfinished])).toEqual([unfinished, finished]);
 });

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { getWallClock } from '../utils/time';
 import { findCoordinatesError, parseCoordinates, toCoordinatesText } from './coordinates';
+import { loadSheetSchema, MAX_SHORT_TEXT_LENGTH } from './stopForms';
 import { inferWindowDayKey, resolveWindow } from './stopWindow';
 import { buildNoteSchema, buildOptionalSchema } from './validation';
 
-const MAX_SHORT_TEXT_LENGTH = 200;
-const MAX_WEIGHT_KG = 200_000;
 const MAX_PLANNED_KM = 20_000;
 
 const BLANK_STOP = { lat: null, lng: null, windowStart: null, windowEnd: null };
@@ -18,26 +17,18 @@ function buildShortTextSchema(requiredMessage) {
     .max(MAX_SHORT_TEXT_LENGTH, 'Keep it under 200 characters');
 }
 
-/** Parses a typed number, with or without thousands separators. */
-function buildQuantitySchema(formatMessage, numberSchema) {
-  return z
-    .string()
-    .regex(/^(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/, formatMessage)
-    .transform((text) => Number(text.replaceAll(',', '')))
-    .pipe(numberSchema);
-}
+const distanceSchema = z
+  .string()
+  .regex(/^(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/, 'Enter kilometres, such as 486')
+  .transform((text) => Number(text.replaceAll(',', '')))
+  .pipe(
+    z
+      .number()
+      .positive('Enter more than 0, or leave it blank')
+      .max(MAX_PLANNED_KM, 'Check the distance'),
+  );
 
-export const plannedDistanceSchema = z.object({
-  plannedKm: buildOptionalSchema(
-    buildQuantitySchema(
-      'Enter kilometres, such as 486',
-      z
-        .number()
-        .positive('Enter more than 0, or leave it blank')
-        .max(MAX_PLANNED_KM, 'Check the distance'),
-    ),
-  ),
-});
+export const plannedDistanceSchema = z.object({ plannedKm: buildOptionalSchema(distanceSchema) });
 
 /** Returns whether the coordinates were set for an address other than the one now in the form. */
 export function isPositionStale({ address, coordinates, locatedAddress }) {
@@ -67,12 +58,7 @@ export const stopFormSchema = z
     dayKey: z.string().nullable(),
     consignmentNo: buildOptionalSchema(buildShortTextSchema()),
     items: buildOptionalSchema(buildNoteSchema()),
-    weightKg: buildOptionalSchema(
-      buildQuantitySchema(
-        'Enter kilograms, such as 6400',
-        z.number().max(MAX_WEIGHT_KG, 'Check the weight'),
-      ),
-    ),
+    weightKg: loadSheetSchema.shape.weightKg,
   })
   .superRefine(checkPosition);
 

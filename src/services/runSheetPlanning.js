@@ -31,7 +31,11 @@ export function savePlannedKm(client, shiftId, plannedKm) {
   return client.put(`/runsheets/${shiftId}/distance`, { plannedKm, source: 'manager' });
 }
 
-/** Stores the length of the truck route through the stops as the run-sheet's plannedKm. */
+/**
+ * Stores the length of the truck route through the stops as the run-sheet's plannedKm.
+ *
+ * @returns {Promise<Schemas['RunSheet']>}
+ */
 export function calculatePlannedKm(client, shiftId) {
   return client.post(`/runsheets/${shiftId}/route`);
 }

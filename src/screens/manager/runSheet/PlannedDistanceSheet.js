@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { Banner, Button, FormTextField, Sheet } from '../../../components/ui';
+import { Banner, Button, FormTextField, Sheet, Text } from '../../../components/ui';
 import { useDevice } from '../../../context/DeviceContext';
 import { plannedDistanceSchema } from '../../../domain/planningForms';
 import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
@@ -58,13 +58,19 @@ export function PlannedDistanceSheet({ runSheet, onClose }) {
         onSubmitEditing={submit}
       />
       {runSheet.stops.length > 0 ? (
-        <Button
-          label="Use the truck route"
-          icon="map-marker-path"
-          variant="secondary"
-          size="small"
-          onPress={calculateFromRoute}
-        />
+        <>
+          <Button
+            label="Use the truck route"
+            icon="map-marker-path"
+            variant="secondary"
+            size="small"
+            onPress={calculateFromRoute}
+          />
+          <Text variant="meta" color="secondary">
+            The route runs from the first stop to the last. To count the trip from and to the depot,
+            add it as a stop.
+          </Text>
+        </>
       ) : null}
     </Sheet>
   );

@@ -8,7 +8,7 @@ import {
   Plate,
   Row,
 } from '../../../components/ui';
-import { sortByFailures, sumProgress } from '../../../domain/dispatch';
+import { sortByUrgency, sumProgress } from '../../../domain/dispatch';
 import { useDayRunSheets } from '../../../hooks/useManagerRunSheets';
 import { useTodayKey } from '../../../hooks/useTodayKey';
 import { formatCount, formatRelativeDay, formatWeekday, joinDetails } from '../../../utils/format';
@@ -34,7 +34,7 @@ export function RunSheetsScreen({ navigation }) {
   const todayKey = useTodayKey();
   const [dayKey, setDayKey] = useState(todayKey);
   const query = useDayRunSheets(dayKey);
-  const runSheets = sortByFailures(query.data ?? []);
+  const runSheets = sortByUrgency(query.data ?? []);
   const stepDay = (dayCount) => setDayKey(addDaysToKey(dayKey, dayCount));
 
   return (

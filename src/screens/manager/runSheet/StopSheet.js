@@ -19,7 +19,7 @@ import { useCall } from '../../../hooks/useCall';
 import { useNow } from '../../../hooks/useClock';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { useRunSheetActions } from '../../../hooks/useManagerRunSheets';
-import { formatCount, formatTime, joinDetails } from '../../../utils/format';
+import { formatTime, joinDetails } from '../../../utils/format';
 import { describeReceiver } from '../../../utils/podLabels';
 import { STOP_STATUS_BADGES } from '../../../utils/stopLabels';
 import { describeWindow, listStopBadges } from './dispatchLabels';
@@ -69,6 +69,7 @@ export function StopSheet({ stop, runSheet, onClose }) {
   const { timeZone } = useUser();
   const call = useCall();
   const badges = [STOP_STATUS_BADGES[stop.status], ...listStopBadges(stop, runSheet, useNow())];
+  const { driver } = runSheet;
   const isEditable = isRunSheetOpen(runSheet) && !isStopCompleted(stop);
 
   return (
@@ -88,6 +89,9 @@ export function StopSheet({ stop, runSheet, onClose }) {
         <Banner
           tone={stop.status === 'failed' ? 'danger' : 'warning'}
           message={`Could not deliver at ${formatTime(stop.failedAt, timeZone)}: ${stop.failureReason}`}
+          action={
+            driver.phone ? { label: 'Call the driver', onPress: () => call(driver.phone) } : null
+          }
         />
       ) : null}
       <ListCard tone="tint">
@@ -96,11 +100,7 @@ export function StopSheet({ stop, runSheet, onClose }) {
             key={pod.id}
             icon="file-sign"
             title="Proof of delivery"
-            subtitle={joinDetails(
-              describeReceiver(pod),
-              formatTime(pod.capturedAt, timeZone),
-              pod.photoCount > 0 && formatCount(pod.photoCount, 'photo'),
-            )}
+            subtitle={joinDetails(describeReceiver(pod), formatTime(pod.capturedAt, timeZone))}
             onPress={() => navigation.navigate('Pod', { podId: pod.id })}
           />
         ))}

@@ -14,7 +14,6 @@ function StopLabels({ stop, runSheet }) {
   const plan = joinDetails(describeWindow(stop, runSheet, timeZone), describeLoad(stop));
   const outcome = describeStopOutcome(stop, timeZone);
   const statusBadge = STOP_STATUS_BADGES[stop.status];
-  const pills = stop.status === 'pending' ? badges : [statusBadge, ...badges];
 
   return (
     <Stack gap="xs" style={styles.fill}>
@@ -23,14 +22,17 @@ function StopLabels({ stop, runSheet }) {
         {[stop.address, plan].filter(Boolean).join('\n')}
       </Text>
       {outcome ? (
-        <Text variant="metaStrong" color={statusBadge.tone} numberOfLines={3}>
-          {outcome}
-        </Text>
+        <Row gap="sm" wrap style={styles.pills}>
+          <Pill {...statusBadge} />
+          <Text variant="metaStrong" color={statusBadge.tone} numberOfLines={3}>
+            {outcome}
+          </Text>
+        </Row>
       ) : null}
-      {pills.length > 0 ? (
+      {badges.length > 0 ? (
         <Row gap="xs" wrap style={styles.pills}>
-          {pills.map((pill) => (
-            <Pill key={pill.label} {...pill} />
+          {badges.map((badge) => (
+            <Pill key={badge.label} {...badge} />
           ))}
         </Row>
       ) : null}
