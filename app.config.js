@@ -4,6 +4,8 @@ const { version } = require('./package.json');
 const BRAND_COLOR = '#213EA7';
 const APPLICATION_ID = 'au.com.haulbook.app';
 const ASYNC_STORAGE_SIZE_MB = 64;
+const BACKGROUND_LOCATION_PURPOSE =
+  'Haulbook shows your office where the truck is during a shift, even when the app is closed. It stops when the shift ends.';
 
 // Android caps AsyncStorage at 6 MB by default, which two offline weeks could exceed.
 function withAsyncStorageSize(config) {
@@ -65,11 +67,18 @@ module.exports = withAsyncStorageSize({
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Haulbook notes where you sign inspections and diary entries.',
-        locationAlwaysAndWhenInUsePermission: false,
-        locationAlwaysPermission: false,
+        locationWhenInUsePermission:
+          'Haulbook notes where you sign records, guides you to stops and shows your office where the truck is during a shift.',
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_PURPOSE,
+        locationAlwaysPermission: BACKGROUND_LOCATION_PURPOSE,
         motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/notification-icon.png',
       },
     ],
+    // iOS uses Apple Maps, which needs no key.
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
   ],
 });

@@ -6,4 +6,6 @@ import { createRuntime } from './src/sync/runtime';
 const device = createDevice();
 const runtime = createRuntime(device);
 
+device.backgroundLocation.defineTask(runtime.recordFix);
+
 registerRootComponent(() => <App device={device} runtime={runtime} />);

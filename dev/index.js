@@ -8,4 +8,6 @@ const apiUrl = globalThis.HAULBOOK_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
 const device = createPreviewDevice({ apiUrl });
 const runtime = createRuntime(device);
 
+device.backgroundLocation.defineTask(runtime.recordFix);
+
 registerRootComponent(() => <App device={device} runtime={runtime} />);

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { backgroundLocation } from './backgroundLocation';
 import { camera } from './camera';
 import { DateTimePicker } from './DateTimePicker';
 import { documents } from './documents';
@@ -20,6 +21,7 @@ const doNothing = () => {};
 /** Creates browser stand-ins for the adapters in src/device/. */
 export function createPreviewDevice({ apiUrl }) {
   return {
+    backgroundLocation,
     camera,
     DateTimePicker,
     documents,

@@ -8,6 +8,7 @@ export const permissions = {
 
   async request(name) {
     localStorage.setItem(getStorageKey(name), 'granted');
+    if (name === 'backgroundLocation') localStorage.setItem(getStorageKey('location'), 'granted');
     return 'granted';
   },
 

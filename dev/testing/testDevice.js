@@ -55,9 +55,33 @@ function createTestNetwork(api) {
   };
 }
 
+function createTestBackgroundLocation() {
+  let onFix = null;
+  const backgroundLocation = {
+    isRunning: false,
+    defineTask: (listener) => void (onFix = listener),
+    start: jest.fn(async () => void (backgroundLocation.isRunning = true)),
+    stop: jest.fn(async () => void (backgroundLocation.isRunning = false)),
+
+    /** Runs the background task with a location captured now. */
+    emitFix: (overrides) =>
+      onFix({
+        timestamp: Date.now(),
+        lat: -33.81,
+        lng: 150.85,
+        speedKmh: 60,
+        headingDeg: 90,
+        accuracyM: 8,
+        ...overrides,
+      }),
+  };
+  return backgroundLocation;
+}
+
 /** Creates in-memory adapters. Reuse one device across two runtimes to simulate a restart. */
 export function createTestDevice(api = {}) {
   return {
+    backgroundLocation: createTestBackgroundLocation(),
     camera: {
       takePhoto: jest.fn(async () => ({ uri: 'file:///cache/camera.jpg' })),
       pickPhoto: jest.fn(async () => ({ uri: 'file:///cache/library.jpg' })),

@@ -30,11 +30,18 @@ export function createTestPhone(...users) {
   return { api, device: createTestDevice(api) };
 }
 
-/** Launches the app's runtime. An earlier one is stopped first, as when the app is killed. */
-export async function launchRuntime(device) {
+/** Does what the entry file does. An earlier runtime is stopped first, as when the app is killed. */
+export function loadRuntime(device) {
   runtimes.forEach((runtime) => runtime.stop());
   const runtime = createRuntime(device);
+  device.backgroundLocation.defineTask(runtime.recordFix);
   runtimes.push(runtime);
+  return runtime;
+}
+
+/** Launches the app's runtime, as opening the app does. */
+export async function launchRuntime(device) {
+  const runtime = loadRuntime(device);
   await runtime.start();
   return runtime;
 }

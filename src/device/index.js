@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { backgroundLocation } from './backgroundLocation';
 import { camera } from './camera';
 import { DateTimePicker } from './DateTimePicker';
 import { documents } from './documents';
@@ -21,6 +22,7 @@ import { wakeLock } from './wakeLock';
 /** Creates the phone's adapters. The rest of the app reaches the device only through them. */
 export function createDevice() {
   return {
+    backgroundLocation,
     camera,
     DateTimePicker,
     documents,

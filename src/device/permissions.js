@@ -5,7 +5,25 @@ import { getNotificationPermission, requestNotificationPermission } from './noti
 
 /** @typedef {'granted' | 'askable' | 'blocked'} PermissionStatus */
 
+/** Both platforms offer background location only after foreground location is granted. */
+function requireForegroundLocation(callForegroundApi, callBackgroundApi) {
+  return async () => {
+    const foregroundResponse = await callForegroundApi();
+    return foregroundResponse.granted ? callBackgroundApi() : foregroundResponse;
+  };
+}
+
 const PERMISSION_APIS = {
+  backgroundLocation: {
+    get: requireForegroundLocation(
+      Location.getForegroundPermissionsAsync,
+      Location.getBackgroundPermissionsAsync,
+    ),
+    request: requireForegroundLocation(
+      Location.requestForegroundPermissionsAsync,
+      Location.requestBackgroundPermissionsAsync,
+    ),
+  },
   camera: {
     get: ImagePicker.getCameraPermissionsAsync,
     request: ImagePicker.requestCameraPermissionsAsync,

@@ -8,7 +8,9 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-location', () => ({
+  getBackgroundPermissionsAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
+  requestBackgroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
 jest.mock('./notifications', () => ({
@@ -34,4 +36,23 @@ test.each([
   requestPermission.mockResolvedValueOnce({ granted: true, canAskAgain: true });
 
   expect(await permissions.request(name)).toBe('granted');
+});
+
+test('requests background location once foreground location is granted', async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  Location.requestBackgroundPermissionsAsync.mockResolvedValueOnce({
+    granted: false,
+    canAskAgain: true,
+  });
+
+  expect(await permissions.request('backgroundLocation')).toBe('askable');
+});
+
+test('reports background location as blocked when foreground location is', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValueOnce({
+    granted: false,
+    canAskAgain: false,
+  });
+
+  expect(await permissions.getStatus('backgroundLocation')).toBe('blocked');
 });

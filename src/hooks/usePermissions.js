@@ -19,6 +19,15 @@ export const PERMISSION_DETAILS = {
     blockedTitle: 'Location is turned off',
     explainer: 'Haulbook notes where you sign each record. Everything still works without it.',
   },
+  backgroundLocation: {
+    label: 'Shift tracking',
+    icon: 'truck-fast-outline',
+    purpose: 'The truck’s position, only while on shift',
+    explainerTitle: 'Share your location on shift?',
+    blockedTitle: 'Background location is off',
+    explainer:
+      'Haulbook sends your location to your office every minute of a shift, even when the app is closed. It stops when your shift ends. It needs location set to Always, or Allow all the time.',
+  },
   notifications: {
     label: 'Notifications',
     icon: 'bell-outline',
@@ -70,6 +79,8 @@ export function useRequestPermission() {
 
     const newStatus = await permissions.request(name);
     queryClient.setQueryData(['permissions', name], newStatus);
+    // One prompt can grant another permission too: background location includes location.
+    queryClient.invalidateQueries({ queryKey: ['permissions'] });
     return newStatus === 'granted';
   };
 }

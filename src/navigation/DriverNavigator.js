@@ -1,4 +1,5 @@
 import { FatigueProvider } from '../hooks/useFatigue';
+import { useTrackingRefresh } from '../hooks/useTracking';
 import { DiaryScreen } from '../screens/driver/diary/DiaryScreen';
 import { FatigueAlertFrame } from '../screens/driver/fatigue/FatigueAlertFrame';
 import { HomeScreen } from '../screens/driver/home/HomeScreen';
@@ -20,6 +21,7 @@ import { TabBar } from './TabBar';
 const renderTabBar = (props) => <TabBar variant="floating" {...props} />;
 
 function DriverTabs() {
+  useTrackingRefresh();
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
       <Tabs.Screen

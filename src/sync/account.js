@@ -7,6 +7,7 @@ import { createLocalValues } from './localValues';
 import { removeOrphanedPhotos } from './orphanedPhotos';
 import { createOutbox } from './outbox';
 import { storeVehicleStatuses } from './overviewResource';
+import { createPingQueue } from './pingQueue';
 import { createRetryLoop } from './retryLoop';
 import { runSyncPass } from './syncPass';
 
@@ -41,15 +42,24 @@ export async function openAccount({
   });
   const client = createClient({ network, connection, credentials });
 
+  const onVehicleStatuses = (statuses) => storeVehicleStatuses(offlineCopies, statuses);
+  const pingQueue = createPingQueue({ localStore, client, clock, onVehicleStatuses });
+
+  const pingLoop = createRetryLoop(async () => {
+    await pingQueue.sendAll();
+    return true;
+  });
+
   const syncLoop = createRetryLoop(async () => {
-    const onVehicleStatuses = (statuses) => storeVehicleStatuses(offlineCopies, statuses);
     await runSyncPass({ userId, outbox, client, photoFiles, onVehicleStatuses });
+    // After the records, so that a shift start precedes its pings. Not awaited, so no record waits.
+    pingLoop.runNow();
     if (hasSendableWork(outbox.getState().items)) return false;
     await onOutboxEmpty();
     return true;
   });
 
-  await Promise.all([outbox.load(), localValues.load(), offlineCopies.load()]);
+  await Promise.all([outbox.load(), localValues.load(), offlineCopies.load(), pingQueue.load()]);
   await removeOrphanedPhotos({ userId, photoFiles, outbox, localValues }).catch(console.warn);
 
   return {
@@ -60,7 +70,19 @@ export async function openAccount({
     localValues,
     offlineCopies,
     outbox,
+    pingLoop,
+    pingQueue,
     syncLoop,
+
+    pauseSending() {
+      pingLoop.pause();
+      syncLoop.pause();
+    },
+
+    resumeSending() {
+      syncLoop.resume();
+      pingLoop.resume();
+    },
 
     /** Sends what is waiting, then tells the server, so that managers see a current sync time. */
     async checkIn() {

@@ -5,6 +5,7 @@ import { openAccount } from './account';
 import { createClock } from './clock';
 import { createConnection } from './connection';
 import { createLocalStore } from './localStore';
+import { createTracker } from './tracker';
 
 const SIGN_INS_KEY = 'sign-ins';
 
@@ -17,6 +18,7 @@ export function createRuntime(device) {
   const clock = createClock(localStore);
   const connection = createConnection(clock);
   const publicClient = createClient({ network: device.network, connection });
+  const tracker = createTracker({ device, clock });
   const store = createStore({
     isRestoring: true,
     user: null,
@@ -47,13 +49,14 @@ export function createRuntime(device) {
 
   async function clearSignedInUser(signOutCode) {
     const { account } = store.getState();
+    tracker.setAccount(null);
     await saveSignIns({ user: null, account: null, signOutCode, oneTimePassword: null });
     await account.offlineCopies.clear();
   }
 
   /** Stops sending for a user whose tokens are gone. Unsent items stay for their next sign-in. */
   async function releaseAccount(userId) {
-    accountsByUserId.get(userId).syncLoop.pause();
+    accountsByUserId.get(userId).pauseSending();
     const { tokenHolderIds } = store.getState();
     await saveSignIns({ tokenHolderIds: tokenHolderIds.filter((id) => id !== userId) });
   }
@@ -64,10 +67,11 @@ export function createRuntime(device) {
   }
 
   async function handleOutboxEmpty(userId) {
-    const { credentials, outbox } = accountsByUserId.get(userId);
+    const { credentials, outbox, pingQueue } = accountsByUserId.get(userId);
     const isInUse = () => isSignedIn(userId) || signingInUserId === userId;
     if (isInUse()) return outbox.pruneDelivered();
     await outbox.pruneDelivered(0);
+    await pingQueue.sendAll();
     if (!isInUse()) await credentials.revoke();
     if (!isInUse()) await releaseAccount(userId);
   }
@@ -107,7 +111,8 @@ export function createRuntime(device) {
       await account.credentials.save(tokens);
       const tokenHolderIds = [...new Set([...store.getState().tokenHolderIds, user.id])];
       await saveSignIns({ user, account, signOutCode: null, tokenHolderIds });
-      account.syncLoop.resume();
+      account.resumeSending();
+      tracker.setAccount(account);
     } finally {
       signingInUserId = null;
     }
@@ -119,6 +124,7 @@ export function createRuntime(device) {
     await Promise.all(tokenHolderIds.map(getAccount));
     const account = user && (await getAccount(user.id));
     store.setState({ isRestoring: false, user, account, tokenHolderIds });
+    tracker.setAccount(account);
 
     unsubscribeFromNetwork = device.network.subscribe((isConnected) => {
       connection.recordLinkState(isConnected);
@@ -128,28 +134,37 @@ export function createRuntime(device) {
     syncNow();
   }
 
+  /** Restores the stored sign-in without waiting for the network. Safe to call repeatedly. */
+  function start() {
+    activeStart ??= restore().catch((error) => {
+      activeStart = null;
+      throw error;
+    });
+    return activeStart;
+  }
+
   return {
     clock,
     connection,
     publicClient,
+    tracker,
     getState: store.getState,
     subscribe: store.subscribe,
     reloadUser,
+    start,
     syncNow,
     updateUser,
 
-    /** Restores the stored sign-in without waiting for the network. Safe to call repeatedly. */
-    start() {
-      activeStart ??= restore().catch((error) => {
-        activeStart = null;
-        throw error;
-      });
-      return activeStart;
+    /** Handles a background location, which can be what launched the app. */
+    async recordFix(fix) {
+      await start();
+      await tracker.recordFix(fix);
     },
 
     stop() {
       unsubscribeFromNetwork?.();
-      accountsByUserId.forEach(({ syncLoop }) => syncLoop.pause());
+      tracker.releaseAccount();
+      accountsByUserId.forEach((account) => account.pauseSending());
     },
 
     async signIn({ email, password }) {
