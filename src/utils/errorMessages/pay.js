@@ -1,4 +1,12 @@
 export const PAY_MESSAGES = {
   download_failed: 'The file did not download. Check your connection and free space, then retry.',
   share_failed: 'This phone could not share the file. Try again.',
+  pay_entry_open: 'The diary still has work running. Approve once the driver logs a rest.',
+  pay_shift_open: 'A shift is still open. Approve once it is closed.',
+  pay_rate_missing: 'No pay rate covers some of this work. An admin can add one.',
+  pay_distance_unknown: 'The odometer readings do not give a distance. Enter it to get the pay.',
+  pay_line_changed: 'The figures changed while you were looking. Check them, then approve again.',
+  pay_nothing_pending: 'These days are already approved.',
+  pay_day_empty: 'That day no longer has any work or shift.',
+  pay_rate_date_taken: 'Another rate already starts on this day. Edit it, or choose another day.',
 };

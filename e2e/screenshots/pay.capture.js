@@ -1,0 +1,78 @@
+const { capture, test } = require('./capture');
+
+async function openPay(openDemoPhone, name) {
+  const phone = await openDemoPhone(name);
+  await phone.openTab('More');
+  await phone.tap(/Pay reconciliation/);
+  return phone;
+}
+
+/** Turns a line's first day into one that was approved with an hour less of overtime. */
+function buildReviewLine(line) {
+  const subtractHour = (figures) => ({
+    ...figures,
+    diaryHours: figures.diaryHours - 1,
+    earnings: { ...figures.earnings, amount: (figures.earnings.amount - 60).toFixed(2) },
+  });
+  const [{ figures }, ...otherDays] = line.days;
+  return {
+    ...subtractHour(line),
+    status: 'review',
+    revised: line,
+    difference: '60.00',
+    days: [{ figures: subtractHour(figures), isApproved: true, revised: figures }, ...otherDays],
+  };
+}
+
+test('pay reconciliation', async ({ openDemoPhone }) => {
+  const phone = await openPay(openDemoPhone, 'manager');
+  await capture(phone, 'pay', /^Total for/);
+  await phone.tap(/unflagged$/);
+  await capture(phone, 'pay-approve', 'Approve pay');
+  await phone.tap('Cancel');
+
+  await phone.tap(/Ben Tuala/);
+  await capture(phone, 'pay-line', 'Day by day');
+  await phone.tap(/^Correct distance/);
+  await capture(phone, 'pay-distance', 'Distance driven');
+  await phone.tap('Close');
+  await phone.tap('Flag');
+  await capture(phone, 'pay-flag', 'Flag this pay');
+  await phone.tap('Close');
+  await phone.tap('Back');
+
+  await phone.tap('Previous period');
+  await capture(phone, 'pay-approved', /^Approved$/);
+  await phone.page.route('**/payroll/drivers/*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: buildReviewLine(await response.json()) });
+  });
+  await phone.tap(/Ben Tuala/);
+  await capture(phone, 'pay-line-review', 'Re-approve');
+  await phone.tap('Back');
+
+  await phone.tap('Next period');
+  await phone.tap('Next period');
+  await capture(phone, 'pay-this-week', /^Total for/);
+  await phone.tap('Custom');
+  await capture(phone, 'pay-custom-period', 'Custom period');
+});
+
+test('pay rates', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('admin');
+  await phone.openTab('More');
+  await phone.tap(/^\W*Admin/);
+  await phone.tap(/Pay rates/);
+  await capture(phone, 'pay-rates', 'Current');
+  await phone.tap(/\$44\.50/);
+  await capture(phone, 'pay-rate-form', 'Edit pay rate');
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await phone.tap('Back');
+
+  await phone.page.route('**/payroll?*', (route) =>
+    route.fulfill({ json: { lines: [], totalAmount: '0.00', hasRates: false } }),
+  );
+  await phone.tap(/Pay reconciliation/);
+  await capture(phone, 'pay-no-rate', 'No pay rate yet.');
+});

@@ -1,0 +1,144 @@
+import { useState } from 'react';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  Header,
+  IconButton,
+  ListCard,
+  ListRow,
+  ListScreen,
+  Pill,
+  Stack,
+  useIsNarrow,
+} from '../../../components/ui';
+import { canApprove, needsAttention } from '../../../domain/pay';
+import { buildPayPeriod, getLastFullWeek } from '../../../domain/payPeriod';
+import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
+import { useExportPayroll, usePayroll } from '../../../hooks/usePay';
+import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
+import { useTodayKey } from '../../../hooks/useTodayKey';
+import { joinDetails } from '../../../utils/format';
+import { MissingRateBanner } from './MissingRateBanner';
+import {
+  BLOCKER_LABELS,
+  formatDistance,
+  formatEarnings,
+  formatHours,
+  PAY_STATUS_BADGES,
+} from './payLabels';
+import { PayLineCard } from './PayLineCard';
+import { PayTotalsCard } from './PayTotalsCard';
+import { PeriodPicker } from './PeriodPicker';
+import { useApprovePay } from './useApprovePay';
+
+/** Each line that needs attention is an item of its own, and the rest share the last item. */
+function buildListItems(lines) {
+  const cards = lines.filter(needsAttention).map((line) => ({ id: line.driver.id, line }));
+  const otherLines = lines.filter((line) => !needsAttention(line));
+  return otherLines.length > 0 ? [...cards, { id: 'other', otherLines }] : cards;
+}
+
+function PayLineRow({ line, onPress }) {
+  const details = line.earnings
+    ? [formatDistance(line.actualKm), formatEarnings(line.earnings)]
+    : [];
+  return (
+    <ListRow
+      leading={<Avatar name={line.driver.name} />}
+      title={line.driver.name}
+      subtitle={joinDetails(
+        formatHours(line.diaryHours),
+        ...details,
+        BLOCKER_LABELS[line.blockers[0]],
+      )}
+      trailing={<Pill {...PAY_STATUS_BADGES[line.status]} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function ExportButton({ period }) {
+  const exportPayroll = useExportPayroll();
+  const runWithErrorDialog = useRunWithErrorDialog();
+  const shareCsv = () => runWithErrorDialog('Not exported', () => exportPayroll(period));
+  const props = { label: 'Export', icon: 'tray-arrow-up', variant: 'secondary', onPress: shareCsv };
+  return useIsNarrow() ? <IconButton {...props} /> : <Button size="small" {...props} />;
+}
+
+export function PayScreen({ navigation }) {
+  const todayKey = useTodayKey();
+  const [period, setPeriod] = useState(() => getLastFullWeek(todayKey));
+  const query = usePayroll(period);
+  const approve = useApprovePay(query);
+  useRefetchOnReturn(query.refetch);
+
+  const lines = query.data?.lines ?? [];
+  const unflaggedLines = lines.filter((line) => line.status === 'draft' && canApprove(line));
+  const isRateMissing = lines.some((line) => line.blockers.includes('pay_rate_missing'));
+  const hasNoRates = query.data?.hasRates === false;
+
+  const openLine = ({ driver }) =>
+    navigation.navigate('PayLine', { driverId: driver.id, from: period.from, to: period.to });
+  const showThisWeek = () => setPeriod(buildPayPeriod('week', todayKey));
+
+  function renderItem({ item: { line, otherLines } }) {
+    if (line) {
+      return (
+        <PayLineCard line={line} onOpen={() => openLine(line)} onApprove={() => approve([line])} />
+      );
+    }
+    return (
+      <ListCard>
+        {otherLines.map((each) => (
+          <PayLineRow key={each.driver.id} line={each} onPress={() => openLine(each)} />
+        ))}
+      </ListCard>
+    );
+  }
+
+  return (
+    <ListScreen
+      header={
+        <Header
+          title="Pay reconciliation"
+          onBack={navigation.goBack}
+          trailing={lines.length > 0 ? <ExportButton period={period} /> : null}
+        />
+      }
+      footer={
+        unflaggedLines.length > 0 ? (
+          <Button
+            label={`Approve ${unflaggedLines.length} unflagged`}
+            icon="check-all"
+            onPress={() => approve(unflaggedLines)}
+          />
+        ) : null
+      }
+      query={query}
+      items={buildListItems(lines)}
+      isGrouped={false}
+      renderItem={renderItem}
+      listHeader={
+        <Stack>
+          <PeriodPicker period={period} onChange={setPeriod} />
+          {hasNoRates || isRateMissing ? (
+            <MissingRateBanner
+              message={hasNoRates ? 'No pay rate yet.' : 'Some of this work has no pay rate.'}
+              firstDayKey={period.from}
+            />
+          ) : null}
+          {lines.length > 0 ? <PayTotalsCard payroll={query.data} /> : null}
+        </Stack>
+      }
+      empty={
+        <EmptyState
+          illustration="calendar"
+          title="No work in this period"
+          message="Pay comes from each driver’s work diary and shifts."
+          action={period.to < todayKey ? { label: 'Show this week', onPress: showThisWeek } : null}
+        />
+      }
+    />
+  );
+}
