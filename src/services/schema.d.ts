@@ -656,6 +656,150 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/payroll": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Payroll
+         * @description One line per driver with work or a shift in the period, those that need attention first.
+         */
+        get: operations["get_payroll"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/payroll/export": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Export Payroll */
+        get: operations["export_payroll"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/payroll/drivers/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Pay Line */
+        get: operations["get_pay_line"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/payroll/approvals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Approve Pay Lines
+         * @description Freezes each line's days that are unapproved or changed. Approves every line, or none.
+         */
+        post: operations["approve_pay_lines"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/payroll/flags": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Flag Pay Line */
+        post: operations["flag_pay_line"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/payroll/distances": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Enter Pay Distance */
+        post: operations["enter_pay_distance"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/pay-rates": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Pay Rates */
+        get: operations["list_pay_rates"];
+        put?: never;
+        /** Add Pay Rate */
+        post: operations["add_pay_rate"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/pay-rates/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Update Pay Rate */
+        put: operations["update_pay_rate"];
+        post?: never;
+        /** Delete Pay Rate */
+        delete: operations["delete_pay_rate"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/reports": {
         parameters: {
             query?: never;
@@ -1697,6 +1841,12 @@ export interface components {
             /** Vehicles */
             vehicles: components["schemas"]["VehicleAvailability"][];
         };
+        /**
+         * Blocker
+         * @description Why a line cannot be approved. Each value is also the code of the refusal.
+         * @enum {string}
+         */
+        Blocker: "pay_entry_open" | "pay_shift_open" | "pay_rate_missing" | "pay_distance_unknown";
         /** Body_upload_photo */
         Body_upload_photo: {
             /**
@@ -2367,6 +2517,24 @@ export interface components {
             /** Isonshift */
             isOnShift: boolean;
         };
+        /**
+         * Earnings
+         * @description The three amounts add up to `amount` exactly.
+         */
+        Earnings: {
+            /** Ordinaryhours */
+            ordinaryHours: number;
+            /** Overtimehours */
+            overtimeHours: number;
+            /** Ordinaryamount */
+            ordinaryAmount: number | string;
+            /** Overtimeamount */
+            overtimeAmount: number | string;
+            /** Distanceamount */
+            distanceAmount: number | string;
+            /** Amount */
+            amount: number | string;
+        };
         /** ErrorResponse */
         ErrorResponse: {
             /** Code */
@@ -2952,6 +3120,399 @@ export interface components {
             /** Email */
             email: string;
         };
+        /** PayApproval */
+        PayApproval: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Periodstart
+             * Format: date
+             */
+            periodStart: string;
+            /**
+             * Periodend
+             * Format: date
+             */
+            periodEnd: string;
+            /** Note */
+            note: string | null;
+            /** Recordedbyname */
+            recordedByName: string;
+            /**
+             * Recordedat
+             * Format: date-time
+             */
+            recordedAt: string;
+            /**
+             * Amount
+             * @description What it added to the earlier approvals of its period.
+             */
+            amount: number | string;
+        };
+        /** PayApprovalCreate */
+        PayApprovalCreate: {
+            /**
+             * From
+             * Format: date
+             */
+            from: string;
+            /**
+             * To
+             * Format: date
+             * @description Inclusive.
+             */
+            to: string;
+            /** Lines */
+            lines: components["schemas"]["ReviewedLine"][];
+            /** Note */
+            note?: string | null;
+        };
+        /**
+         * PayDay
+         * @description Approvals store this shape for seven years, so a new field needs a default.
+         */
+        PayDay: {
+            /** Rosterhours */
+            rosterHours: number;
+            /** Diaryhours */
+            diaryHours: number;
+            /** Plannedkm */
+            plannedKm: number | null;
+            /** Actualkm */
+            actualKm: number | null;
+            earnings: components["schemas"]["Earnings"] | null;
+            /** Hashoursvariance */
+            hasHoursVariance: boolean;
+            /** Haskmvariance */
+            hasKmVariance: boolean;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            rate: components["schemas"]["RateTerms"] | null;
+            /** Breakhours */
+            breakHours: number;
+            /**
+             * Iskmentered
+             * @description A manager entered actualKm.
+             */
+            isKmEntered: boolean;
+            /** Blockers */
+            blockers: components["schemas"]["Blocker"][];
+        };
+        /** PayDistance */
+        PayDistance: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Periodstart
+             * Format: date
+             */
+            periodStart: string;
+            /**
+             * Periodend
+             * Format: date
+             */
+            periodEnd: string;
+            /** Note */
+            note: string | null;
+            /** Recordedbyname */
+            recordedByName: string;
+            /**
+             * Recordedat
+             * Format: date-time
+             */
+            recordedAt: string;
+            /** Actualkm */
+            actualKm: number;
+        };
+        /** PayDistanceCreate */
+        PayDistanceCreate: {
+            /**
+             * Driverid
+             * Format: uuid
+             */
+            driverId: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Actualkm */
+            actualKm: number;
+            /** Note */
+            note: string;
+        };
+        /** PayDriver */
+        PayDriver: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+        };
+        /**
+         * PayFigures
+         * @description A null figure is unknown, and makes every total that includes it unknown.
+         */
+        PayFigures: {
+            /** Rosterhours */
+            rosterHours: number;
+            /** Diaryhours */
+            diaryHours: number;
+            /** Plannedkm */
+            plannedKm: number | null;
+            /** Actualkm */
+            actualKm: number | null;
+            earnings: components["schemas"]["Earnings"] | null;
+            /** Hashoursvariance */
+            hasHoursVariance: boolean;
+            /** Haskmvariance */
+            hasKmVariance: boolean;
+        };
+        /** PayFlagCreate */
+        PayFlagCreate: {
+            /**
+             * From
+             * Format: date
+             */
+            from: string;
+            /**
+             * To
+             * Format: date
+             * @description Inclusive.
+             */
+            to: string;
+            /**
+             * Driverid
+             * Format: uuid
+             */
+            driverId: string;
+            /** Note */
+            note: string;
+        };
+        /** PayHistoryEntry */
+        PayHistoryEntry: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Periodstart
+             * Format: date
+             */
+            periodStart: string;
+            /**
+             * Periodend
+             * Format: date
+             */
+            periodEnd: string;
+            /** Note */
+            note: string | null;
+            /** Recordedbyname */
+            recordedByName: string;
+            /**
+             * Recordedat
+             * Format: date-time
+             */
+            recordedAt: string;
+        };
+        /** PayLine */
+        PayLine: {
+            /** Rosterhours */
+            rosterHours: number;
+            /** Diaryhours */
+            diaryHours: number;
+            /** Plannedkm */
+            plannedKm: number | null;
+            /** Actualkm */
+            actualKm: number | null;
+            earnings: components["schemas"]["Earnings"] | null;
+            /** Hashoursvariance */
+            hasHoursVariance: boolean;
+            /** Haskmvariance */
+            hasKmVariance: boolean;
+            driver: components["schemas"]["PayDriver"];
+            /**
+             * Periodstart
+             * Format: date
+             */
+            periodStart: string;
+            /**
+             * Periodend
+             * Format: date
+             */
+            periodEnd: string;
+            status: components["schemas"]["PayStatus"];
+            /** Blockers */
+            blockers: components["schemas"]["Blocker"][];
+            /**
+             * Flagnote
+             * @description The latest note on days that await approval.
+             */
+            flagNote: string | null;
+            /** Variancedates */
+            varianceDates: string[];
+            /**
+             * Approvedamount
+             * @description Of the days approved so far, in any period.
+             */
+            approvedAmount: number | string;
+            /** @description The current totals of a line under review. */
+            revised: components["schemas"]["PayFigures"] | null;
+            /**
+             * Difference
+             * @description The revised amount less the frozen amount.
+             */
+            difference: number | string | null;
+            /** Fingerprint */
+            fingerprint: string;
+        };
+        /** PayLineDay */
+        PayLineDay: {
+            /** @description Frozen once approved. */
+            figures: components["schemas"]["PayDay"];
+            /** Isapproved */
+            isApproved: boolean;
+            /** @description The current figures, if changed since approval. */
+            revised: components["schemas"]["PayDay"] | null;
+        };
+        /** PayLineDetail */
+        PayLineDetail: {
+            /** Rosterhours */
+            rosterHours: number;
+            /** Diaryhours */
+            diaryHours: number;
+            /** Plannedkm */
+            plannedKm: number | null;
+            /** Actualkm */
+            actualKm: number | null;
+            earnings: components["schemas"]["Earnings"] | null;
+            /** Hashoursvariance */
+            hasHoursVariance: boolean;
+            /** Haskmvariance */
+            hasKmVariance: boolean;
+            driver: components["schemas"]["PayDriver"];
+            /**
+             * Periodstart
+             * Format: date
+             */
+            periodStart: string;
+            /**
+             * Periodend
+             * Format: date
+             */
+            periodEnd: string;
+            status: components["schemas"]["PayStatus"];
+            /** Blockers */
+            blockers: components["schemas"]["Blocker"][];
+            /**
+             * Flagnote
+             * @description The latest note on days that await approval.
+             */
+            flagNote: string | null;
+            /** Variancedates */
+            varianceDates: string[];
+            /**
+             * Approvedamount
+             * @description Of the days approved so far, in any period.
+             */
+            approvedAmount: number | string;
+            /** @description The current totals of a line under review. */
+            revised: components["schemas"]["PayFigures"] | null;
+            /**
+             * Difference
+             * @description The revised amount less the frozen amount.
+             */
+            difference: number | string | null;
+            /** Fingerprint */
+            fingerprint: string;
+            /** Days */
+            days: components["schemas"]["PayLineDay"][];
+            /** Approvals */
+            approvals: components["schemas"]["PayApproval"][];
+            /** Flags */
+            flags: components["schemas"]["PayHistoryEntry"][];
+            /** Distances */
+            distances: components["schemas"]["PayDistance"][];
+        };
+        /** PayRate */
+        PayRate: {
+            /** Hourly */
+            hourly: number | string;
+            /** Perkm */
+            perKm: number | string;
+            /** Overtimeafterhours */
+            overtimeAfterHours: number | string;
+            /** Overtimemultiplier */
+            overtimeMultiplier: number | string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** @description Null for the operator's default. */
+            driver: components["schemas"]["PayDriver"] | null;
+            /**
+             * Effectivefrom
+             * Format: date
+             */
+            effectiveFrom: string;
+        };
+        /** PayRateInput */
+        PayRateInput: {
+            /**
+             * Driverid
+             * @description Null for the operator's default.
+             */
+            driverId?: string | null;
+            /**
+             * Effectivefrom
+             * Format: date
+             */
+            effectiveFrom: string;
+            /** Hourly */
+            hourly: number | string;
+            /** Perkm */
+            perKm: number | string;
+            /** Overtimeafterhours */
+            overtimeAfterHours: number | string;
+            /** Overtimemultiplier */
+            overtimeMultiplier: number | string;
+        };
+        /** PayRateList */
+        PayRateList: {
+            /** Items */
+            items: components["schemas"]["PayRate"][];
+        };
+        /**
+         * PayStatus
+         * @description In the order in which lines are listed.
+         * @enum {string}
+         */
+        PayStatus: "review" | "flagged" | "draft" | "approved";
+        /** Payroll */
+        Payroll: {
+            /** Lines */
+            lines: components["schemas"]["PayLine"][];
+            /**
+             * Totalamount
+             * @description Leaves out the lines whose earnings are unknown.
+             */
+            totalAmount: number | string;
+            /** Hasrates */
+            hasRates: boolean;
+        };
         /** PersonSummary */
         PersonSummary: {
             /**
@@ -3209,6 +3770,17 @@ export interface components {
             message: string;
             /** Vehicleid */
             vehicleId: string | null;
+        };
+        /** RateTerms */
+        RateTerms: {
+            /** Hourly */
+            hourly: number | string;
+            /** Perkm */
+            perKm: number | string;
+            /** Overtimeafterhours */
+            overtimeAfterHours: number | string;
+            /** Overtimemultiplier */
+            overtimeMultiplier: number | string;
         };
         /** RefreshRequest */
         RefreshRequest: {
@@ -3472,6 +4044,19 @@ export interface components {
          * @enum {string}
          */
         ReviewOutcome: "confirmed" | "disputed";
+        /** ReviewedLine */
+        ReviewedLine: {
+            /**
+             * Driverid
+             * Format: uuid
+             */
+            driverId: string;
+            /**
+             * Fingerprint
+             * @description Of the line that the manager saw.
+             */
+            fingerprint: string;
+        };
         /**
          * Role
          * @enum {string}
@@ -7033,6 +7618,506 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["SetupProgress"];
                 };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_payroll: {
+        parameters: {
+            query: {
+                from: string;
+                /** @description Inclusive. */
+                to: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Payroll"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    export_payroll: {
+        parameters: {
+            query: {
+                from: string;
+                /** @description Inclusive. */
+                to: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": unknown;
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_pay_line: {
+        parameters: {
+            query: {
+                from: string;
+                /** @description Inclusive. */
+                to: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PayLineDetail"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    approve_pay_lines: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PayApprovalCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    flag_pay_line: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PayFlagCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    enter_pay_distance: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PayDistanceCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_pay_rates: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PayRateList"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    add_pay_rate: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PayRateInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PayRate"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_pay_rate: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PayRateInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PayRate"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_pay_rate: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Invalid input */
             422: {
