@@ -1,4 +1,6 @@
 import posixpath
+from contextlib import suppress
+from typing import BinaryIO
 
 import fsspec
 
@@ -10,10 +12,31 @@ class FileStorage:
         self._filesystem, self._root = fsspec.url_to_fs(storage_url)
 
     def write_file(self, key: str, content: bytes) -> None:
-        path = posixpath.join(self._root, key)
-        self._filesystem.makedirs(posixpath.dirname(path), exist_ok=True)
-        self._filesystem.pipe_file(path, content)
+        self._filesystem.pipe_file(self._prepare_path(key), content)
 
     def read_file(self, key: str) -> bytes:
-        content: bytes = self._filesystem.cat_file(posixpath.join(self._root, key))
+        content: bytes = self._filesystem.cat_file(self._get_path(key))
         return content
+
+    def open_writer(self, key: str) -> BinaryIO:
+        """Open a stream for a file too large to hold in memory. It may not be seekable."""
+        writer: BinaryIO = self._filesystem.open(self._prepare_path(key), "wb")
+        return writer
+
+    def open_reader(self, key: str) -> BinaryIO:
+        reader: BinaryIO = self._filesystem.open(self._get_path(key), "rb")
+        return reader
+
+    def delete_file(self, key: str) -> None:
+        """Delete the file if it exists."""
+        with suppress(FileNotFoundError):
+            self._filesystem.rm_file(self._get_path(key))
+
+    def _get_path(self, key: str) -> str:
+        path: str = posixpath.join(self._root, key)
+        return path
+
+    def _prepare_path(self, key: str) -> str:
+        path = self._get_path(key)
+        self._filesystem.makedirs(posixpath.dirname(path), exist_ok=True)
+        return path
