@@ -518,6 +518,41 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/evidence-exports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Evidence Exports */
+        get: operations["list_evidence_exports"];
+        put?: never;
+        /** Request Evidence Export */
+        post: operations["request_evidence_export"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/evidence-exports/{id}/file": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download Evidence Export */
+        get: operations["download_evidence_export"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/fatigue/drivers": {
         parameters: {
             query?: never;
@@ -795,6 +830,106 @@ export interface paths {
         post?: never;
         /** Delete Pay Rate */
         delete: operations["delete_pay_rate"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/readiness": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Readiness
+         * @description The four-weekly KPIs. `GET /fatigue/breaches` lists the records behind `breaches`.
+         */
+        get: operations["get_readiness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/readiness/pre-trips": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Pre Trip Kpi Records
+         * @description A period's shifts, those that missed a pre-trip first.
+         */
+        get: operations["list_pre_trip_kpi_records"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/readiness/repairs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Repair Kpi Records
+         * @description A period's repaired defects, slowest first.
+         */
+        get: operations["list_repair_kpi_records"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/readiness/services": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Service Kpi Records
+         * @description A period's scheduled services, overdue and late ones first.
+         */
+        get: operations["list_service_kpi_records"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/readiness/diary-days": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Diary Day Kpi Records
+         * @description A period's work days, unconfirmed ones first.
+         */
+        get: operations["list_diary_day_kpi_records"];
+        put?: never;
+        post?: never;
+        delete?: never;
         options?: never;
         head?: never;
         patch?: never;
@@ -2295,6 +2430,30 @@ export interface components {
              */
             confirmedAt: string;
         };
+        /** DiaryDayKpiPage */
+        DiaryDayKpiPage: {
+            /** Items */
+            items: components["schemas"]["DiaryDayKpiRecord"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** DiaryDayKpiRecord */
+        DiaryDayKpiRecord: {
+            /**
+             * Day
+             * Format: date
+             */
+            day: string;
+            /**
+             * Driverid
+             * Format: uuid
+             */
+            driverId: string;
+            /** Drivername */
+            driverName: string;
+            /** Ismissed */
+            isMissed: boolean;
+        };
         /** DiaryDriver */
         DiaryDriver: {
             /**
@@ -2542,6 +2701,73 @@ export interface components {
             /** Detail */
             detail: string;
         };
+        /** EvidenceExport */
+        EvidenceExport: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * From
+             * Format: date
+             */
+            from: string;
+            /**
+             * To
+             * Format: date
+             */
+            to: string;
+            /** Requestedbyname */
+            requestedByName: string;
+            /**
+             * Requestedat
+             * Format: date-time
+             */
+            requestedAt: string;
+            status: components["schemas"]["ExportStatus"];
+            /** Progresspercent */
+            progressPercent: number;
+            /** Recordcount */
+            recordCount: number | null;
+            /**
+             * Pendingphotocount
+             * @description Photos whose files were not available.
+             */
+            pendingPhotoCount: number | null;
+            /** Sizebytes */
+            sizeBytes: number | null;
+            /** Expiresat */
+            expiresAt: string | null;
+            /** Filename */
+            fileName: string;
+        };
+        /** EvidenceExportCreate */
+        EvidenceExportCreate: {
+            /**
+             * From
+             * Format: date
+             */
+            from: string;
+            /**
+             * To
+             * Format: date
+             * @description Inclusive, and at most 366 days in all.
+             */
+            to: string;
+        };
+        /** EvidenceExportPage */
+        EvidenceExportPage: {
+            /** Items */
+            items: components["schemas"]["EvidenceExport"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /**
+         * ExportStatus
+         * @enum {string}
+         */
+        ExportStatus: "queued" | "building" | "ready" | "failed" | "expired";
         /** FatigueLimit */
         FatigueLimit: {
             /** Rule */
@@ -2855,6 +3081,18 @@ export interface components {
             repairedAt: string | null;
             /** Repairwork */
             repairWork: string | null;
+        };
+        /** Kpi */
+        Kpi: {
+            /** Numerator */
+            numerator: number;
+            /** Denominator */
+            denominator: number;
+            /**
+             * Value
+             * @description numerator / denominator; null when there is no data.
+             */
+            value: number | null;
         };
         /** LiveFatigue */
         LiveFatigue: {
@@ -3753,6 +3991,34 @@ export interface components {
             /** Photocount */
             photoCount: number;
         };
+        /** PreTripKpiPage */
+        PreTripKpiPage: {
+            /** Items */
+            items: components["schemas"]["PreTripKpiRecord"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** PreTripKpiRecord */
+        PreTripKpiRecord: {
+            /**
+             * Id
+             * Format: uuid
+             * @description The shift's id.
+             */
+            id: string;
+            /**
+             * Day
+             * Format: date
+             */
+            day: string;
+            /** Drivername */
+            driverName: string;
+            /**
+             * Missedday
+             * @description The first day that lacks a pre-trip.
+             */
+            missedDay: string | null;
+        };
         /**
          * Problem
          * @description A reason to refuse a plan, or to warn about it.
@@ -3781,6 +4047,42 @@ export interface components {
             overtimeAfterHours: number | string;
             /** Overtimemultiplier */
             overtimeMultiplier: number | string;
+        };
+        /** Readiness */
+        Readiness: {
+            /**
+             * Periods
+             * @description Oldest first, from the first with data to the current one; at most 13.
+             */
+            periods: components["schemas"]["ReadinessPeriod"][];
+        };
+        /** ReadinessPeriod */
+        ReadinessPeriod: {
+            /**
+             * From
+             * Format: date
+             */
+            from: string;
+            /**
+             * To
+             * Format: date
+             * @description Inclusive.
+             */
+            to: string;
+            /** Iscurrent */
+            isCurrent: boolean;
+            /** @description Shifts with every pre-trip signed, per shift. */
+            preTrips: components["schemas"]["Kpi"];
+            /** @description Minutes from report to repair, per repaired defect. */
+            repairs: components["schemas"]["Kpi"];
+            /** @description Services done on time, per service done or overdue. */
+            services: components["schemas"]["Kpi"];
+            /** @description Possible fatigue breaches, per work day. */
+            breaches: components["schemas"]["Kpi"];
+            /** @description Confirmed diary days, per work day to confirm. */
+            diaryDays: components["schemas"]["Kpi"];
+            /** Breachcounts */
+            breachCounts: components["schemas"]["RiskCategoryCount"][];
         };
         /** RefreshRequest */
         RefreshRequest: {
@@ -3843,6 +4145,34 @@ export interface components {
              */
             photos: components["schemas"]["PhotoReference"][];
             signature: components["schemas"]["Signature"];
+        };
+        /** RepairKpiPage */
+        RepairKpiPage: {
+            /** Items */
+            items: components["schemas"]["RepairKpiRecord"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** RepairKpiRecord */
+        RepairKpiRecord: {
+            /**
+             * Id
+             * Format: uuid
+             * @description The defect's id.
+             */
+            id: string;
+            /**
+             * Day
+             * Format: date
+             */
+            day: string;
+            /** Rego */
+            rego: string;
+            /** Itemlabel */
+            itemLabel: string;
+            severity: components["schemas"]["DefectSeverity"];
+            /** Repairminutes */
+            repairMinutes: number;
         };
         /** RepairReview */
         RepairReview: {
@@ -4057,6 +4387,13 @@ export interface components {
              */
             fingerprint: string;
         };
+        /** RiskCategoryCount */
+        RiskCategoryCount: {
+            /** Riskcategory */
+            riskCategory: ("minor" | "substantial" | "severe" | "critical") | null;
+            /** Count */
+            count: number;
+        };
         /**
          * Role
          * @enum {string}
@@ -4213,6 +4550,44 @@ export interface components {
              */
             type: "service";
             record: components["schemas"]["ServiceRecord"];
+        };
+        /** ServiceKpiPage */
+        ServiceKpiPage: {
+            /** Items */
+            items: components["schemas"]["ServiceKpiRecord"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** ServiceKpiRecord */
+        ServiceKpiRecord: {
+            /**
+             * Id
+             * Format: uuid
+             * @description The service record's id, or the vehicle's while it is overdue.
+             */
+            id: string;
+            /**
+             * Day
+             * Format: date
+             */
+            day: string;
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
+            /** Rego */
+            rego: string;
+            /** Isdone */
+            isDone: boolean;
+            /** Ismissed */
+            isMissed: boolean;
+            /** Duedate */
+            dueDate: string | null;
+            /** Duekm */
+            dueKm: number | null;
+            /** Odometerkm */
+            odometerKm: number | null;
         };
         /** ServiceRecord */
         ServiceRecord: {
@@ -7145,6 +7520,156 @@ export interface operations {
             };
         };
     };
+    list_evidence_exports: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EvidenceExportPage"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    request_evidence_export: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EvidenceExportCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EvidenceExport"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    download_evidence_export: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/zip": unknown;
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_fleet_fatigue: {
         parameters: {
             query?: never;
@@ -8118,6 +8643,261 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_readiness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Readiness"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_pre_trip_kpi_records: {
+        parameters: {
+            query: {
+                cursor?: string | null;
+                limit?: number;
+                /** @description Any day of the four-weekly period. */
+                period: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PreTripKpiPage"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_repair_kpi_records: {
+        parameters: {
+            query: {
+                cursor?: string | null;
+                limit?: number;
+                /** @description Any day of the four-weekly period. */
+                period: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RepairKpiPage"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_service_kpi_records: {
+        parameters: {
+            query: {
+                cursor?: string | null;
+                limit?: number;
+                /** @description Any day of the four-weekly period. */
+                period: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ServiceKpiPage"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_diary_day_kpi_records: {
+        parameters: {
+            query: {
+                cursor?: string | null;
+                limit?: number;
+                /** @description Any day of the four-weekly period. */
+                period: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DiaryDayKpiPage"];
+                };
             };
             /** @description Invalid input */
             422: {
