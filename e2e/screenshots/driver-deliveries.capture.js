@@ -41,5 +41,23 @@ test('a driver works through stops offline', async ({ openDemoPhone }) => {
 test('a driver looks at the run-sheet before the shift', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('mia');
   await phone.openTab('Run-sheet');
-  await capture(phone, 'driver-run-sheet-planned', /delivered|No run-sheet today/);
+  await capture(phone, 'driver-run-sheet-planned', 'delivered');
+  await phone.tap(/^Tomorrow/);
+  await capture(phone, 'driver-run-sheet-upcoming', /^Shift /);
+});
+
+test('the office removes a stop that has a draft', async ({ server, openPhone }) => {
+  const { users } = await server.createFleet({ shifts: [{ driver: 'mia', stops: 1 }] });
+  const request = await server.connectAs(users.manager);
+  const phone = await openPhone(users.mia);
+  await steps.openRunSheet(phone);
+  await phone.tap(/^Coastal Grocers/);
+  await phone.tap('Capture POD');
+  await steps.signPod(phone);
+  const [stop] = await steps.listStops(request);
+  await request('DELETE', `/stops/${stop.id}`);
+  await capture(phone, 'driver-pod-stop-removed', 'took this stop off');
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await capture(phone, 'driver-run-sheet-empty', 'No run-sheet today');
 });

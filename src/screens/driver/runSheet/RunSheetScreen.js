@@ -26,7 +26,7 @@ function OtherRunSheets({ title, runSheets, todayKey }) {
             key={id}
             icon="calendar-blank-outline"
             title={formatRelativeDay(date, todayKey)}
-            subtitle={joinDetails(formatCount(stops.length, 'stop'), `First: ${stops[0].siteName}`)}
+            subtitle={joinDetails(formatCount(stops.length, 'stop'), stops[0].siteName)}
             onPress={() => navigation.navigate('OtherRunSheet', { runSheetId: id })}
           />
         ))}
