@@ -92,4 +92,4 @@ export function CurrentStopCard() {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 124 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 120 } });

@@ -114,6 +114,8 @@ function Stop({ stop, runSheet }) {
 
   return (
     <Screen
+      // A new status resets the scroll position, so that the outcome at the top is seen.
+      key={stop.status}
       header={
         <Header
           title={getTitle({ stop, runSheet })}
