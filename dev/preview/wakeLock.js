@@ -1,1 +1,3 @@
-export const wakeLock = {};
+const doNothing = () => {};
+
+export const wakeLock = { acquire: doNothing, release: doNothing };

@@ -1,1 +1,6 @@
-export const driverNavigationScreens = null;
+import { NavigationScreen } from '../../screens/driver/navigation/NavigationScreen';
+import { Stack } from '../navigators';
+
+export const driverNavigationScreens = (
+  <Stack.Screen name="Navigation" component={NavigationScreen} />
+);
