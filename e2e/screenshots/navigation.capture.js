@@ -16,12 +16,12 @@ test('a drive to the current stop', async ({ openDemoPhone }) => {
   await phone.tap('Steps');
   await capture(phone, 'driver-navigation-steps', 'Merge onto Hume Motorway');
   await phone.getControl('Close').click({ position: { x: 10, y: 10 } });
-  await movePhone(phone, -34.7736, 149.7084);
+  await movePhone(phone, -34.774, 149.7046);
   await capture(phone, 'driver-navigation', 'Turn left onto Finlay Road');
   await phone.goOffline();
-  await movePhone(phone, -34.7728, 149.7105);
+  await movePhone(phone, -34.7732, 149.7066);
   await capture(phone, 'driver-navigation-off-route', 'Off route');
-  await movePhone(phone, -34.7691, 149.7032);
+  await movePhone(phone, -34.7691, 149.7031);
   await capture(phone, 'driver-navigation-arrived', 'You have arrived');
 });
 

@@ -7,6 +7,7 @@ const COORDS = { latitude: -33.8, longitude: 150.85, accuracy: 8, heading: 90, s
 const remove = jest.fn();
 
 beforeEach(() => {
+  jest.useFakeTimers();
   remove.mockClear();
   Location.watchPositionAsync.mockReset().mockResolvedValue({ remove });
 });

@@ -4,16 +4,19 @@ import { getNextStep, getPointAt, slicePath } from './path';
 const MIN_VIEW_M = 300;
 const MAX_VIEW_M = 2_500;
 // The view reaches this many times the distance to the next manoeuvre.
-const VIEW_RATIO = 1.7;
+const VIEW_RATIO = 2;
 // A winding road stays in view for longer than a straight one.
 const DRAWN_VIEW_COUNT = 3;
 const BEARING_SPAN_M = 30;
 const TRUCK_HEIGHT_RATIO = 0.8;
 
-function getCameraOnRoute(path, { alongM }, { width, height }) {
+function getCameraOnRoute(path, { alongM, status }, { width, height }) {
   const nextStepM = getNextStep(path, alongM).alongM - alongM;
   const viewM = clamp(nextStepM * VIEW_RATIO, MIN_VIEW_M, MAX_VIEW_M);
-  const anchor = { x: width / 2, y: height * TRUCK_HEIGHT_RATIO };
+  const anchor = {
+    x: width / 2,
+    y: status === 'arrived' ? height / 2 : height * TRUCK_HEIGHT_RATIO,
+  };
   return { centre: getPointAt(path, alongM), anchor, viewM, scale: anchor.y / viewM };
 }
 
@@ -55,7 +58,7 @@ export function layOutRoute(path, progress, size) {
   return {
     behind: slicePath(path, alongM - camera.viewM, alongM).map(project),
     ahead: slicePath(path, alongM, endM).map(project),
-    truck: position && camera.anchor,
+    truck: position && status !== 'arrived' ? camera.anchor : null,
     turn: nextStep === lastStep ? null : locateStep(nextStep),
     destination: locateStep(lastStep),
   };

@@ -15,7 +15,7 @@ export function NavigationNotice({ stop, title, message, action, isBusy, canCall
       header={<Header title="Navigation" onBack={goBack} />}
       footer={
         <>
-          {canCallOffice ? <CallOfficeButton /> : null}
+          {canCallOffice ? <CallOfficeButton variant="secondary" /> : null}
           <Button {...(action ?? { label: 'Go back', variant: 'secondary', onPress: goBack })} />
         </>
       }

@@ -208,7 +208,7 @@ describe('the last route', () => {
     const vehicle = buildVehicleSummary({ id: createId() });
     const shifts = [{ ...shift, vehicleId: vehicle.id }];
     api.on('GET /driver/overview', buildOverview({ vehicles: [vehicle], shifts }));
-    await emitChange(['overview']);
+    await emitChange(['driverOverview']);
 
     await restartOffline();
 

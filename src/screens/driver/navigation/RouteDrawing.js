@@ -1,6 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Polyline, Text as SvgText } from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  Polyline,
+  Rect,
+  Stop,
+  Text as SvgText,
+} from 'react-native-svg';
 import { Text } from '../../../components/ui';
 import { useTheme } from '../../../context/ThemeContext';
 import { getNextStep } from '../../../domain/navigation/path';
@@ -11,16 +21,37 @@ const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'roun
 const TRUCK_ARROW = 'M0 -20 L16 17 L0 9 L-16 17 Z';
 const LABEL_GAP = 24;
 const LABEL_HEIGHT = 24;
+const MIN_LABEL_WIDTH = 80;
+const RIGHT_TURNS = ['slight_right', 'right', 'u_turn'];
 
 const formatPoints = (points) =>
   points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ');
 
-/** Places text beside a marker, on the side that the line beyond the marker leaves free. */
-function MarkerLabel({ point, lineEnd, size, text }) {
+/** Fades the line out at the top and bottom, where it would otherwise be cut off. */
+function EdgeFade({ size }) {
+  const { colors } = useTheme();
+  return (
+    <>
+      <Defs>
+        <LinearGradient id="edge-fade" x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={colors.page} stopOpacity={1} />
+          <Stop offset="0.08" stopColor={colors.page} stopOpacity={0} />
+          <Stop offset="0.92" stopColor={colors.page} stopOpacity={0} />
+          <Stop offset="1" stopColor={colors.page} stopOpacity={1} />
+        </LinearGradient>
+      </Defs>
+      <Rect {...size} fill="url(#edge-fade)" />
+    </>
+  );
+}
+
+/** Places text beside a marker, on the preferred side when it has room. */
+function MarkerLabel({ point, size, text, prefersLeft }) {
   const { colors } = useTheme();
   const isInView = point.x > 0 && point.x < size.width && point.y > 0 && point.y < size.height;
   if (!text || !isInView) return null;
-  const isOnLeft = Math.max(point.x, lineEnd.x) > size.width / 2 + LABEL_GAP;
+  const minRoom = LABEL_GAP + MIN_LABEL_WIDTH;
+  const isOnLeft = prefersLeft ? point.x > minRoom : size.width - point.x < minRoom;
   const bounds = isOnLeft
     ? { left: spacing.sm, right: size.width - point.x + LABEL_GAP, alignItems: 'flex-end' }
     : { left: point.x + LABEL_GAP, right: spacing.sm, alignItems: 'flex-start' };
@@ -42,8 +73,7 @@ function RouteLayers({ stop, path, progress, size }) {
   const { colors } = useTheme();
   const { behind, ahead, truck, turn, destination } = layOutRoute(path, progress, size);
   const aheadPoints = formatPoints(ahead);
-  const { streetName } = getNextStep(path, progress.alongM);
-  const lineEnd = ahead.at(-1);
+  const { manoeuvre, streetName } = getNextStep(path, progress.alongM);
 
   return (
     <>
@@ -53,6 +83,7 @@ function RouteLayers({ stop, path, progress, size }) {
           <Polyline points={aheadPoints} stroke={colors.tones.primary.outline} strokeWidth={24} />
           <Polyline points={aheadPoints} stroke={colors.accent} strokeWidth={12} />
         </G>
+        <EdgeFade size={size} />
         {turn ? (
           <Circle
             cx={turn.x}
@@ -90,9 +121,21 @@ function RouteLayers({ stop, path, progress, size }) {
           </G>
         ) : null}
       </Svg>
-      {turn ? <MarkerLabel point={turn} lineEnd={lineEnd} size={size} text={streetName} /> : null}
+      {turn ? (
+        <MarkerLabel
+          point={turn}
+          prefersLeft={RIGHT_TURNS.includes(manoeuvre)}
+          size={size}
+          text={streetName}
+        />
+      ) : null}
       {destination ? (
-        <MarkerLabel point={destination} lineEnd={lineEnd} size={size} text={stop.siteName} />
+        <MarkerLabel
+          point={destination}
+          prefersLeft={destination.x > size.width / 2}
+          size={size}
+          text={stop.siteName}
+        />
       ) : null}
     </>
   );

@@ -24,7 +24,7 @@ export function StepsSheet({ isOpen, onClose, stop, path, alongM, combination })
     <Sheet isOpen={isOpen} onClose={onClose} title={stop.siteName} subtitle={stop.address}>
       <StepList path={path} alongM={alongM} />
       <Text variant="meta" color="secondary">
-        {`Routed for ${heightM} m high, ${widthM} m wide, ${lengthM} m long and ${formatInteger(grossMassKg)} kg. `}
+        {`Routed for ${heightM} m high, ${widthM} m wide, ${lengthM} m long and ${formatInteger(grossMassKg)}\u00A0kg. `}
         The map does not know permits or approved networks, and can miss a low bridge.
       </Text>
     </Sheet>

@@ -9,7 +9,7 @@ export const MANOEUVRE_ICONS = {
   slight_right: 'arrow-top-right',
   right: 'arrow-right-top',
   u_turn: 'arrow-u-down-right',
-  merge: 'merge',
+  merge: 'call-merge',
   roundabout: 'rotate-right',
   ferry: 'ferry',
   arrive: 'flag-checkered',
