@@ -1,3 +1,4 @@
+const { openShift } = require('../support/scheduleSteps');
 const { capture, captureDocument, test } = require('./capture');
 
 const DELIVERIES_CARD = /\d+ run-sheets/;
@@ -66,4 +67,22 @@ test('the stop form', async ({ openDemoPhone }) => {
   await capture(phone, 'manager-stop-form', 'Find this address');
   await phone.tap(/Choose a saved site/);
   await capture(phone, 'manager-saved-sites', 'Botany Freight Store');
+});
+
+test('the summary on a shift', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await phone.openTab('Schedule');
+  await openShift(phone, 'Aisha Rahman');
+  await scrollToText(phone, /^Run-sheet$/);
+  await capture(phone, 'manager-run-sheet-summary', /failed at/);
+});
+
+test('an empty run-sheet', async ({ openDemoPhone, server }) => {
+  const { users } = await server.createFleet({ shifts: [{ driver: 'mia' }] });
+  const phone = await openDemoPhone();
+  await phone.signIn(users.manager);
+  await phone.openTab('Schedule');
+  await openShift(phone, 'Mia Nguyen');
+  await phone.tap(/Build the run-sheet/);
+  await capture(phone, 'manager-run-sheet-empty', 'No stops yet');
 });

@@ -11,6 +11,7 @@ import {
   QueryState,
   Screen,
   Section,
+  useIsNarrow,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { isRunSheetOpen, sumPlannedLoad } from '../../../domain/dispatch';
@@ -127,6 +128,7 @@ function RunSheetDetails({ runSheet }) {
 export function ShiftRunSheetScreen({ navigation, route }) {
   const { shiftId } = route.params;
   const query = useShiftRunSheet(shiftId);
+  const isNarrow = useIsNarrow();
   const runSheet = query.data;
   const vehicle = runSheet?.vehicles[0];
 
@@ -137,7 +139,7 @@ export function ShiftRunSheetScreen({ navigation, route }) {
           title="Run-sheet"
           subtitle={runSheet && joinDetails(runSheet.driver.name, formatWeekday(runSheet.date))}
           onBack={navigation.goBack}
-          trailing={vehicle ? <Plate rego={vehicle.rego} /> : null}
+          trailing={vehicle && !isNarrow ? <Plate rego={vehicle.rego} /> : null}
         />
       }
       footer={

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { DriverContactCard } from '../../../components/DriverContactCard';
 import {
   Banner,
   Button,
@@ -69,7 +70,6 @@ export function StopSheet({ stop, runSheet, onClose }) {
   const { timeZone } = useUser();
   const call = useCall();
   const badges = [STOP_STATUS_BADGES[stop.status], ...listStopBadges(stop, runSheet, useNow())];
-  const { driver } = runSheet;
   const isEditable = isRunSheetOpen(runSheet) && !isStopCompleted(stop);
 
   return (
@@ -89,11 +89,9 @@ export function StopSheet({ stop, runSheet, onClose }) {
         <Banner
           tone={stop.status === 'failed' ? 'danger' : 'warning'}
           message={`Could not deliver at ${formatTime(stop.failedAt, timeZone)}: ${stop.failureReason}`}
-          action={
-            driver.phone ? { label: 'Call the driver', onPress: () => call(driver.phone) } : null
-          }
         />
       ) : null}
+      {stop.status === 'failed' ? <DriverContactCard driver={runSheet.driver} /> : null}
       <ListCard tone="tint">
         {stop.pods.map((pod) => (
           <ListRow

@@ -1,10 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { Card, Icon, ListRow, Pill, ProgressBar, Section, Stack } from '../../../components/ui';
+import {
+  Card,
+  Icon,
+  ListRow,
+  Pill,
+  ProgressBar,
+  Section,
+  Stack,
+  useIsNarrow,
+} from '../../../components/ui';
 import { sumProgress } from '../../../domain/dispatch';
 import { formatCount, joinDetails } from '../../../utils/format';
 
 export function DeliveriesSection({ runSheets }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   if (runSheets.length === 0) return null;
   const { completedCount, deliveredCount, failedCount, stopCount } = sumProgress(runSheets);
 
@@ -14,7 +24,7 @@ export function DeliveriesSection({ runSheets }) {
         <Stack>
           <ListRow
             isPadded={false}
-            icon="package-variant-closed"
+            icon={isNarrow ? null : 'package-variant-closed'}
             title={`${deliveredCount} of ${stopCount} delivered`}
             subtitle={joinDetails(
               formatCount(runSheets.length, 'run-sheet'),
