@@ -28,6 +28,8 @@ from haulbook.events.router import router as events_router
 from haulbook.evidence.router import router as evidence_router
 from haulbook.fatigue_status.router import router as fatigue_status_router
 from haulbook.inspections.router import router as inspections_router
+from haulbook.integration_api.router import router as integration_api_router
+from haulbook.integrations.router import router as integrations_router
 from haulbook.operators.router import router as operators_router
 from haulbook.pay.router import router as pay_router
 from haulbook.readiness.router import router as readiness_router
@@ -63,6 +65,8 @@ ROUTERS = [
     evidence_router,
     fatigue_status_router,
     inspections_router,
+    integration_api_router,
+    integrations_router,
     operators_router,
     pay_router,
     readiness_router,

@@ -26,6 +26,8 @@ class Settings(DatabaseSettings):
     ping_retention_days: int = Field(default=30, ge=1)
     # Without it, routing responds with routing_not_configured.
     valhalla_url: HttpUrl | None = None
+    # Hosts that integrations may call although they are private or use plain HTTP.
+    integration_allowed_hosts: list[str] = []
 
     # Only the worker sends mail. It needs smtp_host and mail_from.
     smtp_host: str | None = None

@@ -2,6 +2,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
 from pathlib import Path
+from threading import Lock
 
 from celery import Celery
 
@@ -11,6 +12,7 @@ from haulbook.core.resources import Resources
 from haulbook.defects.tasks import reopen_overdue_deferrals
 from haulbook.evidence.tasks import build_pending_exports
 from haulbook.fatigue_status.tasks import scan_fatigue
+from haulbook.integrations.tasks import deliver_outbound_events
 from haulbook.mail.tasks import send_pending_mail
 from haulbook.tracking.tasks import delete_old_pings
 
@@ -30,6 +32,7 @@ SCHEDULED_JOBS = [
     ScheduledJob(send_pending_mail, interval=timedelta(seconds=10)),
     ScheduledJob(delete_old_pings, interval=timedelta(hours=1)),
     ScheduledJob(build_pending_exports, interval=timedelta(seconds=5)),
+    ScheduledJob(deliver_outbound_events, interval=timedelta(seconds=10)),
     ScheduledJob(delete_expired_sign_ins, interval=timedelta(hours=1)),
 ]
 
@@ -51,7 +54,9 @@ def create_worker(resources: Resources) -> Celery:
 def run_worker(resources: Resources, *, schedule_path: Path | None) -> None:
     """Run until interrupted. With `schedule_path`, also run beat and keep its state there."""
     # The jobs wait on I/O, and threads can share the connection pools that a fork would corrupt.
-    arguments = ["--quiet", "worker", "--pool=threads", "--concurrency=4", "--loglevel=WARNING"]
+    arguments = ["--quiet", "worker", "--pool=threads", "--loglevel=WARNING"]
+    # One thread per job and one to discard repeats, so that a slow job delays no other.
+    arguments.append(f"--concurrency={len(SCHEDULED_JOBS) + 1}")
     if schedule_path:
         arguments += ["--beat", f"--schedule={schedule_path}"]
     create_worker(resources).worker_main(arguments)
@@ -59,10 +64,16 @@ def run_worker(resources: Resources, *, schedule_path: Path | None) -> None:
 
 def _register_job(worker: Celery, resources: Resources, job: ScheduledJob) -> None:
     name = job.function.__name__
+    lock = Lock()
 
     @worker.task(name=name, shared=False)
     def run_job() -> None:
-        job.function(resources)
+        if not lock.acquire(blocking=False):
+            return
+        try:
+            job.function(resources)
+        finally:
+            lock.release()
 
     # Runs that queue up during an outage expire, since the next one does the same work.
     seconds = job.interval.total_seconds()

@@ -6,10 +6,13 @@ from haulbook.main import create_api
 from tests.access.matrix import ANYONE, Scene, load_routes
 from tests.builders.api import get_error
 from tests.builders.defects import report_defect
+from tests.builders.integrations import ALL_SCOPES, create_key_client
 from tests.builders.shifts import start_shift
 from tests.builders.time import NOW
 
-ROUTES = load_routes()
+ALL_ROUTES = load_routes()
+KEY_ROUTES = [route for route in ALL_ROUTES if route.scope]
+ROUTES = [route for route in ALL_ROUTES if not route.scope]
 PROTECTED_ROUTES = [route for route in ROUTES if "anonymous" not in route.allowed]
 
 
@@ -40,10 +43,10 @@ def test_every_route_has_one_expectation():
 
     operations = [f"{method.upper()} {path}" for path in paths for method in paths[path]]
 
-    assert sorted(route.operation for route in ROUTES) == sorted(operations)
+    assert sorted(route.operation for route in ALL_ROUTES) == sorted(operations)
 
 
-@parametrize_routes([route for route in ROUTES if "{" in route.operation])
+@parametrize_routes([route for route in ALL_ROUTES if "{" in route.operation])
 def test_route_with_path_parameter_is_checked_across_operators(route):
     assert route.names_record
 
@@ -101,3 +104,42 @@ def test_route_is_closed_until_one_time_password_is_replaced(route, fleet, creat
     response = send_request(create_client(user), route, arguments)
 
     assert get_error(response) == (403, "password_change_required")
+
+
+@pytest.fixture
+def call_key_route(fleet, create_client):
+    def call_key_route(route, client):
+        return send_request(client, route, route.build_request(Scene(fleet, create_client, client)))
+
+    return call_key_route
+
+
+@parametrize_routes(KEY_ROUTES)
+def test_key_route_admits_a_key_with_its_scope(route, admin_client, call_key_route):
+    response = call_key_route(route, create_key_client(admin_client, scopes=[route.scope]))
+
+    assert response.is_success, response.text
+
+
+@parametrize_routes(KEY_ROUTES)
+def test_key_route_refuses_a_key_with_every_other_scope(route, admin_client, call_key_route):
+    scopes = [scope for scope in ALL_SCOPES if scope != route.scope]
+
+    response = call_key_route(route, create_key_client(admin_client, scopes=scopes))
+
+    assert get_error(response) == (403, "forbidden")
+
+
+@pytest.mark.parametrize("role", sorted(ANYONE))
+@parametrize_routes(KEY_ROUTES)
+def test_key_route_refuses_users(route, role, fleet, client, create_client, call_key_route):
+    user_client = client if role == "anonymous" else create_client(getattr(fleet, role))
+
+    assert get_error(call_key_route(route, user_client)) == (401, "token_invalid")
+
+
+@parametrize_routes([route for route in KEY_ROUTES if route.names_record])
+def test_key_of_another_operator_finds_no_record(route, other_fleet, create_client, call_key_route):
+    response = call_key_route(route, create_key_client(create_client(other_fleet.admin)))
+
+    assert get_error(response) == (404, "not_found")

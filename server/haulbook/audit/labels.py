@@ -3,6 +3,7 @@ from haulbook.checklists.models import Checklist
 from haulbook.core.context import Context
 from haulbook.core.models import Model
 from haulbook.defects.models import Defect
+from haulbook.integrations.models import Integration
 from haulbook.operators.models import Operator
 from haulbook.users.models import User
 from haulbook.vehicles.models import Vehicle
@@ -11,7 +12,7 @@ from haulbook.vehicles.models import Vehicle
 def get_subject_label(context: Context, subject: Model) -> str | None:
     """Return the name by which people know `subject`, or else the name of its driver or vehicle."""
     match subject:
-        case Operator() | User():
+        case Operator() | User() | Integration():
             return subject.name
         case Vehicle():
             return subject.rego

@@ -6,6 +6,7 @@ from sqlalchemy import Engine
 from haulbook.core.clock import Clock
 from haulbook.core.connections import create_database_engine, create_redis_client
 from haulbook.core.models import load_metadata
+from haulbook.core.outbound import OutboundClient
 from haulbook.core.rate_limits import RateLimiter
 from haulbook.core.storage import FileStorage
 from haulbook.mail.sender import MailSender, SmtpSender
@@ -24,6 +25,7 @@ class Resources:
     redis: Redis
     storage: FileStorage
     rate_limiter: RateLimiter
+    outbound: OutboundClient
     mail_sender: MailSender
     route_provider: RouteProvider
 
@@ -48,6 +50,7 @@ def create_resources(
         engine=create_database_engine(settings.database_url),
         redis=redis,
         storage=FileStorage(settings.storage_url),
+        outbound=OutboundClient(allowed_hosts=settings.integration_allowed_hosts),
         rate_limiter=RateLimiter(redis, namespace=settings.redis_namespace),
         mail_sender=mail_sender or SmtpSender(settings),
         route_provider=route_provider or ValhallaProvider(settings.valhalla_url),

@@ -7,6 +7,7 @@ from haulbook.core.context import Context
 from haulbook.defects.models import Defect, DefectSeverity
 from haulbook.users.models import Role
 
+REPAIR_PROPOSED = AlertCondition("repair_proposed", AlertKind.DEFECT, AlertSubjectType.DEFECT)
 DEFECT_OPEN = AlertCondition("defect_open", AlertKind.DEFECT, AlertSubjectType.DEFECT)
 
 

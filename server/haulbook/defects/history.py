@@ -8,6 +8,8 @@ from haulbook.core.models import RECORD_RETENTION
 from haulbook.core.signatures import Signature
 from haulbook.defects.models import Defect, DefectEvent, DefectEventKind
 from haulbook.events.service import queue_all_drivers_change, queue_change
+from haulbook.integrations.models import EventType
+from haulbook.integrations.outbound_events import queue_outbound_event
 from haulbook.uploads.schemas import PhotoReference
 from haulbook.uploads.service import declare_photos
 
@@ -48,9 +50,10 @@ def append_event(
             **columns,
         )
     )
-    queue_defect_change(context)
+    queue_defect_change(context, defect)
 
 
-def queue_defect_change(context: Context) -> None:
+def queue_defect_change(context: Context, defect: Defect) -> None:
+    queue_outbound_event(context, EventType.DEFECT_UPDATED, defect.id)
     queue_change(context, "defects", "today")
     queue_all_drivers_change(context, "driverOverview")

@@ -10,7 +10,7 @@ from haulbook.core.clock import get_local_date
 from haulbook.core.context import Context
 from haulbook.core.errors import ConflictError, InvalidInputError
 from haulbook.core.scoping import get_visible, select_visible
-from haulbook.defects.alerts import DEFECT_OPEN, raise_overdue_alert
+from haulbook.defects.alerts import DEFECT_OPEN, REPAIR_PROPOSED, raise_overdue_alert
 from haulbook.defects.history import Evidence, append_event, queue_defect_change
 from haulbook.defects.models import (
     REPORT_EVENT_KINDS,
@@ -89,7 +89,7 @@ def expire_deferrals(context: Context) -> None:
         record_audit_entry(context, "defect.reopened", defect, details={"deferredUntil": due_on})
         if defect.vehicle.archived_at is None:
             raise_overdue_alert(context, defect, due_on=due_on)
-        queue_defect_change(context)
+        queue_defect_change(context, defect)
 
 
 def _lock_reviewed_defect(context: Context, defect_id: UUID, decision: DefectDecision) -> Defect:
@@ -119,5 +119,6 @@ def _resolve_defect(context: Context, defect: Defect, status: DefectStatus, *, w
     defect.deferred_until = defect.out_of_service_since = None
     record_audit_entry(context, f"defect.{status}", defect)
     resolve_alert(context, DEFECT_OPEN, defect.id)
+    resolve_alert(context, REPAIR_PROPOSED, defect.id)
     refresh_vehicle_status(context, defect.vehicle)
     refresh_out_of_service_alerts(context, defect.vehicle)

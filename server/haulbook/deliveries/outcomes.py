@@ -9,6 +9,8 @@ from sqlalchemy import func
 from haulbook.core.context import Context
 from haulbook.core.scoping import select_operator_rows
 from haulbook.events.service import queue_driver_change
+from haulbook.integrations.models import EventType
+from haulbook.integrations.outbound_events import queue_outbound_event
 from haulbook.runsheets.models import Stop, StopStatus
 from haulbook.runsheets.planning import queue_run_sheet_change
 from haulbook.shifts.models import Shift
@@ -37,6 +39,8 @@ def record_stop_outcome(context: Context, shift: Shift, stop: Stop, outcome: Sto
     # A removed stop that was completed regardless returns, last, so that managers see it.
     if stop.seq is None and stop.status.is_completed:
         stop.seq = _get_last_seq(context, shift) + 1
+    if outcome.status.is_completed:
+        queue_outbound_event(context, EventType.STOP_COMPLETED, stop.id)
     queue_run_sheet_change(context, shift)
     queue_driver_change(context, context.user.id, "runsheets")
 

@@ -21,6 +21,7 @@ ResourceName = Literal[
     "exports",
     "fatigue",
     "inspections",
+    "integrations",
     "operator",
     "pay",
     "positions",

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from haulbook.core.backoff import compute_backoff
 from haulbook.core.context import open_transaction
 from haulbook.core.resources import Resources
 from haulbook.events.service import queue_change
@@ -40,8 +41,7 @@ def send_pending_mail(resources: Resources) -> None:
 
 
 def get_retry_delay(failure_count: int) -> timedelta:
-    multiplier: int = min(2 ** (failure_count - 1), MAX_RETRY_DELAY // FIRST_RETRY_DELAY)
-    return FIRST_RETRY_DELAY * multiplier
+    return compute_backoff(failure_count, first_delay=FIRST_RETRY_DELAY, max_delay=MAX_RETRY_DELAY)
 
 
 def _claim_next_mail(resources: Resources) -> tuple[UUID, Message | None] | None:

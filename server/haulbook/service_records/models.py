@@ -32,7 +32,8 @@ class ServiceRecord(TenantModel):
     # The schedule that applied when this service was done.
     due_km: Mapped[int | None]
     due_date: Mapped[dt.date | None]
-    recorded_by_id: Mapped[UUID]
+    # Null when an integration recorded it.
+    recorded_by_id: Mapped[UUID | None]
     recorded_by_name: Mapped[str]
     recorded_at: Mapped[dt.datetime]
 

@@ -21,7 +21,10 @@ LimitT = TypeVar("LimitT", int, date)
 MIDDAY = timedelta(hours=12)
 
 
-def add_service_record(context: Context, details: ServiceRecordCreate) -> ServiceRecord:
+def add_service_record(
+    context: Context, details: ServiceRecordCreate, *, recorded_by_name: str | None = None
+) -> ServiceRecord:
+    """Add a service. `recorded_by_name` names the integration when no user is acting."""
     [vehicle] = lock_vehicles(context, [details.vehicle_id])
     if existing := _find_repeated_record(context, details):
         return existing
@@ -32,8 +35,8 @@ def add_service_record(context: Context, details: ServiceRecordCreate) -> Servic
         **details.model_dump(),
         operator_id=context.operator.id,
         serviced_at=context.now if details.date == today else _get_midday(context, details.date),
-        recorded_by_id=context.user.id,
-        recorded_by_name=context.user.name,
+        recorded_by_id=context.actor.id if context.actor else None,
+        recorded_by_name=recorded_by_name or context.user.name,
         recorded_at=context.now,
     )
     if record.next_service_km is not None or record.next_service_date is not None:

@@ -12,6 +12,8 @@ from haulbook.core.pagination import fetch_page
 from haulbook.core.scoping import select_visible
 from haulbook.defects.models import Defect
 from haulbook.events.service import queue_all_drivers_change, queue_change
+from haulbook.integrations.models import EventType
+from haulbook.integrations.outbound_events import queue_outbound_event
 from haulbook.shifts.models import VehicleUse
 from haulbook.vehicles.models import Vehicle, VehicleStatus
 from haulbook.vehicles.schemas import OdometerUpdate, VehicleQuery, normalize_rego
@@ -126,5 +128,6 @@ def correct_odometer(
 
 def _set_odometer(context: Context, vehicle: Vehicle, odometer_km: int) -> None:
     vehicle.odometer_km = odometer_km
+    queue_outbound_event(context, EventType.ODOMETER_UPDATED, vehicle.id)
     refresh_service_alert(context, vehicle)
     queue_change(context, "vehicles")

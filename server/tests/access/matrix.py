@@ -12,6 +12,7 @@ SIGNED_IN = frozenset({"driver", "manager", "admin"})
 DRIVERS = frozenset({"driver"})
 MANAGERS = frozenset({"manager", "admin"})
 ADMINS = frozenset({"admin"})
+NO_USER = frozenset()
 
 
 @dataclass(frozen=True)
@@ -45,6 +46,8 @@ class Route:
     # That record is one driver's own, so another driver must get 404.
     is_driver_owned: bool = False
     allows_one_time_password: bool = False
+    # The route takes an API key with this scope, and no user's token.
+    scope: str | None = None
 
 
 def load_routes():
