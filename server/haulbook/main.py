@@ -23,10 +23,13 @@ from haulbook.deliveries.router import router as deliveries_router
 from haulbook.diary.router import router as diary_router
 from haulbook.driver_overview.router import router as driver_overview_router
 from haulbook.drivers.router import router as drivers_router
+from haulbook.erasure.router import router as erasure_router
 from haulbook.events.hub import EventHub
 from haulbook.events.router import router as events_router
 from haulbook.evidence.router import router as evidence_router
 from haulbook.fatigue_status.router import router as fatigue_status_router
+from haulbook.health.router import router as health_router
+from haulbook.imports.router import router as imports_router
 from haulbook.inspections.router import router as inspections_router
 from haulbook.integration_api.router import router as integration_api_router
 from haulbook.integrations.router import router as integrations_router
@@ -41,6 +44,7 @@ from haulbook.service_records.router import router as service_records_router
 from haulbook.shifts.router import router as shifts_router
 from haulbook.sites.router import router as sites_router
 from haulbook.sync.router import router as sync_router
+from haulbook.telematics.router import router as telematics_router
 from haulbook.today.router import router as today_router
 from haulbook.tracking.router import router as tracking_router
 from haulbook.uploads.images import MAX_PHOTO_BYTES
@@ -61,9 +65,12 @@ ROUTERS = [
     diary_router,
     driver_overview_router,
     drivers_router,
+    erasure_router,
     events_router,
     evidence_router,
     fatigue_status_router,
+    health_router,
+    imports_router,
     inspections_router,
     integration_api_router,
     integrations_router,
@@ -78,6 +85,7 @@ ROUTERS = [
     shifts_router,
     sites_router,
     sync_router,
+    telematics_router,
     today_router,
     tracking_router,
     uploads_router,

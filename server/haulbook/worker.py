@@ -10,10 +10,13 @@ from haulbook.auth.tasks import delete_expired_sign_ins
 from haulbook.compliance.tasks import scan_compliance
 from haulbook.core.resources import Resources
 from haulbook.defects.tasks import reopen_overdue_deferrals
+from haulbook.erasure.tasks import erase_deleted_users
 from haulbook.evidence.tasks import build_pending_exports
 from haulbook.fatigue_status.tasks import scan_fatigue
+from haulbook.fleetbase.tasks import poll_fleetbase
 from haulbook.integrations.tasks import deliver_outbound_events
 from haulbook.mail.tasks import send_pending_mail
+from haulbook.retention.tasks import delete_expired_records
 from haulbook.tracking.tasks import delete_old_pings
 
 
@@ -33,6 +36,9 @@ SCHEDULED_JOBS = [
     ScheduledJob(delete_old_pings, interval=timedelta(hours=1)),
     ScheduledJob(build_pending_exports, interval=timedelta(seconds=5)),
     ScheduledJob(deliver_outbound_events, interval=timedelta(seconds=10)),
+    ScheduledJob(erase_deleted_users, interval=timedelta(minutes=1)),
+    ScheduledJob(poll_fleetbase, interval=timedelta(minutes=1)),
+    ScheduledJob(delete_expired_records, interval=timedelta(hours=6)),
     ScheduledJob(delete_expired_sign_ins, interval=timedelta(hours=1)),
 ]
 

@@ -7,12 +7,14 @@ import { ScheduleScreen } from '../screens/manager/schedule/ScheduleScreen';
 import { TodayScreen } from '../screens/manager/today/TodayScreen';
 import { SCREEN_OPTIONS, Stack, Tabs } from './navigators';
 import { accountScreens } from './screens/accountScreens';
+import { adminIntegrationScreens } from './screens/adminIntegrationScreens';
 import { adminPayScreens } from './screens/adminPayScreens';
 import { adminSettingsScreens } from './screens/adminSettingsScreens';
 import { adminUserScreens } from './screens/adminUserScreens';
 import { commonScreens } from './screens/commonScreens';
 import { deliveryScreens } from './screens/deliveryScreens';
 import { diaryViewScreens } from './screens/diaryViewScreens';
+import { importScreens } from './screens/importScreens';
 import { managerDefectScreens } from './screens/managerDefectScreens';
 import { managerFatigueScreens } from './screens/managerFatigueScreens';
 import { managerFleetScreens } from './screens/managerFleetScreens';
@@ -77,12 +79,14 @@ export function ManagerNavigator() {
       {managerReadinessScreens}
       {reportScreens}
       {deliveryScreens}
+      {importScreens}
       {accountScreens}
       {commonScreens}
       {isAdmin ? (
         <>
           {adminSettingsScreens}
           {adminPayScreens}
+          {adminIntegrationScreens}
           {adminUserScreens}
         </>
       ) : null}

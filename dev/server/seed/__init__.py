@@ -5,6 +5,7 @@ from datetime import datetime
 from dev.server.seed.diary import seed_diary
 from dev.server.seed.fatigue import seed_fatigue
 from dev.server.seed.fleet import seed_fleet
+from dev.server.seed.integrations import seed_integrations
 from dev.server.seed.pay import seed_pay
 from dev.server.seed.positions import seed_positions
 from dev.server.seed.reports import seed_reports
@@ -25,6 +26,7 @@ SEED_STEPS = [
     seed_reports,
     seed_positions,
     seed_pay,
+    seed_integrations,
     seed_second_operator,
 ]
 

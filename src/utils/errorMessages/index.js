@@ -4,7 +4,9 @@ import { DELIVERIES_MESSAGES } from './deliveries';
 import { DIARY_MESSAGES } from './diary';
 import { EVIDENCE_MESSAGES } from './evidence';
 import { GENERAL_MESSAGES } from './general';
+import { IMPORTS_MESSAGES } from './imports';
 import { INSPECTIONS_MESSAGES } from './inspections';
+import { INTEGRATIONS_MESSAGES } from './integrations';
 import { PAY_MESSAGES } from './pay';
 import { REPORTS_MESSAGES } from './reports';
 import { ROUTING_MESSAGES } from './routing';
@@ -21,7 +23,9 @@ const MESSAGES_BY_CODE = {
   ...DIARY_MESSAGES,
   ...EVIDENCE_MESSAGES,
   ...GENERAL_MESSAGES,
+  ...IMPORTS_MESSAGES,
   ...INSPECTIONS_MESSAGES,
+  ...INTEGRATIONS_MESSAGES,
   ...PAY_MESSAGES,
   ...REPORTS_MESSAGES,
   ...ROUTING_MESSAGES,

@@ -60,6 +60,12 @@ export function AdminScreen({ navigation }) {
             onPress={open('PayRates')}
           />
           <ListRow
+            icon="connection"
+            title="Integrations"
+            subtitle="Operations, maintenance, telematics and cameras"
+            onPress={open('Integrations')}
+          />
+          <ListRow
             icon="history"
             title="Audit log"
             subtitle="Who changed what, and when"

@@ -1,0 +1,5 @@
+from dev.server.seed.demo import Demo
+
+
+def seed_integrations(demo: Demo) -> None:
+    pass

@@ -1,0 +1,5 @@
+from haulbook.core.resources import Resources
+
+
+def erase_deleted_users(resources: Resources) -> None:
+    pass

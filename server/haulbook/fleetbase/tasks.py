@@ -1,0 +1,5 @@
+from haulbook.core.resources import Resources
+
+
+def poll_fleetbase(resources: Resources) -> None:
+    pass
