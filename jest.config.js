@@ -1,7 +1,13 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/dev/.data', '<rootDir>/dev/dist'],
+  // supercluster and kdbush export only ES modules, so they join the preset's list to transform.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(supercluster|kdbush|'),
+  ),
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.js'],
 };

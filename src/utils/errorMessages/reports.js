@@ -1,1 +1,3 @@
-export const REPORTS_MESSAGES = {};
+export const REPORTS_MESSAGES = {
+  report_status_conflict: 'Someone else has already updated this report. Your note was not saved.',
+};

@@ -1,0 +1,85 @@
+import { PhotoField } from '../../../components/photos';
+import { DateField, SelectField, TextField, TimeField } from '../../../components/ui';
+import { MAX_REPORT_FIELD_LENGTH } from '../../../domain/report';
+import { MAX_NOTE_LENGTH } from '../../../domain/validation';
+import { useTodayKey } from '../../../hooks/useTodayKey';
+import { joinDetails } from '../../../utils/format';
+import { describeVehicle } from '../../../utils/labels';
+import { PositionRow } from './PositionRow';
+
+/** Everything that a report holds after its type. */
+export function ReportFields({ draft, vehicle, vehicles, errors, updateDraft }) {
+  const todayKey = useTodayKey();
+  const buildSetter = (name) => (value) => updateDraft(() => ({ [name]: value }));
+  const getTextProps = (name) => ({
+    value: draft[name],
+    onChangeText: buildSetter(name),
+    error: errors[name],
+  });
+
+  return (
+    <>
+      <TextField
+        label="What happened?"
+        placeholder="Say what happened, and who else was there"
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+        {...getTextProps('description')}
+      />
+      {draft.type === 'infringement' ? (
+        <>
+          <TextField
+            label="Notice number"
+            hint="Leave it blank if the notice has not come yet"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={MAX_REPORT_FIELD_LENGTH}
+            {...getTextProps('noticeNo')}
+          />
+          <TextField
+            label="Amount"
+            placeholder="$0.00"
+            inputMode="decimal"
+            {...getTextProps('amount')}
+          />
+        </>
+      ) : null}
+      <PhotoField
+        fieldId="report"
+        hint={draft.type === 'infringement' ? 'include the notice' : 'if it is safe to take them'}
+        photos={draft.photos}
+        onChange={(update) => updateDraft(({ photos }) => ({ photos: update(photos) }))}
+      />
+      <SelectField
+        label="Vehicle"
+        placeholder="Choose a vehicle"
+        value={vehicle?.id ?? null}
+        options={vehicles.map((option) => ({
+          value: option.id,
+          label: joinDetails(option.rego, describeVehicle(option)),
+        }))}
+        onChange={buildSetter('vehicleId')}
+        error={errors.vehicle}
+      />
+      <DateField
+        label="Date"
+        value={draft.dayKey}
+        maximumDate={todayKey}
+        onChange={buildSetter('dayKey')}
+      />
+      <TimeField
+        label="Time"
+        value={draft.timeOfDay}
+        onChange={buildSetter('timeOfDay')}
+        error={errors.timeOfDay}
+      />
+      <TextField
+        label="Where?"
+        placeholder="Road, suburb or site"
+        maxLength={MAX_REPORT_FIELD_LENGTH}
+        {...getTextProps('location')}
+      />
+      <PositionRow position={draft.position} onChange={buildSetter('position')} />
+    </>
+  );
+}
