@@ -70,7 +70,16 @@ function Outline({ palette, zoom, toPixel }) {
 }
 
 /** Stands in for src/device/FleetMap.js. Drag to pan; scroll, pinch or double-click to zoom. */
-export function FleetMap({ ref, initialRegion, markers, padding, isDark, onRegionChange, onPress }) {
+export function FleetMap({
+  ref,
+  initialRegion,
+  markers,
+  padding,
+  isDark,
+  onRegionChange,
+  onMarkerPress,
+  onPress,
+}) {
   const { width, height } = useWindowDimensions();
   const viewport = { width, height: height - padding.top - padding.bottom };
   const centre = { x: width / 2, y: padding.top + viewport.height / 2 };
@@ -149,7 +158,7 @@ export function FleetMap({ ref, initialRegion, markers, padding, isDark, onRegio
             type="button"
             aria-label={marker.label}
             style={{ ...MARKER_STYLE, left, top, zIndex: marker.zIndex }}
-            onClick={() => marker.onPress()}
+            onClick={() => onMarkerPress(marker)}
           >
             {marker.view}
           </button>

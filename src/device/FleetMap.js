@@ -15,8 +15,8 @@ function fromNativeRegion({ latitude, longitude, latitudeDelta, longitudeDelta }
   return { lat: latitude, lng: longitude, latDelta: latitudeDelta, lngDelta: longitudeDelta };
 }
 
-function FleetMarker({ marker }) {
-  const { lat, lng, label, view, viewKey, zIndex, onPress } = marker;
+function FleetMarker({ marker, onPress }) {
+  const { lat, lng, label, view, viewKey, zIndex } = marker;
   const [drawnViewKey, setDrawnViewKey] = useState(null);
 
   // Google Maps keeps redrawing a tracked view into a bitmap, so it is tracked only after a change.
@@ -34,14 +34,23 @@ function FleetMarker({ marker }) {
       accessibilityRole="button"
       accessibilityLabel={label}
       stopPropagation
-      onPress={() => onPress()}
+      onPress={() => onPress(marker)}
     >
       {view}
     </Marker>
   );
 }
 
-function NativeMap({ ref, initialRegion, markers, padding, isDark, onRegionChange, onPress }) {
+function NativeMap({
+  ref,
+  initialRegion,
+  markers,
+  padding,
+  isDark,
+  onRegionChange,
+  onMarkerPress,
+  onPress,
+}) {
   const mapRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
 
@@ -73,7 +82,7 @@ function NativeMap({ ref, initialRegion, markers, padding, isDark, onRegionChang
       onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress()}
     >
       {markers.map((marker) => (
-        <FleetMarker key={marker.id} marker={marker} />
+        <FleetMarker key={marker.id} marker={marker} onPress={onMarkerPress} />
       ))}
     </MapView>
   );
@@ -84,7 +93,7 @@ function NativeMap({ ref, initialRegion, markers, padding, isDark, onRegionChang
  *
  * @param {object} props
  * @param {import('../domain/mapRegion').MapRegion} props.initialRegion
- * @param {{id: string, lat: number, lng: number, label: string, view: JSX.Element, viewKey: string, zIndex: number, onPress: () => void}[]} props.markers
+ * @param {{id: string, lat: number, lng: number, label: string, view: JSX.Element, viewKey: string, zIndex: number}[]} props.markers
  *   view is centred on the position. viewKey must change whenever view looks different.
  * @param {{top: number, bottom: number}} props.padding The heights that overlays cover.
  */

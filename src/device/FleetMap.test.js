@@ -74,6 +74,15 @@ test('creates a new map when the theme changes', () => {
   expect(getMap().props.userInterfaceStyle).toBe('dark');
 });
 
+test('reports which marker was pressed', () => {
+  const onMarkerPress = jest.fn();
+  render(buildMap({ markers: [MARKER], onMarkerPress }));
+
+  getMarker().props.onPress({ nativeEvent: {} });
+
+  expect(onMarkerPress).toHaveBeenCalledWith(MARKER);
+});
+
 test('does not report a press on a marker as a press on the map', () => {
   const onPress = jest.fn();
   render(buildMap({ onPress }));

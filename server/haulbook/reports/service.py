@@ -1,5 +1,7 @@
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Select
 from sqlalchemy.orm import joinedload
 
 from haulbook.alerts.models import AlertKind, AlertSeverity, AlertSubjectType
@@ -91,10 +93,14 @@ def get_report(context: Context, report_id: UUID) -> schemas.Report:
     )
 
 
-def list_reports(context: Context, query: schemas.ReportQuery) -> schemas.ReportPage:
-    statement = select_visible(context, Report).options(
+def select_reports(context: Context) -> Select[Any]:
+    return select_visible(context, Report).options(
         joinedload(Report.vehicle, innerjoin=True), joinedload(Report.driver, innerjoin=True)
     )
+
+
+def list_reports(context: Context, query: schemas.ReportQuery) -> schemas.ReportPage:
+    statement = select_reports(context)
     if query.status:
         statement = statement.where(Report.status.in_(query.status))
     if query.type:

@@ -25,6 +25,9 @@ from haulbook.defects.schemas import KnownDefect
 from haulbook.inspections.models import Inspection
 from haulbook.inspections.queries import build_summary, select_inspections
 from haulbook.inspections.schemas import InspectionSummary
+from haulbook.reports.models import Report
+from haulbook.reports.schemas import ReportSummary
+from haulbook.reports.service import select_reports
 from haulbook.service_records import schemas as service_schemas
 from haulbook.service_records.models import ServiceRecord
 from haulbook.vehicles.models import Vehicle
@@ -34,6 +37,7 @@ class TimelineType(StrEnum):
     SERVICE = "service"
     INSPECTION = "inspection"
     DEFECT = "defect"
+    REPORT = "report"
 
 
 class TimelineEntry(Schema):
@@ -56,7 +60,12 @@ class DefectEntry(TimelineEntry):
     record: KnownDefect
 
 
-class VehicleTimelinePage(Page[ServiceEntry | InspectionEntry | DefectEntry]):
+class ReportEntry(TimelineEntry):
+    type: Literal[TimelineType.REPORT]
+    record: ReportSummary
+
+
+class VehicleTimelinePage(Page[ServiceEntry | InspectionEntry | DefectEntry | ReportEntry]):
     pass
 
 
@@ -86,6 +95,9 @@ SOURCES = {
         Defect.reported_at,
         lambda context: select_visible(context, Defect),
         KnownDefect.model_validate,
+    ),
+    TimelineType.REPORT: TimelineSource(
+        Report.occurred_at, select_reports, ReportSummary.model_validate
     ),
 }
 

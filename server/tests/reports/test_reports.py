@@ -33,6 +33,14 @@ def test_synced_report_reaches_the_manager(fleet, driver_client, manager_client)
     assert (report["status"], report["photoUris"]) == ("open", [f"/uploads/{photo['id']}"])
 
 
+def test_report_appears_only_in_its_own_vehicle_timeline(fleet, report, manager_client):
+    def list_entry_ids(vehicle):
+        page = get_json(manager_client, f"/vehicles/{vehicle.id}/timeline", type="report")
+        return [entry["record"]["id"] for entry in page["items"]]
+
+    assert (list_entry_ids(fleet.rigid), list_entry_ids(fleet.trailer)) == ([report["id"]], [])
+
+
 def test_infringement_keeps_notice_number_and_amount(fleet, driver_client):
     report = submit_report(
         driver_client, fleet.rigid, type="infringement", noticeNo="7204418836", amount="320.5"

@@ -152,6 +152,8 @@ function ReportForm({ overview }) {
 
 export function ReportFormScreen() {
   return (
-    <OverviewLoader title={TITLE}>{(overview) => <ReportForm overview={overview} />}</OverviewLoader>
+    <OverviewLoader title={TITLE}>
+      {(overview) => <ReportForm overview={overview} />}
+    </OverviewLoader>
   );
 }

@@ -4,7 +4,7 @@ import { useDevice } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { fitRegion, panAboveSheet } from '../../../domain/mapRegion';
 import { buildClusterIndex, listClusters } from '../../../domain/vehicleClusters';
-import { buildClusterMarker, buildVehicleMarker } from './buildMarkers';
+import { buildMarkers } from './buildMarkers';
 
 function listPositions(liveVehicles) {
   return liveVehicles.map(({ position }) => position).filter(Boolean);
@@ -49,30 +49,21 @@ export function ClusteredMap({
     panTo: (position) => mapRef.current?.showRegion(panAboveSheet(region, position)),
   }));
 
-  function buildMarker(cluster) {
-    const members = cluster.liveVehicles;
-    if (members.length === 1) {
-      return buildVehicleMarker(members[0], { onPress: () => onSelect(members[0]) });
-    }
-    const openCluster = () => (cluster.isOneSpot ? onOpenSpot(members) : fitVehicles(members));
-    return buildClusterMarker(cluster, { onPress: openCluster });
+  function openMarker({ liveVehicles: members, isOneSpot }) {
+    if (members.length === 1) onSelect(members[0]);
+    else if (isOneSpot) onOpenSpot(members);
+    else fitVehicles(members);
   }
-
-  const selectedMarker =
-    selectedVehicle?.position &&
-    buildVehicleMarker(selectedVehicle, {
-      isSelected: true,
-      onPress: () => onSelect(selectedVehicle),
-    });
 
   return (
     <FleetMap
       ref={mapRef}
       initialRegion={region}
-      markers={[...clusters.map(buildMarker), selectedMarker].filter(Boolean)}
+      markers={buildMarkers(clusters, selectedVehicle)}
       padding={padding}
       isDark={isDark}
       onRegionChange={setRegion}
+      onMarkerPress={openMarker}
       onPress={onPress}
     />
   );

@@ -19,11 +19,16 @@ async function renderLiveMap(items) {
     routes: { [LIVE_ROUTE]: { items } },
   });
   const showRegion = jest.fn();
-  app.device.FleetMap = function TestFleetMap({ ref, markers }) {
+  app.device.FleetMap = function TestFleetMap({ ref, markers, onMarkerPress }) {
     useImperativeHandle(ref, () => ({ showRegion }));
-    return markers.map(({ id, label, view, onPress }) => (
-      <Pressable key={id} role="button" aria-label={label} onPress={onPress}>
-        {view}
+    return markers.map((marker) => (
+      <Pressable
+        key={marker.id}
+        role="button"
+        aria-label={marker.label}
+        onPress={() => onMarkerPress(marker)}
+      >
+        {marker.view}
       </Pressable>
     ));
   };

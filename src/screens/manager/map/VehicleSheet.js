@@ -1,15 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import {
-  Button,
-  IconButton,
-  Pill,
-  Plate,
-  Row,
-  Text,
-  useBottomInset,
-} from '../../../components/ui';
+import { Button, IconButton, Pill, Plate, Row, Text, useBottomInset } from '../../../components/ui';
 import { layoutStyles } from '../../../components/ui/layoutStyles';
 import { useOverlayFocus } from '../../../components/ui/useOverlayFocus';
 import { useStyles } from '../../../context/ThemeContext';
@@ -82,7 +74,9 @@ function Actions({ liveVehicle: { vehicle, driver, shiftId } }) {
       {driver ? (
         <Button label="Diary" {...getLinkProps('DriverDiary', { driverId: driver.id })} />
       ) : null}
-      {shiftId ? <Button label="Run-sheet" {...getLinkProps('ShiftRunSheet', { shiftId })} /> : null}
+      {shiftId ? (
+        <Button label="Run-sheet" {...getLinkProps('ShiftRunSheet', { shiftId })} />
+      ) : null}
       <Button label="Vehicle" {...getLinkProps('Vehicle', { vehicleId: vehicle.id })} />
     </Row>
   );

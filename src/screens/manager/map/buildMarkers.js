@@ -4,7 +4,7 @@ import { ClusterMarkerView, VehicleMarkerView } from './MarkerViews';
 
 const Z_INDEXES = { vehicle: 1, cluster: 2, selected: 3 };
 
-export function buildVehicleMarker(liveVehicle, { isSelected = false, onPress }) {
+function buildVehicleMarker(liveVehicle, { isSelected }) {
   const { id, vehicle, position, status } = liveVehicle;
   const staleLabel = describeStaleness(liveVehicle);
   const headingDeg = status === 'drive' ? position.headingDeg : null;
@@ -18,7 +18,7 @@ export function buildVehicleMarker(liveVehicle, { isSelected = false, onPress })
     view: <VehicleMarkerView {...viewProps} />,
     viewKey: JSON.stringify(viewProps),
     zIndex: isSelected ? Z_INDEXES.selected : Z_INDEXES.vehicle,
-    onPress,
+    liveVehicles: [liveVehicle],
   };
 }
 
@@ -28,7 +28,7 @@ function hasProblem({ status, isStale, driver }) {
   return isDanger || status === 'fatigue_warn' || (isStale && driver !== null);
 }
 
-export function buildClusterMarker({ lat, lng, liveVehicles }, { onPress }) {
+function buildClusterMarker({ lat, lng, liveVehicles, isOneSpot }) {
   const problemCount = liveVehicles.filter(hasProblem).length;
   const viewProps = { count: liveVehicles.length, hasProblem: problemCount > 0 };
   const countLabel = formatCount(liveVehicles.length, 'truck');
@@ -41,6 +41,18 @@ export function buildClusterMarker({ lat, lng, liveVehicles }, { onPress }) {
     view: <ClusterMarkerView {...viewProps} />,
     viewKey: JSON.stringify(viewProps),
     zIndex: Z_INDEXES.cluster,
-    onPress,
+    liveVehicles,
+    isOneSpot,
   };
+}
+
+/** Returns FleetMap's markers. Each also holds the liveVehicles that it stands for. */
+export function buildMarkers(clusters, selectedVehicle) {
+  const markers = clusters.map((cluster) =>
+    cluster.liveVehicles.length === 1
+      ? buildVehicleMarker(cluster.liveVehicles[0], { isSelected: false })
+      : buildClusterMarker(cluster),
+  );
+  if (!selectedVehicle?.position) return markers;
+  return [...markers, buildVehicleMarker(selectedVehicle, { isSelected: true })];
 }

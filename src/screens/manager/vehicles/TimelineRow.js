@@ -17,12 +17,14 @@ import {
   INSPECTION_RESULT_BADGES,
 } from '../../../utils/labels';
 import { getDayKey } from '../../../utils/time';
+import { ReportRow } from '../../common/reports/ReportRow';
 
 export const TIMELINE_FILTER_OPTIONS = [
   { value: undefined, label: 'All' },
   { value: 'service', label: 'Services' },
   { value: 'inspection', label: 'Inspections' },
   { value: 'defect', label: 'Defects' },
+  { value: 'report', label: 'Reports' },
 ];
 
 const MAX_EXCERPT_LENGTH = 80;
@@ -93,6 +95,8 @@ export function TimelineRow({ entry: { type, record }, onOpenService }) {
       return <SignedInspectionRow inspection={record} />;
     case 'defect':
       return <DefectRow defect={record} />;
+    case 'report':
+      return <ReportRow report={record} />;
     default:
       // A newer server can send a type that this version of the app does not know.
       return null;
