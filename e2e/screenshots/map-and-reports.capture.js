@@ -11,7 +11,7 @@ test('live map', async ({ openDemoPhone }) => {
   await phone.openTab('Live Map');
   await phone.tap('Show list');
   await capture(phone, 'manager-live-map-list', /^Seen /);
-  await phone.fill('Find a truck or driver', 'Tom');
+  await phone.getControl('Find a truck or driver', 'searchbox').fill('Tom');
   await phone.tap(/Tom Walker/);
   await capture(phone, 'manager-live-map-sheet', 'Last ping');
 });

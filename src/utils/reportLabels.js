@@ -14,7 +14,7 @@ export const REPORT_TYPES = {
   damage: {
     label: 'Damage',
     description: 'To a vehicle, a load or property',
-    icon: 'image-broken-variant',
+    icon: 'truck-alert-outline',
     tone: 'primary',
   },
 };
