@@ -4780,6 +4780,25 @@ export interface components {
             /** Amount */
             amount?: number | string | null;
         };
+        /** ReportEntry */
+        ReportEntry: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Occurredat
+             * Format: date-time
+             */
+            occurredAt: string;
+            /**
+             * Type
+             * @constant
+             */
+            type: "report";
+            record: components["schemas"]["ReportSummary"];
+        };
         /** ReportPage */
         ReportPage: {
             /** Items */
@@ -5797,7 +5816,7 @@ export interface components {
          * TimelineType
          * @enum {string}
          */
-        TimelineType: "service" | "inspection" | "defect";
+        TimelineType: "service" | "inspection" | "defect" | "report";
         /** Today */
         Today: {
             /**
@@ -6218,7 +6237,7 @@ export interface components {
         /** VehicleTimelinePage */
         VehicleTimelinePage: {
             /** Items */
-            items: (components["schemas"]["ServiceEntry"] | components["schemas"]["InspectionEntry"] | components["schemas"]["DefectEntry"])[];
+            items: (components["schemas"]["ServiceEntry"] | components["schemas"]["InspectionEntry"] | components["schemas"]["DefectEntry"] | components["schemas"]["ReportEntry"])[];
             /** Nextcursor */
             nextCursor: string | null;
         };
