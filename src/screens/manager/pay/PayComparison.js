@@ -1,28 +1,31 @@
 import { StyleSheet, View } from 'react-native';
-import { Pill, Row, Stack, Text } from '../../../components/ui';
+import { Pill, Row, Stack, Text, useIsNarrow } from '../../../components/ui';
 import { formatDistance, formatHours, formatHoursVariance, formatKmVariance } from './payLabels';
 
 function ComparisonRow({ label, planned, actual, variance, isFlagged }) {
+  const isNarrow = useIsNarrow();
+  const pill = variance ? <Pill label={variance} tone={isFlagged ? 'warning' : 'neutral'} /> : null;
   return (
-    <Row
-      gap="sm"
+    <View
       accessible
       aria-label={`${label}: planned ${planned}, actual ${actual}${isFlagged ? ', flagged' : ''}`}
-      style={styles.row}
     >
-      <View style={styles.label}>
-        <Text variant="meta" color="secondary">
-          {label}
+      <Row gap="xs" style={styles.row}>
+        <Row gap="xs" wrap style={styles.label}>
+          <Text variant="meta" color="secondary">
+            {label}
+          </Text>
+          {isNarrow ? null : pill}
+        </Row>
+        <Text align="right" style={styles.figure}>
+          {planned}
         </Text>
-        {variance ? <Pill label={variance} tone={isFlagged ? 'warning' : 'neutral'} /> : null}
-      </View>
-      <Text align="right" style={styles.figure}>
-        {planned}
-      </Text>
-      <Text variant="bodyStrong" align="right" style={styles.figure}>
-        {actual}
-      </Text>
-    </Row>
+        <Text variant="bodyStrong" align="right" style={styles.figure}>
+          {actual}
+        </Text>
+      </Row>
+      {isNarrow && isFlagged ? <Row justify="flex-end">{pill}</Row> : null}
+    </View>
   );
 }
 
@@ -30,7 +33,7 @@ function ComparisonRow({ label, planned, actual, variance, isFlagged }) {
 export function PayComparison({ figures }) {
   return (
     <Stack gap="xs">
-      <Row gap="sm" aria-hidden>
+      <Row gap="xs" aria-hidden>
         <View style={styles.label} />
         <Text variant="overline" color="secondary" align="right" style={styles.figure}>
           Planned
@@ -59,13 +62,6 @@ export function PayComparison({ figures }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: 32 },
-  label: {
-    flex: 4,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    rowGap: 2,
-  },
-  figure: { flex: 3 },
+  label: { flex: 1 },
+  figure: { width: 92 },
 });

@@ -1,14 +1,11 @@
 import { useState } from 'react';
 import {
-  Avatar,
   Button,
   EmptyState,
   Header,
   IconButton,
   ListCard,
-  ListRow,
   ListScreen,
-  Pill,
   Stack,
   useIsNarrow,
 } from '../../../components/ui';
@@ -18,16 +15,9 @@ import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { useExportPayroll, usePayroll } from '../../../hooks/usePay';
 import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
 import { useTodayKey } from '../../../hooks/useTodayKey';
-import { joinDetails } from '../../../utils/format';
 import { MissingRateBanner } from './MissingRateBanner';
-import {
-  BLOCKER_LABELS,
-  formatDistance,
-  formatEarnings,
-  formatHours,
-  PAY_STATUS_BADGES,
-} from './payLabels';
 import { PayLineCard } from './PayLineCard';
+import { PayLineRow } from './PayLineRow';
 import { PayTotalsCard } from './PayTotalsCard';
 import { PeriodPicker } from './PeriodPicker';
 import { useApprovePay } from './useApprovePay';
@@ -37,25 +27,6 @@ function buildListItems(lines) {
   const cards = lines.filter(needsAttention).map((line) => ({ id: line.driver.id, line }));
   const otherLines = lines.filter((line) => !needsAttention(line));
   return otherLines.length > 0 ? [...cards, { id: 'other', otherLines }] : cards;
-}
-
-function PayLineRow({ line, onPress }) {
-  const details = line.earnings
-    ? [formatDistance(line.actualKm), formatEarnings(line.earnings)]
-    : [];
-  return (
-    <ListRow
-      leading={<Avatar name={line.driver.name} />}
-      title={line.driver.name}
-      subtitle={joinDetails(
-        formatHours(line.diaryHours),
-        ...details,
-        BLOCKER_LABELS[line.blockers[0]],
-      )}
-      trailing={<Pill {...PAY_STATUS_BADGES[line.status]} />}
-      onPress={onPress}
-    />
-  );
 }
 
 function ExportButton({ period }) {

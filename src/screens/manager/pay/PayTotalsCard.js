@@ -1,7 +1,6 @@
 import { Card, Stack, StatRow, Text } from '../../../components/ui';
 import { needsAttention } from '../../../domain/pay';
 import { formatCount, formatMoney } from '../../../utils/format';
-import { UNKNOWN } from './payLabels';
 
 export function PayTotalsCard({ payroll: { lines, totalAmount } }) {
   const pricedCount = lines.filter((line) => line.earnings).length;
@@ -16,7 +15,7 @@ export function PayTotalsCard({ payroll: { lines, totalAmount } }) {
             {`Total for ${share}${formatCount(lines.length, 'driver')}`}
           </Text>
           <Text variant="display" color="onPrimary">
-            {pricedCount > 0 ? formatMoney(totalAmount) : UNKNOWN}
+            {pricedCount > 0 ? formatMoney(totalAmount) : 'Not known yet'}
           </Text>
         </Stack>
         <StatRow

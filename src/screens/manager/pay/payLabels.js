@@ -6,7 +6,7 @@ import {
   formatWeekday,
 } from '../../../utils/format';
 
-export const UNKNOWN = 'Unknown';
+const UNKNOWN = 'Unknown';
 
 export const PAY_STATUS_BADGES = {
   review: { label: 'Review', tone: 'danger' },
