@@ -11,10 +11,10 @@ import {
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useDevice } from '../../../context/DeviceContext';
-import { useNow } from '../../../hooks/useClock';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { useScheduleActions, useWeekCopyPreview } from '../../../hooks/useSchedule';
-import { formatCount, formatRelativeTime, joinDetails } from '../../../utils/format';
+import { formatCount, formatWeekday, joinDetails } from '../../../utils/format';
+import { getDayKey } from '../../../utils/time';
 import { formatWeek } from './scheduleLabels';
 
 const SKIPPED_PAGE_SIZE = 20;
@@ -27,7 +27,6 @@ const COUNTED_REASONS = {
 
 function SkippedShifts({ skipped }) {
   const { timeZone } = useUser();
-  const now = useNow();
   const [shownCount, setShownCount] = useState(SKIPPED_PAGE_SIZE);
   const refused = skipped.filter(({ problem }) => !COUNTED_REASONS[problem.code]);
   const counts = Object.entries(COUNTED_REASONS)
@@ -53,7 +52,7 @@ function SkippedShifts({ skipped }) {
             key={sourceShiftId}
             icon="calendar-remove-outline"
             tone="warning"
-            title={joinDetails(driver.name, formatRelativeTime(plannedStart, now, timeZone))}
+            title={joinDetails(driver.name, formatWeekday(getDayKey(plannedStart, timeZone)))}
             subtitle={problem.message}
           />
         ))}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Button, Plate, Row, Text, Touchable } from '../../../components/ui';
+import { Button, Plate, Row, Text, Touchable, useIsNarrow } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useStyles } from '../../../context/ThemeContext';
 import { findUnusableVehicle, getBarSpan } from '../../../domain/schedule';
@@ -73,8 +73,9 @@ function ShiftLane({ shift, subject, view, scale, isTitled, onSwap }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { timeZone } = useUser();
-  const details = joinDetails(...listShiftDetails(shift, view));
+  const details = joinDetails(...listShiftDetails(shift, subject));
   const times = formatShiftTimes(shift, timeZone);
+  const barTimes = useIsNarrow() ? times.replaceAll(' ', '') : times;
   const vehicle = findUnusableVehicle(shift);
   const canSwap = vehicle && (view === 'drivers' || vehicle.id === subject.id);
 
@@ -88,7 +89,7 @@ function ShiftLane({ shift, subject, view, scale, isTitled, onSwap }) {
         scale={scale}
         onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}
       >
-        <ShiftBar span={getBarSpan(shift, scale)} appearance={getBarAppearance(shift, timeZone)} />
+        <ShiftBar span={getBarSpan(shift, scale)} appearance={getBarAppearance(shift, barTimes)} />
       </Lane>
       {canSwap ? (
         <Row justify="space-between" style={styles.swap}>

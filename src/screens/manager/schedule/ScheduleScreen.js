@@ -9,6 +9,7 @@ import {
   ListScreen,
   Row,
   SearchField,
+  useIsNarrow,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import {
@@ -69,6 +70,7 @@ function EmptySchedule({ schedule, search }) {
 export function ScheduleScreen({ navigation }) {
   const { timeZone } = useUser();
   const todayKey = useTodayKey();
+  const isNarrow = useIsNarrow();
   const [selectedDayKey, setSelectedDayKey] = useState(null);
   const [view, setView] = useState('drivers');
   const [swap, setSwap] = useState(null);
@@ -128,7 +130,12 @@ export function ScheduleScreen({ navigation }) {
                 onPress={() => setView('vehicles')}
               />
             </Row>
-            <Button variant="text" label="Copy last week" onPress={() => setIsCopying(true)} />
+            <Button
+              variant="text"
+              label={isNarrow ? 'Copy week' : 'Copy last week'}
+              aria-label="Copy last week"
+              onPress={() => setIsCopying(true)}
+            />
           </Row>
           {isSearchable ? (
             <SearchField placeholder={`Search ${view}`} {...searchFieldProps} />

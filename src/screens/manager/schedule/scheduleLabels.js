@@ -7,13 +7,7 @@ import { addDaysToKey } from '../../../utils/time';
 
 const WARNING_CODES = ['fatigue', 'vehicle_in_use'];
 
-const STATUS_BARS = {
-  planned: { tone: 'primary' },
-  active: { tone: 'success', icon: 'truck-fast-outline' },
-  closed: { tone: 'neutral', icon: 'check' },
-};
-
-const STATUS_LABELS = { active: 'On shift', closed: 'Closed' };
+const STATUS_TONES = { planned: 'primary', active: 'success', closed: 'neutral' };
 
 const PROBLEM_LABELS = {
   driver_inactive: 'deactivated',
@@ -54,10 +48,10 @@ export function formatWeek(weekStartKey) {
   return `${format(first, firstPattern)} – ${format(last, 'd MMM yyyy')}`;
 }
 
-export function getBarAppearance(shift, timeZone) {
-  const times = formatShiftTimes(shift, timeZone);
+/** @param {string} times The bar's label, unless the shift needs a driver or a vehicle. */
+export function getBarAppearance(shift, times) {
   const [problem] = shift.problems;
-  if (!problem) return { ...STATUS_BARS[shift.status], label: times };
+  if (!problem) return { tone: STATUS_TONES[shift.status], label: times };
   if (problem.code === 'fatigue') {
     return { tone: 'warning', icon: 'timer-alert-outline', label: times };
   }
@@ -66,19 +60,20 @@ export function getBarAppearance(shift, timeZone) {
   return { tone: 'danger', label: `Needs a ${vehicle ? getVehicleNoun(vehicle) : 'driver'}` };
 }
 
-/** Returns what follows the row's name: the shift's truck or driver, then its state. */
-export function listShiftDetails(shift, view) {
-  const { driver, problems, runSheet, status, vehicles } = shift;
+function describeProgress({ runSheet: { completedCount, stopCount }, status }) {
+  if (status === 'closed') return 'Closed';
+  const stops = stopCount > 0 && formatCount(stopCount, 'stop');
+  if (status === 'planned') return stops;
+  return stops ? `${completedCount} of ${stops}` : 'On shift';
+}
+
+/** Returns what follows the name of subject, the row's driver or vehicle. */
+export function listShiftDetails(shift, subject) {
+  const { driver, problems, vehicles } = shift;
+  const counterpart = subject.id === driver.id ? vehicles[0].rego : driver.name;
   const problem = problems.find(({ code }) => PROBLEM_LABELS[code]);
-  if (problem) {
-    const vehicle = vehicles.find(({ id }) => id === problem.vehicleId);
-    const subject = vehicle?.rego ?? (view === 'vehicles' && driver.name);
-    return [subject, PROBLEM_LABELS[problem.code]];
-  }
-  const stops = formatCount(runSheet.stopCount, 'stop');
-  const progress = status === 'planned' ? stops : `${runSheet.completedCount} of ${stops}`;
-  return [
-    view === 'drivers' ? vehicles[0].rego : driver.name,
-    runSheet.stopCount > 0 ? progress : STATUS_LABELS[status],
-  ];
+  if (!problem) return [counterpart, describeProgress(shift)];
+  const cause = vehicles.find(({ id }) => id === problem.vehicleId) ?? driver;
+  const label = PROBLEM_LABELS[problem.code];
+  return cause.id === subject.id ? [label] : [cause.rego ?? cause.name, label];
 }
