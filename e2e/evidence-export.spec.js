@@ -10,7 +10,7 @@ test('a manager shares an export whose pages show a driver’s report', async ({
 }, testInfo) => {
   const description = 'Clipped the <b>gate</b> & post';
   const { users, vehicles } = await server.createFleet();
-  const requestAsDriver = await server.connectAs(users.driver);
+  const requestAsDriver = await server.connectAs(users.mia);
   await requestAsDriver('POST', '/reports', {
     id: randomUUID(),
     type: 'damage',

@@ -78,7 +78,7 @@ nav small {
 }
 dl {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(175px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(200px, 1fr));
   gap: 8px 12px;
   margin: 0;
 }

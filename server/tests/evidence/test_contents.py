@@ -1,7 +1,7 @@
 import hashlib
 
 from tests.builders.defects import repair_defect, report_defect
-from tests.builders.diary import build_entry, correct_diary, sync_payload
+from tests.builders.diary import build_entry, change_activity, correct_diary, sync_payload
 from tests.builders.evidence import build_archive, list_exports, read_csv
 from tests.builders.fatigue import sync_changes
 from tests.builders.inspections import (
@@ -90,6 +90,15 @@ def test_diary_keeps_the_original_beside_its_correction(driver_client, manager_c
         f"Corrects {entries[0]['Reference']}",
         "Original",
     ]
+
+
+def test_only_rest_that_is_not_stationary_is_marked(driver_client, manager_client):
+    sync_changes(driver_client, ("drive", -120), ("rest", -60))
+    change_activity(driver_client, "rest", format_time(minutes=-30), isStationary=False)
+
+    entries = read_csv(build_archive(manager_client), "diary-entries")
+
+    assert [entry["Activity"] for entry in entries] == ["Drive", "Rest", "Rest, not stationary"]
 
 
 def test_diary_day_shows_its_confirmation(driver_client, manager_client):

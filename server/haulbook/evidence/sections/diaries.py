@@ -9,7 +9,7 @@ from sqlalchemy.orm import selectinload
 from haulbook.core.clock import get_day_end, get_day_start, get_local_date
 from haulbook.core.context import Context
 from haulbook.core.scoping import select_visible
-from haulbook.diary.models import DiaryConfirmation, DiaryEntry
+from haulbook.diary.models import Activity, DiaryConfirmation, DiaryEntry
 from haulbook.diary.queries import ENTRY_ORDER, describe_entry, list_effective_entries
 from haulbook.evidence.records import (
     Record,
@@ -110,16 +110,8 @@ def _get_badge(entries: list[DiaryEntry], confirmed_at: datetime | None) -> tupl
 
 def _describe_entry(entry: DiaryEntry, ends: dict[UUID, datetime | None], time_zone: str) -> Row:
     annotated = describe_entry(entry)
-    qualifiers = {
-        "in a stationary vehicle": entry.is_stationary,
-        "other employer": entry.is_other_employer,
-    }
-    activity = [
-        format_code(entry.activity),
-        *(text for text, is_set in qualifiers.items() if is_set),
-    ]
     return {
-        "Activity": ", ".join(activity),
+        "Activity": _describe_activity(entry),
         "From": format_instant(entry.start, time_zone),
         "To": format_instant(ends.get(entry.id, entry.end), time_zone),
         "Entry": _describe_version(entry, is_in_force=entry.id in ends),
@@ -132,6 +124,13 @@ def _describe_entry(entry: DiaryEntry, ends: dict[UUID, datetime | None], time_z
         "Recorded": format_instant(entry.recorded_at, time_zone),
         "Reference": _get_reference(entry.id),
     }
+
+
+def _describe_activity(entry: DiaryEntry) -> str:
+    activity = format_code(entry.activity)
+    if entry.activity is Activity.REST and not entry.is_stationary:
+        return f"{activity}, not stationary"
+    return f"{activity}, other employer" if entry.is_other_employer else activity
 
 
 def _describe_version(entry: DiaryEntry, *, is_in_force: bool) -> str:
