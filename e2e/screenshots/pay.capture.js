@@ -7,6 +7,11 @@ async function openPay(openDemoPhone, name) {
   return phone;
 }
 
+// On a small phone, the sheet covers the centre of its backdrop.
+function closeSheet(phone) {
+  return phone.getControl('Close').click({ position: { x: 10, y: 10 } });
+}
+
 /** Turns a line's first day into one that was approved with an hour less of overtime. */
 function buildReviewLine(line) {
   const subtractHour = (figures) => ({
@@ -35,10 +40,10 @@ test('pay reconciliation', async ({ openDemoPhone }) => {
   await capture(phone, 'pay-line', 'Day by day');
   await phone.tap(/^Correct distance/);
   await capture(phone, 'pay-distance', 'Distance driven');
-  await phone.tap('Close');
+  await closeSheet(phone);
   await phone.tap('Flag');
   await capture(phone, 'pay-flag', 'Flag this pay');
-  await phone.tap('Close');
+  await closeSheet(phone);
   await phone.tap('Back');
 
   await phone.tap('Previous period');

@@ -40,7 +40,6 @@ function RateSection({ title, rates, onOpen }) {
         {rates.map((rate) => (
           <ListRow
             key={rate.id}
-            icon={rate.driver ? 'account-cash-outline' : 'cash-multiple'}
             title={describeRateAmounts(rate)}
             subtitle={`Overtime ${describeOvertime(rate)}\nFrom ${formatDate(rate.effectiveFrom)}`}
             trailing={<Pill {...getBadge(rate)} />}

@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import {
   formatCount,
   formatKm,
@@ -41,9 +43,10 @@ export function formatMoneyChange(amount) {
   return getSign(Number(amount)) + formatMoney(Math.abs(Number(amount)));
 }
 
-/** "Mon 11 Jan", "Mon 11 Jan – Sun 17 Jan" */
+/** "Mon 11 Jan", "11 Jan – 17 Jan" */
 export function formatPeriod(from, to) {
-  return from === to ? formatWeekday(from) : `${formatWeekday(from)} – ${formatWeekday(to)}`;
+  if (from === to) return formatWeekday(from);
+  return [from, to].map((dayKey) => format(parseISO(dayKey), 'd MMM')).join(' – ');
 }
 
 /** "+1 h", or null when the hours match. */
