@@ -69,6 +69,7 @@ export const ALERT_KINDS = {
   rego: { label: 'Rego', icon: 'file-certificate-outline' },
   shift: { label: 'Shifts', icon: 'calendar-alert-outline' },
   report: { label: 'Reports', icon: 'alert-outline' },
+  camera: { label: 'Cameras', icon: 'cctv' },
   sync: { label: 'Records', icon: 'cloud-alert-outline' },
 };
 

@@ -18,6 +18,7 @@ class AlertKind(StrEnum):
     SHIFT = "shift"
     SYNC = "sync"
     REPORT = "report"
+    CAMERA = "camera"
 
 
 class AlertSubjectType(StrEnum):
@@ -27,6 +28,7 @@ class AlertSubjectType(StrEnum):
     SHIFT = "shift"
     REJECTED_ITEM = "rejected_item"
     REPORT = "report"
+    CAMERA_EVENT = "camera_event"
 
 
 class AlertSeverity(StrEnum):

@@ -96,6 +96,16 @@ def resolve_alert(context: Context, condition: AlertCondition, subject_id: UUID)
             _queue_alert_change(context, alert)
 
 
+def change_alert_subject(
+    context: Context, condition: AlertCondition, *, from_id: UUID, to_id: UUID
+) -> None:
+    """Make the current alert of subject `from_id` open `to_id` instead. Its status is kept."""
+    for alert in _lock_current_alerts(context, condition, from_id):
+        alert.subject_id = to_id
+        _queue_alert_change(context, alert)
+    context.session.flush()
+
+
 def set_alert_status(context: Context, alert_id: UUID, status: AlertStatus) -> Alert:
     """Apply a manager's acknowledgement or resolution, which never changes the alert's subject."""
     alert = get_visible(context, Alert, alert_id)

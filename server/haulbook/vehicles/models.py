@@ -33,6 +33,13 @@ class Vehicle(TenantModel):
             unique=True,
             postgresql_where=text("archived_at IS NULL"),
         ),
+        Index(
+            "uq_vehicles_telematics_id",
+            "operator_id",
+            "telematics_id",
+            unique=True,
+            postgresql_where=text("archived_at IS NULL"),
+        ),
     )
 
     rego: Mapped[str]

@@ -24,7 +24,7 @@ from haulbook.vehicles.service import lock_vehicles
 
 def register_vehicle(context: Context, details: VehicleCreate) -> Vehicle:
     vehicle = Vehicle(**details.model_dump(), operator_id=context.operator.id)
-    with _refuse_duplicate_rego(context, details.rego):
+    with _refuse_duplicates(context, details.rego, details.telematics_id):
         context.session.add(vehicle)
     _record_change(context, "vehicle.registered", vehicle)
     return vehicle
@@ -42,7 +42,7 @@ def update_vehicle(context: Context, vehicle_id: UUID, details: VehicleUpdate) -
         to_camel(name): {"from": getattr(vehicle, name), "to": value}
         for name, value in changes.items()
     }
-    with _refuse_duplicate_rego(context, details.rego):
+    with _refuse_duplicates(context, details.rego, details.telematics_id):
         for name, value in changes.items():
             setattr(vehicle, name, value)
     _record_change(context, "vehicle.updated", vehicle, {"changes": audited_changes})
@@ -66,7 +66,7 @@ def restore_vehicle(context: Context, vehicle_id: UUID) -> Vehicle:
     [vehicle] = lock_vehicles(context, [vehicle_id])
     if vehicle.archived_at is None:
         return vehicle
-    with _refuse_duplicate_rego(context, vehicle.rego):
+    with _refuse_duplicates(context, vehicle.rego, vehicle.telematics_id):
         vehicle.archived_at = None
     _record_change(context, "vehicle.restored", vehicle)
     return vehicle
@@ -83,14 +83,18 @@ def _check_type_can_change(context: Context, vehicle: Vehicle) -> None:
 
 
 @contextmanager
-def _refuse_duplicate_rego(context: Context, rego: str) -> Iterator[None]:
+def _refuse_duplicates(context: Context, rego: str, telematics_id: str | None) -> Iterator[None]:
     try:
         with context.session.begin_nested():
             yield
     except IntegrityError as error:
-        if isinstance(error.orig, UniqueViolation):
-            raise ConflictError("rego_taken", f"Another vehicle has rego {rego}") from error
-        raise
+        if not isinstance(error.orig, UniqueViolation):
+            raise
+        if error.orig.diag.constraint_name == "uq_vehicles_telematics_id":
+            raise ConflictError(
+                "telematics_id_taken", f"Another vehicle has telematicsId {telematics_id}"
+            ) from error
+        raise ConflictError("rego_taken", f"Another vehicle has rego {rego}") from error
 
 
 def _record_change(

@@ -30,6 +30,9 @@ from haulbook.reports.schemas import ReportSummary
 from haulbook.reports.service import select_reports
 from haulbook.service_records import schemas as service_schemas
 from haulbook.service_records.models import ServiceRecord
+from haulbook.telematics.models import CameraEvent
+from haulbook.telematics.queries import select_camera_events
+from haulbook.telematics.schemas import CameraEventSummary
 from haulbook.vehicles.models import Vehicle
 
 
@@ -38,6 +41,7 @@ class TimelineType(StrEnum):
     INSPECTION = "inspection"
     DEFECT = "defect"
     REPORT = "report"
+    CAMERA = "camera"
 
 
 class TimelineEntry(Schema):
@@ -65,7 +69,14 @@ class ReportEntry(TimelineEntry):
     record: ReportSummary
 
 
-class VehicleTimelinePage(Page[ServiceEntry | InspectionEntry | DefectEntry | ReportEntry]):
+class CameraEntry(TimelineEntry):
+    type: Literal[TimelineType.CAMERA]
+    record: CameraEventSummary
+
+
+class VehicleTimelinePage(
+    Page[ServiceEntry | InspectionEntry | DefectEntry | ReportEntry | CameraEntry]
+):
     pass
 
 
@@ -98,6 +109,9 @@ SOURCES = {
     ),
     TimelineType.REPORT: TimelineSource(
         Report.occurred_at, select_reports, ReportSummary.model_validate
+    ),
+    TimelineType.CAMERA: TimelineSource(
+        CameraEvent.occurred_at, select_camera_events, CameraEventSummary.model_validate
     ),
 }
 
