@@ -1615,6 +1615,91 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/camera-events/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Camera Event */
+        get: operations["get_camera_event"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/positions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record External Positions */
+        post: operations["record_external_positions"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/camera-events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record External Camera Event */
+        post: operations["record_external_camera_event"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/traccar/positions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Traccar Position */
+        post: operations["record_traccar_position"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/traccar/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Traccar Event */
+        post: operations["record_traccar_event"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/today": {
         parameters: {
             query?: never;
@@ -2078,7 +2163,7 @@ export interface components {
          * AlertKind
          * @enum {string}
          */
-        AlertKind: "fatigue" | "licence" | "service" | "defect" | "rego" | "shift" | "sync" | "report";
+        AlertKind: "fatigue" | "licence" | "service" | "defect" | "rego" | "shift" | "sync" | "report" | "camera";
         /** AlertPage */
         AlertPage: {
             /** Items */
@@ -2100,7 +2185,7 @@ export interface components {
          * AlertSubjectType
          * @enum {string}
          */
-        AlertSubjectType: "defect" | "vehicle" | "driver" | "shift" | "rejected_item" | "report";
+        AlertSubjectType: "defect" | "vehicle" | "driver" | "shift" | "rejected_item" | "report" | "camera_event";
         /** AlertUpdate */
         AlertUpdate: {
             /**
@@ -2239,6 +2324,77 @@ export interface components {
             items: components["schemas"]["Breach"][];
             /** Nextcursor */
             nextCursor: string | null;
+        };
+        /** CameraEntry */
+        CameraEntry: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Occurredat
+             * Format: date-time
+             */
+            occurredAt: string;
+            /**
+             * Type
+             * @constant
+             */
+            type: "camera";
+            record: components["schemas"]["CameraEventSummary"];
+        };
+        /** CameraEvent */
+        CameraEvent: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+            severity: components["schemas"]["AlertSeverity"];
+            /**
+             * Occurredat
+             * Format: date-time
+             */
+            occurredAt: string;
+            driver: components["schemas"]["PersonSummary"] | null;
+            vehicle: components["schemas"]["VehicleSummary"];
+            /** Description */
+            description: string | null;
+            /** Lat */
+            lat: number | null;
+            /** Lng */
+            lng: number | null;
+            /** Speedkmh */
+            speedKmh: number | null;
+            /** Sourcename */
+            sourceName: string;
+            /**
+             * Relatedevents
+             * @description The first other events of its burst, most severe first, then newest.
+             */
+            relatedEvents: components["schemas"]["CameraEventSummary"][];
+            /** Relatedeventcount */
+            relatedEventCount: number;
+        };
+        /** CameraEventSummary */
+        CameraEventSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+            severity: components["schemas"]["AlertSeverity"];
+            /**
+             * Occurredat
+             * Format: date-time
+             */
+            occurredAt: string;
+            driver: components["schemas"]["PersonSummary"] | null;
         };
         /** Checklist */
         Checklist: {
@@ -3025,6 +3181,33 @@ export interface components {
          * @enum {string}
          */
         ExportStatus: "queued" | "building" | "ready" | "failed" | "expired";
+        /** ExternalCameraEvent */
+        ExternalCameraEvent: {
+            /**
+             * Reference
+             * @description The caller's id. A repeat returns the first event.
+             */
+            reference: string;
+            /** Title */
+            title: string;
+            severity: components["schemas"]["AlertSeverity"];
+            /**
+             * Occurredat
+             * Format: date-time
+             * @description A future time is stored as the time of receipt.
+             */
+            occurredAt: string;
+            /** Description */
+            description?: string | null;
+            /** Lat */
+            lat?: number | null;
+            /** Lng */
+            lng?: number | null;
+            /** Speedkmh */
+            speedKmh?: number | null;
+            /** Telematicsid */
+            telematicsId: string;
+        };
         /** ExternalDefect */
         ExternalDefect: {
             /**
@@ -3048,6 +3231,33 @@ export interface components {
             deferredUntil: string | null;
             /** Repairedat */
             repairedAt: string | null;
+        };
+        /** ExternalPosition */
+        ExternalPosition: {
+            /** Telematicsid */
+            telematicsId: string;
+            /**
+             * Ts
+             * Format: date-time
+             */
+            ts: string;
+            /** Lat */
+            lat: number;
+            /** Lng */
+            lng: number;
+            /** Speedkmh */
+            speedKmh?: number | null;
+            /** Headingdeg */
+            headingDeg?: number | null;
+            /** Accuracym */
+            accuracyM?: number | null;
+            /** Odometerkm */
+            odometerKm?: number | null;
+        };
+        /** ExternalPositionBatch */
+        ExternalPositionBatch: {
+            /** Positions */
+            positions: components["schemas"]["ExternalPosition"][];
         };
         /**
          * ExternalRepair
@@ -4465,6 +4675,19 @@ export interface components {
             /** Photocount */
             photoCount: number;
         };
+        /** PositionReceipt */
+        PositionReceipt: {
+            /**
+             * Unknowntelematicsids
+             * @description Their positions were skipped.
+             */
+            unknownTelematicsIds: string[];
+            /**
+             * Implausibleodometertelematicsids
+             * @description A reading was too far above the vehicle's odometer, and was not applied.
+             */
+            implausibleOdometerTelematicsIds: string[];
+        };
         /** PreTripKpiPage */
         PreTripKpiPage: {
             /** Items */
@@ -5816,7 +6039,7 @@ export interface components {
          * TimelineType
          * @enum {string}
          */
-        TimelineType: "service" | "inspection" | "defect" | "report";
+        TimelineType: "service" | "inspection" | "defect" | "report" | "camera";
         /** Today */
         Today: {
             /**
@@ -5866,6 +6089,96 @@ export interface components {
             otherAlertCount: number;
             /** Latestinspections */
             latestInspections: components["schemas"]["InspectionSummary"][];
+        };
+        /** TraccarAttributes */
+        TraccarAttributes: {
+            /**
+             * Alarm
+             * @description Comma-separated.
+             */
+            alarm?: string | null;
+            /**
+             * Odometer
+             * @description Metres.
+             */
+            odometer?: number | null;
+        };
+        /** TraccarDevice */
+        TraccarDevice: {
+            /**
+             * Uniqueid
+             * @description The vehicle's telematics id.
+             */
+            uniqueId: string;
+        };
+        /** TraccarEvent */
+        TraccarEvent: {
+            /** Type */
+            type: string;
+            /**
+             * Eventtime
+             * Format: date-time
+             */
+            eventTime: string;
+            /** @default {} */
+            attributes: components["schemas"]["TraccarAttributes"];
+        };
+        /** TraccarEventForward */
+        TraccarEventForward: {
+            event: components["schemas"]["TraccarEvent"];
+            position?: components["schemas"]["TraccarPosition"] | null;
+            device: components["schemas"]["TraccarDevice"];
+        };
+        /** TraccarPosition */
+        TraccarPosition: {
+            /**
+             * Devicetime
+             * Format: date-time
+             */
+            deviceTime: string;
+            /**
+             * Fixtime
+             * Format: date-time
+             */
+            fixTime: string;
+            /** Valid */
+            valid: boolean;
+            /**
+             * Outdated
+             * @description A copied fix. Not sent by every version.
+             * @default false
+             */
+            outdated: boolean;
+            /** Latitude */
+            latitude: number;
+            /** Longitude */
+            longitude: number;
+            /**
+             * Speed
+             * @description Knots.
+             * @default 0
+             */
+            speed: number;
+            /**
+             * Course
+             * @default 0
+             */
+            course: number;
+            /**
+             * Accuracy
+             * @description Metres; 0 when unknown.
+             * @default 0
+             */
+            accuracy: number;
+            /** Address */
+            address?: string | null;
+            /** @default {} */
+            attributes: components["schemas"]["TraccarAttributes"];
+        };
+        /** TraccarPositionForward */
+        TraccarPositionForward: {
+            position: components["schemas"]["TraccarPosition"];
+            device: components["schemas"]["TraccarDevice"];
         };
         /** TruckRoute */
         TruckRoute: {
@@ -6237,7 +6550,7 @@ export interface components {
         /** VehicleTimelinePage */
         VehicleTimelinePage: {
             /** Items */
-            items: (components["schemas"]["ServiceEntry"] | components["schemas"]["InspectionEntry"] | components["schemas"]["DefectEntry"] | components["schemas"]["ReportEntry"])[];
+            items: (components["schemas"]["ServiceEntry"] | components["schemas"]["InspectionEntry"] | components["schemas"]["DefectEntry"] | components["schemas"]["ReportEntry"] | components["schemas"]["CameraEntry"])[];
             /** Nextcursor */
             nextCursor: string | null;
         };
@@ -11935,6 +12248,255 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["RejectedItem"];
                 };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_camera_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CameraEvent"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_external_positions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ExternalPositionBatch"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PositionReceipt"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_external_camera_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ExternalCameraEvent"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RecordReceipt"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_traccar_position: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TraccarPositionForward"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_traccar_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TraccarEventForward"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Invalid input */
             422: {
