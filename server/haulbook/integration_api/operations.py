@@ -53,7 +53,7 @@ def save_stop(context: Context, integration: Integration, entry: schemas.Externa
     # Serialises a repeated request with the original, whichever shift each one names.
     lock_key = func.hashtextextended(integration.source, 0)
     context.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
-    stop = _find_stop(context, integration, entry.reference)
+    stop = find_stop(context, integration, entry.reference)
     if stop and stop.run_sheet_id == entry.shift_id:
         if get_stop_details(stop) != StopDetails.model_validate(entry):
             update_stop(context, stop.id, entry)
@@ -74,12 +74,16 @@ def save_stop(context: Context, integration: Integration, entry: schemas.Externa
 
 
 def cancel_stop(context: Context, integration: Integration, reference: str) -> None:
-    if stop := _find_stop(context, integration, reference):
+    if stop := find_stop(context, integration, reference):
         remove_stop(context, stop.id)
 
 
+def find_stop(context: Context, integration: Integration, reference: str) -> Stop | None:
+    return find_external_stops(context, integration.source, [reference]).get(reference)
+
+
 def get_stop_id(context: Context, integration: Integration, reference: str) -> UUID:
-    stop = _find_stop(context, integration, reference)
+    stop = find_stop(context, integration, reference)
     if stop is None:
         raise NotFoundError("Stop with reference", reference)
     return stop.id
@@ -117,10 +121,6 @@ def read_delivery_photo(context: Context, *, stop_id: UUID, photo_id: UUID) -> t
     if pod is None or photo_id not in pod.photo_ids:
         raise NotFoundError("Photo", photo_id)
     return read_photo(context, photo_id, PhotoSize.FULL)
-
-
-def _find_stop(context: Context, integration: Integration, reference: str) -> Stop | None:
-    return find_external_stops(context, integration.source, [reference]).get(reference)
 
 
 def _build_proof(pod: Pod) -> schemas.DeliveryProof:

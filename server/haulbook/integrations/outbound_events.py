@@ -2,7 +2,13 @@ from uuid import UUID
 
 from haulbook.core.context import Context
 from haulbook.core.scoping import select_operator_rows
-from haulbook.integrations.models import EventType, Integration, OutboundEvent, Scope
+from haulbook.integrations.models import (
+    EventType,
+    Integration,
+    IntegrationKind,
+    OutboundEvent,
+    Scope,
+)
 
 SCOPE_BY_EVENT_TYPE = {
     EventType.STOP_COMPLETED: Scope.OPERATIONS,
@@ -13,12 +19,15 @@ SCOPE_BY_EVENT_TYPE = {
 
 def queue_outbound_event(context: Context, event_type: EventType, subject_id: UUID) -> None:
     """Store the event, in the current transaction, for each integration that should receive it."""
-    integration_ids = context.session.scalars(
+    statement = (
         select_operator_rows(context, Integration)
         .with_only_columns(Integration.id)
         .where(Integration.is_enabled, Integration.url.is_not(None))
         .where(Integration.scopes.contains([SCOPE_BY_EVENT_TYPE[event_type].value]))
-    ).all()
+    )
+    if event_type is EventType.ODOMETER_UPDATED:
+        statement = statement.where(Integration.kind != IntegrationKind.FLEETBASE)
+    integration_ids = context.session.scalars(statement).all()
     context.session.add_all(
         OutboundEvent(
             operator_id=context.operator.id,

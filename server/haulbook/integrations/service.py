@@ -100,11 +100,12 @@ def record_success(context: Context, integration: Integration) -> None:
 
 
 def record_error(context: Context, integration: Integration, *, code: str, detail: str) -> None:
-    if code != integration.last_error_code:
+    detail = detail[:MAX_ERROR_DETAIL_LENGTH]
+    if (code, detail) != (integration.last_error_code, integration.last_error_detail):
         queue_change(context, "integrations")
     integration.last_error_at = context.now
     integration.last_error_code = code
-    integration.last_error_detail = detail[:MAX_ERROR_DETAIL_LENGTH]
+    integration.last_error_detail = detail
 
 
 def _apply_details(

@@ -22,6 +22,8 @@ EVENT_LIFETIME = timedelta(days=30)
 # Other workers skip a claimed event for this long, and retry it if its worker has died.
 LEASE_DURATION = timedelta(minutes=5)
 MAX_EVENTS_PER_RUN = 100
+# These are particular to one event. Any other failure would meet the rest too.
+EVENT_ERROR_CODES = ("remote_refused", "order_not_dispatched", "photo_not_uploaded")
 
 
 def deliver_outbound_events(resources: Resources) -> None:
@@ -58,7 +60,7 @@ def _deliver_due_events(resources: Resources, operator_id: UUID, integration_id:
             integration_id=integration_id,
         )
         _record_outcome(resources, event.id, failure)
-        if failure:
+        if failure and failure.code not in EVENT_ERROR_CODES:
             return
 
 
@@ -96,8 +98,7 @@ def _record_outcome(resources: Resources, event_id: UUID, failure: OutboundError
             event.failure_count, first_delay=FIRST_RETRY_DELAY, max_delay=MAX_RETRY_DELAY
         )
         event.next_attempt_at = transaction.now + max(backoff, failure.retry_after or timedelta())
-        # Only a refusal is particular to this event. Any other failure would meet the rest too.
-        if failure.code != "remote_refused":
+        if failure.code not in EVENT_ERROR_CODES:
             transaction.session.execute(
                 update(OutboundEvent)
                 .where(OutboundEvent.integration_id == event.integration_id)
