@@ -1,19 +1,24 @@
 import json
+import logging
 from pathlib import Path
 from typing import TypeVar
 
 import click
 import uvicorn
 from pydantic import ValidationError
+from pydantic_settings import SettingsError
 
+from haulbook.api.middleware import RequestLogMiddleware
 from haulbook.core.clock import get_system_time
 from haulbook.core.connections import check_database, check_redis, create_database_engine
 from haulbook.core.context import open_transaction
 from haulbook.core.errors import ConfigurationError, DomainError
+from haulbook.core.logs import configure_logging
 from haulbook.core.resources import Resources, create_resources
 from haulbook.core.schemas import build_validation_error
 from haulbook.mail.sender import check_smtp_settings
 from haulbook.main import create_api, create_app
+from haulbook.migrations.revisions import check_schema
 from haulbook.migrations.runner import upgrade_database
 from haulbook.operators import service as operators
 from haulbook.operators.schemas import OperatorCreate
@@ -22,6 +27,8 @@ from haulbook.users.models import Role
 from haulbook.users.schemas import UserCreate
 from haulbook.users.service import create_user, invite_user
 from haulbook.worker import run_worker
+
+logger = logging.getLogger(__name__)
 
 MAX_SOCKET_MESSAGE_BYTES = 4_096
 
@@ -83,8 +90,19 @@ def create_operator(
 @click.option("--port", default=8000, show_default=True)
 def serve_api(host: str, port: int) -> None:
     """Run one API process. Put a TLS-terminating proxy in front of it."""
-    app = create_app(_connect_resources())
-    uvicorn.run(app, host=host, port=port, ws_max_size=MAX_SOCKET_MESSAGE_BYTES)
+    resources = _connect_resources()
+    configure_logging(resources.settings.log_level)
+    logger.info("Starting the API on %s:%d", host, port)
+    uvicorn.run(
+        RequestLogMiddleware(create_app(resources)),
+        host=host,
+        port=port,
+        forwarded_allow_ips=[str(network) for network in resources.settings.trusted_proxies],
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Uvicorn's own access log includes query strings.
+        access_log=False,
+        log_config=None,
+    )
 
 
 @cli.command("worker")
@@ -94,6 +112,8 @@ def start_worker(beat: bool, schedule_file: Path) -> None:
     """Run background and scheduled jobs."""
     resources = _connect_resources()
     check_smtp_settings(resources.settings)
+    configure_logging(resources.settings.log_level)
+    logger.info("Starting the worker")
     run_worker(resources, schedule_path=schedule_file if beat else None)
 
 
@@ -109,11 +129,14 @@ def _load_settings(settings_class: type[SettingsT]) -> SettingsT:
     except ValidationError as error:
         problems = [f"{str(entry['loc'][0]).upper()}: {entry['msg']}" for entry in error.errors()]
         raise ConfigurationError(f"Invalid settings. {'; '.join(problems)}") from error
+    except SettingsError as error:
+        raise ConfigurationError(f"Invalid settings. A list must be JSON: {error}") from error
 
 
 def _connect_resources() -> Resources:
     resources = create_resources(_load_settings(Settings), clock=get_system_time)
     click.get_current_context().call_on_close(resources.close)
     check_database(resources.engine)
+    check_schema(resources.engine)
     check_redis(resources.redis)
     return resources

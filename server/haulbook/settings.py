@@ -1,6 +1,7 @@
+from ipaddress import ip_network
 from typing import Literal
 
-from pydantic import Field, HttpUrl, NameEmail, SecretStr
+from pydantic import Field, HttpUrl, IPvAnyNetwork, NameEmail, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -21,6 +22,9 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     # A directory or any fsspec URL, such as s3://bucket/prefix.
     storage_url: str
+    # Addresses or networks of the reverse proxies whose X-Forwarded-For header is believed.
+    trusted_proxies: list[IPvAnyNetwork] = [ip_network("127.0.0.1"), ip_network("::1")]
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     cors_origins: list[str] = []
     cors_origin_regex: str | None = None
     ping_retention_days: int = Field(default=30, ge=1)

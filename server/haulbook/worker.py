@@ -1,3 +1,4 @@
+import logging
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
@@ -18,6 +19,8 @@ from haulbook.integrations.tasks import deliver_outbound_events
 from haulbook.mail.tasks import send_pending_mail
 from haulbook.retention.tasks import delete_expired_records
 from haulbook.tracking.tasks import delete_old_pings
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -51,6 +54,7 @@ def create_worker(resources: Resources) -> Celery:
         broker_connection_retry_on_startup=True,
         task_ignore_result=True,
         worker_enable_remote_control=False,
+        worker_hijack_root_logger=False,
     )
     for job in SCHEDULED_JOBS:
         _register_job(worker, resources, job)
@@ -78,6 +82,9 @@ def _register_job(worker: Celery, resources: Resources, job: ScheduledJob) -> No
             return
         try:
             job.function(resources)
+        except Exception:
+            # Celery's own failure message includes the error's text, which may quote a row.
+            logger.exception("Job %s failed", name)
         finally:
             lock.release()
 

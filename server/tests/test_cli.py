@@ -88,6 +88,8 @@ def test_create_operator_refuses_an_unknown_time_zone(run_command):
     ("setting", "value"),
     [
         ("SECRET_KEY", None),
+        ("STORAGE_URL", "unknown://files"),
+        ("TRUSTED_PROXIES", '["proxy"]'),
         ("DATABASE_URL", "postgresql:///haulbook?host={directory}"),
         ("REDIS_URL", "unix://{directory}/missing.sock"),
     ],
@@ -98,6 +100,19 @@ def test_start_up_problem_is_one_line_that_names_the_setting(run_command, tmp_pa
     [line] = result.output.splitlines()
     assert result.exit_code == 1
     assert setting in line
+
+
+def test_list_setting_that_is_not_json_is_reported_in_one_line(run_command):
+    result = run_command(CREATE_OPERATOR, TRUSTED_PROXIES="127.0.0.1")
+
+    [line] = result.output.splitlines()
+    assert "trusted_proxies" in line
+
+
+def test_command_refuses_a_database_at_another_migration(run_command, outdated_schema):
+    result = run_command(CREATE_OPERATOR)
+
+    assert "Run `haulbook migrate`" in result.output
 
 
 def test_migrate_needs_only_the_database_url(run_command):

@@ -1,4 +1,5 @@
 import logging
+import time
 from collections.abc import Mapping
 from dataclasses import dataclass
 
@@ -12,6 +13,30 @@ from haulbook.core.clock import Clock
 logger = logging.getLogger(__name__)
 
 SERVER_TIME_HEADER = "X-Server-Time"
+
+
+@dataclass
+class RequestLogMiddleware:
+    """Logs each response. The query string, headers and body may hold secrets and are omitted."""
+
+    app: ASGIApp
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        start_time = time.perf_counter()
+
+        async def send_with_log(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                fields = {
+                    "method": scope["method"],
+                    "path": scope["path"],
+                    "status": message["status"],
+                    "duration_ms": round((time.perf_counter() - start_time) * 1000),
+                    "client_address": scope["client"][0] if scope.get("client") else None,
+                }
+                logger.info("Request handled", extra={"fields": fields})
+            await send(message)
+
+        await self.app(scope, receive, send_with_log)
 
 
 @dataclass

@@ -46,5 +46,12 @@ class RateLimitedError(DomainError):
         super().__init__("rate_limited", detail)
 
 
+class ServiceUnavailableError(DomainError):
+    status = 503
+
+    def __init__(self, detail: str) -> None:
+        super().__init__("service_unavailable", detail)
+
+
 class ConfigurationError(Exception):
     """A start-up problem. The message names the setting to fix."""

@@ -5,6 +5,7 @@ from sqlalchemy import Engine
 
 from haulbook.core.clock import Clock
 from haulbook.core.connections import create_database_engine, create_redis_client
+from haulbook.core.errors import ConfigurationError
 from haulbook.core.models import load_metadata
 from haulbook.core.outbound import OutboundClient
 from haulbook.core.rate_limits import RateLimiter
@@ -49,9 +50,18 @@ def create_resources(
         clock=clock,
         engine=create_database_engine(settings.database_url),
         redis=redis,
-        storage=FileStorage(settings.storage_url),
+        storage=_create_storage(settings.storage_url),
         outbound=OutboundClient(allowed_hosts=settings.integration_allowed_hosts),
         rate_limiter=RateLimiter(redis, namespace=settings.redis_namespace),
         mail_sender=mail_sender or SmtpSender(settings),
         route_provider=route_provider or ValhallaProvider(settings.valhalla_url),
     )
+
+
+def _create_storage(storage_url: str) -> FileStorage:
+    try:
+        return FileStorage(storage_url)
+    except (ImportError, ValueError) as error:
+        raise ConfigurationError(
+            f"STORAGE_URL must be a directory, or an s3:// URL with the s3 extra. ({error})"
+        ) from error
