@@ -1,6 +1,9 @@
+from dataclasses import replace
+
 from sqlalchemy import select
 
 from haulbook.auth.models import SignIn
+from haulbook.core.connections import create_database_engine
 from haulbook.worker import SCHEDULED_JOBS, create_worker
 
 
@@ -21,3 +24,11 @@ def test_only_expired_sign_ins_are_deleted(resources, clock, fleet, create_clien
 
     with resources.engine.connect() as connection:
         assert connection.scalars(select(SignIn.id)).all() == [current_client.sign_in_id]
+
+
+def test_failed_job_is_logged_by_name_without_its_error_text(resources, tmp_path, caplog):
+    engine = create_database_engine(f"postgresql:///haulbook?host={tmp_path}")
+
+    create_worker(replace(resources, engine=engine)).tasks["delete_expired_sign_ins"].apply()
+
+    assert caplog.messages == ["Job delete_expired_sign_ins failed"]
