@@ -8,7 +8,15 @@ export function buildChecklistDetail(overrides) {
 }
 
 export function buildOperator(overrides) {
-  return { name: 'Southern Freight', timezone: TIME_ZONE, officePhone: null, ...overrides };
+  return {
+    name: 'Southern Freight',
+    timezone: TIME_ZONE,
+    officePhone: null,
+    depotAddress: null,
+    depotLat: null,
+    depotLng: null,
+    ...overrides,
+  };
 }
 
 export function buildSetupProgress(overrides) {

@@ -90,6 +90,7 @@ export function buildDefect(overrides) {
     reportCount: 1,
     events: [buildDefectEvent()],
     otherMajorDefects: [],
+    repairProposal: null,
     affectedShifts: [],
     ...overrides,
   };

@@ -1,7 +1,15 @@
 from datetime import date, datetime, timedelta
 from random import Random
 
-from dev.server.seed.demo import HISTORY_DAYS, TIME_ZONE, Demo, DemoDriver, DemoVehicle
+from dev.server.seed.demo import (
+    DEPOT_LAT,
+    DEPOT_LNG,
+    HISTORY_DAYS,
+    TIME_ZONE,
+    Demo,
+    DemoDriver,
+    DemoVehicle,
+)
 from dev.server.seed.drivers import DRIVER_PROFILES, MANAGER_NAME, DriverProfile
 from dev.server.users import create_demo_user
 from dev.server.vehicles import create_demo_vehicle
@@ -31,7 +39,12 @@ MOBILE_NUMBERS = ["0491 570 156", "0491 570 157", "0491 570 158", "0491 570 159"
 def seed_fleet(resources: Resources, *, now: datetime) -> Demo:
     today = get_local_date(now, TIME_ZONE)
     details = OperatorCreate(
-        name="Southern Freight", timezone=TIME_ZONE, office_phone="02 5550 0142"
+        name="Southern Freight",
+        timezone=TIME_ZONE,
+        office_phone="02 5550 0142",
+        depot_address="Wonderland Dr, Eastern Creek NSW",
+        depot_lat=DEPOT_LAT,
+        depot_lng=DEPOT_LNG,
     )
     with open_transaction(resources, now=now - timedelta(days=HISTORY_DAYS + 8)) as transaction:
         context = transaction.bind_operator(create_operator(transaction, details))

@@ -11,6 +11,7 @@ from haulbook.core.pagination import fetch_page
 from haulbook.core.scoping import get_visible, select_visible
 from haulbook.defects import schemas
 from haulbook.defects.models import REPORT_EVENT_KINDS, Defect, DefectEvent
+from haulbook.repair_proposals.service import find_current_proposal
 from haulbook.shifts.queries import list_upcoming_shifts_by_vehicle
 from haulbook.uploads.schemas import Photo
 from haulbook.uploads.service import get_photos_by_id
@@ -47,6 +48,7 @@ def get_defect(context: Context, defect_id: UUID) -> schemas.Defect:
     )
     blocked_vehicle_ids = [defect.vehicle_id] if defect.out_of_service_since else []
     upcoming_shifts = list_upcoming_shifts_by_vehicle(context, blocked_vehicle_ids)
+    proposal = find_current_proposal(context, defect)
     return schemas.Defect(
         **dict(schemas.DefectSummary.model_validate(defect)),
         report_count=sum(event.kind in REPORT_EVENT_KINDS for event in events),
@@ -55,6 +57,7 @@ def get_defect(context: Context, defect_id: UUID) -> schemas.Defect:
             schemas.KnownDefect.model_validate(each) for each in other_major_defects
         ],
         affected_shifts=upcoming_shifts[defect.vehicle_id],
+        repair_proposal=schemas.RepairProposal.model_validate(proposal) if proposal else None,
     )
 
 

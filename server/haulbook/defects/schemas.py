@@ -77,11 +77,22 @@ class DefectEvent(DefectEventFields):
     photos: list[Photo]
 
 
+class RepairProposal(Schema):
+    """A repair that a maintenance system reported, which no manager has signed."""
+
+    source_name: str
+    repairer: str
+    work: str
+    cost: Decimal | None
+    proposed_at: datetime
+
+
 class Defect(DefectSummary):
     report_count: int = Field(description="Reports and disputes. A decision must repeat it.")
     events: list[DefectEvent] = Field(description="In order of arrival.")
     other_major_defects: list[KnownDefect] = Field(description="Open ones on the same vehicle.")
     affected_shifts: list[AffectedShift]
+    repair_proposal: RepairProposal | None
 
 
 class DefectReportOptions(Schema):

@@ -11,4 +11,7 @@ class Operator(Model):
     name: Mapped[str]
     timezone: Mapped[str]
     office_phone: Mapped[str | None]
+    depot_address: Mapped[str | None]
+    depot_lat: Mapped[float | None]
+    depot_lng: Mapped[float | None]
     created_at: Mapped[datetime]

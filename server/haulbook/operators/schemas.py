@@ -1,10 +1,17 @@
 from functools import cache
-from typing import Annotated
+from typing import Annotated, Self
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints, model_validator
 
-from haulbook.core.schemas import RequestSchema, Schema, ShortText, convert_blank_to_none
+from haulbook.core.schemas import (
+    Latitude,
+    Longitude,
+    RequestSchema,
+    Schema,
+    ShortText,
+    convert_blank_to_none,
+)
 
 get_time_zone_names = cache(available_timezones)
 
@@ -22,13 +29,27 @@ PhoneNumber = Annotated[
 ]
 
 
-class OperatorCreate(RequestSchema):
+class DepotInput(RequestSchema):
+    depot_address: ShortText | None = None
+    depot_lat: Latitude | None = None
+    depot_lng: Longitude | None = None
+
+    @model_validator(mode="after")
+    def check_depot_position(self) -> Self:
+        if (self.depot_lat is None) != (self.depot_lng is None):
+            raise ValueError("depotLat and depotLng must be set together")
+        if self.depot_address and self.depot_lat is None:
+            raise ValueError("depotAddress requires depotLat and depotLng")
+        return self
+
+
+class OperatorCreate(DepotInput):
     name: ShortText
     timezone: TimeZoneName
     office_phone: ShortText | None = None
 
 
-class OperatorUpdate(RequestSchema):
+class OperatorUpdate(DepotInput):
     name: ShortText
     timezone: TimeZoneName
     office_phone: Annotated[PhoneNumber | None, BeforeValidator(convert_blank_to_none)]
@@ -38,6 +59,9 @@ class Operator(Schema):
     name: str
     timezone: str
     office_phone: str | None
+    depot_address: str | None
+    depot_lat: float | None
+    depot_lng: float | None
 
 
 class SetupProgress(Schema):

@@ -23,6 +23,9 @@ def update_operator(context: Context, update: OperatorUpdate) -> Operator:
     operator.name = update.name
     operator.timezone = update.timezone
     operator.office_phone = update.office_phone
+    operator.depot_address = update.depot_address
+    operator.depot_lat = update.depot_lat
+    operator.depot_lng = update.depot_lng
     record_audit_entry(context, "operator.updated", operator, details=details)
     # Phones hold these settings in their signed-in user, which they reload on "users".
     queue_change(context, "operator", "users", "today")
@@ -36,7 +39,15 @@ def _describe_changes(operator: Operator, update: OperatorUpdate) -> JsonObject:
         details |= {"fromName": operator.name, "toName": update.name}
     if update.timezone != operator.timezone:
         details |= {"fromTimeZone": operator.timezone, "toTimeZone": update.timezone}
-    if update.office_phone != operator.office_phone:
-        # The number can be a person's own mobile, which the audit log could never erase.
-        details["fields"] = ["officePhone"]
+    # These can be a person's own mobile and home, which the audit log could never erase.
+    is_changed_by_field = {
+        "officePhone": update.office_phone != operator.office_phone,
+        "depot": _get_depot(update) != _get_depot(operator),
+    }
+    if any(is_changed_by_field.values()):
+        details["fields"] = [name for name, is_changed in is_changed_by_field.items() if is_changed]
     return details
+
+
+def _get_depot(source: Operator | OperatorUpdate) -> tuple[str | None, float | None, float | None]:
+    return source.depot_address, source.depot_lat, source.depot_lng

@@ -59,5 +59,5 @@ def get_route(
 def route_run_sheet(
     open_context: ManagerContextFactory, resources: AppResources, id: UUID
 ) -> RunSheet:
-    """Route through the stops in order, and store the distance as plannedKm."""
+    """Route from the depot through the stops and back, and store the distance as plannedKm."""
     return service.route_run_sheet(open_context, resources.route_provider, id)

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from haulbook.core.context import Context
 from haulbook.core.errors import ConflictError, InvalidInputError
+from haulbook.operators.models import Operator
 from haulbook.routing.combinations import compute_combination
 from haulbook.routing.provider import RouteProvider
 from haulbook.routing.schemas import (
@@ -48,7 +49,7 @@ def find_route(
 def route_run_sheet(
     open_context: ContextFactory, provider: RouteProvider, shift_id: UUID
 ) -> RunSheet:
-    """Store the distance from the first stop to the last, through the others in order."""
+    """Store the distance from the depot through the stops in order, and back to the depot."""
     with open_context() as context:
         itinerary = _load_itinerary(context, shift_id)
     legs = provider.find_legs(itinerary.waypoints, itinerary.combination)
@@ -57,7 +58,7 @@ def route_run_sheet(
         lock_shift(context, shift_id)
         if _load_itinerary(context, shift_id) != itinerary:
             raise ConflictError(
-                "route_stale", f"The stops or vehicles of shift {shift_id} changed during routing"
+                "route_stale", f"The depot, stops or vehicles of shift {shift_id} changed"
             )
         set_planned_distance(context, shift_id, distance)
         return get_run_sheet(context, shift_id)
@@ -80,11 +81,16 @@ def _load_own_shift(context: Context) -> Shift:
 def _load_itinerary(context: Context, shift_id: UUID) -> Itinerary:
     shift = load_shift(context, shift_id)
     stops = list_stops_by_shift(context, [shift.id])[shift.id]
-    if len(stops) < 2:
-        raise InvalidInputError(
-            "route_too_few_stops", f"A route needs >= 2 stops, got {len(stops)}"
-        )
-    return Itinerary([_build_waypoint(stop) for stop in stops], compute_combination(shift))
+    if not stops:
+        raise InvalidInputError("route_too_few_stops", "A route needs >= 1 stop, got 0")
+    depot = _build_depot_waypoint(context.operator)
+    return Itinerary([depot, *map(_build_waypoint, stops), depot], compute_combination(shift))
+
+
+def _build_depot_waypoint(operator: Operator) -> Waypoint:
+    if operator.depot_lat is None or operator.depot_lng is None:
+        raise InvalidInputError("route_depot_missing", "The operator has no depotLat and depotLng")
+    return Waypoint(lat=operator.depot_lat, lng=operator.depot_lng)
 
 
 def _build_waypoint(stop: Stop) -> Waypoint:
@@ -97,7 +103,7 @@ def _build_waypoint(stop: Stop) -> Waypoint:
 
 def _build_planned_distance(distance_km: float) -> PlannedDistance:
     if distance_km == 0:
-        raise InvalidInputError("route_too_few_stops", "All stops are at the same position")
+        raise InvalidInputError("route_too_few_stops", "All stops are at the depot's position")
     if distance_km > MAX_PLANNED_KM:
         raise InvalidInputError(
             "route_too_long", f"plannedKm must be <= {MAX_PLANNED_KM}, got {distance_km}"

@@ -8,6 +8,7 @@ from tests.builders.shifts import plan_shift
 
 RECORDING_PATH = Path(__file__).parents[1] / "routing" / "recordings" / "sydney_cbd.json"
 RECORDED_KM = 1.668
+DEPOT_LAT = -33.8
 ORIGIN = "-33.8688,151.2045"
 DESTINATION = "-33.861,151.213"
 
@@ -48,7 +49,8 @@ class ValhallaHandler(BaseHTTPRequestHandler):
 
 
 def plan_routable_shift(fleet):
-    """Plan a prime mover and trailer that have dimensions, and return the shift's id."""
+    """Plan a prime mover and trailer that have dimensions, set a depot, and return the shift id."""
+    fleet.update_row(fleet.operator, depot_lat=DEPOT_LAT, depot_lng=150.8)
     fleet.update_row(fleet.prime_mover, height_m=4, width_m=2.5, length_m=7.2, gross_mass_kg=9_000)
     fleet.update_row(fleet.trailer, height_m=4.3, width_m=2.4, length_m=13.7, gross_mass_kg=33_500)
     return plan_shift(fleet, fleet.driver, fleet.prime_mover, fleet.trailer)

@@ -30,8 +30,24 @@ def test_blank_office_phone_clears_it(admin_client):
     assert get_json(admin_client, "/operator")["officePhone"] is None
 
 
+def test_depot_is_saved_when_nothing_else_changes(admin_client):
+    depot = {"depotAddress": "1 Abernethy Rd, Kewdale", "depotLat": -31.97, "depotLng": 115.95}
+    admin_client.put("/operator", json=build_settings())
+
+    admin_client.put("/operator", json=build_settings(**depot))
+
+    assert get_json(admin_client, "/operator") == build_settings(**depot)
+
+
 @pytest.mark.parametrize(
-    "overrides", [{"name": " "}, {"timezone": "Australia/Nowhere"}, {"officePhone": "ring Dan"}]
+    "overrides",
+    [
+        {"name": " "},
+        {"timezone": "Australia/Nowhere"},
+        {"officePhone": "ring Dan"},
+        {"depotLat": -31.97},
+        {"depotAddress": "Kewdale"},
+    ],
 )
 def test_invalid_settings_are_refused(overrides, admin_client):
     response = admin_client.put("/operator", json=build_settings(**overrides))

@@ -10,8 +10,10 @@ export const ROUTING_MESSAGES = {
   route_disconnected: 'No mapped road joins these places.',
   route_too_long: 'That is too far for one route.',
   route_shift_required: 'Start your shift to get a route for your truck.',
-  route_too_few_stops: 'Add stops at two or more places to work out the distance.',
+  route_too_few_stops: 'Add a stop away from the depot to work out the distance.',
+  route_depot_missing:
+    'No depot is set. An admin can set it in Admin, under Operator settings. Or type the kilometres.',
   route_stop_not_located: 'A stop has no map position. Add one, then try again.',
-  route_stale: 'The stops or vehicles have just changed. Try again.',
+  route_stale: 'The depot, stops or vehicles have just changed. Try again.',
   route_vehicles_changed: 'The office does not have your vehicle change yet. Try again shortly.',
 };

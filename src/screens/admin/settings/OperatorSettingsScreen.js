@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { AddressFields } from '../../../components/AddressFields';
 import {
   Banner,
   Button,
@@ -9,8 +10,17 @@ import {
   Header,
   QueryState,
   Screen,
+  Section,
+  Text,
 } from '../../../components/ui';
 import { useDevice } from '../../../context/DeviceContext';
+import {
+  findCoordinatesError,
+  parseCoordinates,
+  toCoordinatesText,
+} from '../../../domain/coordinates';
+import { isPositionStale } from '../../../domain/planningForms';
+import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/stopForms';
 import { useNow } from '../../../hooks/useClock';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -18,15 +28,54 @@ import { useOperator, useUpdateOperator } from '../../../hooks/useOperator';
 import { formatTime } from '../../../utils/format';
 import { listTimeZoneOptions } from '../../../utils/timeZones';
 
-const settingsSchema = z.object({
-  name: z.string().trim().min(1, 'Enter the business name'),
-  timezone: z.string(),
-  officePhone: z
-    .string()
-    .trim()
-    .regex(/^(\+?([ ()-]*\d){6,})?$/, 'Enter a phone number, such as 02 5550 0142')
-    .transform((phoneNumber) => phoneNumber || null),
-});
+function findDepotError(values) {
+  if (!values.coordinates) {
+    return values.address ? 'Find this address, or paste its coordinates' : null;
+  }
+  if (isPositionStale(values)) return 'Update, keep or clear these coordinates';
+  return findCoordinatesError(values.coordinates);
+}
+
+const settingsSchema = z
+  .object({
+    name: z.string().trim().min(1, 'Enter the business name'),
+    timezone: z.string(),
+    officePhone: z
+      .string()
+      .trim()
+      .regex(/^(\+?([ ()-]*\d){6,})?$/, 'Enter a phone number, such as 02 5550 0142')
+      .transform((phoneNumber) => phoneNumber || null),
+    address: z.string().trim().max(MAX_SHORT_TEXT_LENGTH, 'Keep it under 200 characters'),
+    coordinates: z.string().trim(),
+    locatedAddress: z.string(),
+  })
+  .superRefine((values, context) => {
+    const message = findDepotError(values);
+    if (message) context.addIssue({ code: 'custom', path: ['coordinates'], message });
+  });
+
+function toFormValues({ name, timezone, officePhone, depotAddress, depotLat, depotLng }) {
+  return {
+    name,
+    timezone,
+    officePhone: officePhone ?? '',
+    address: depotAddress ?? '',
+    coordinates: toCoordinatesText({ lat: depotLat, lng: depotLng }),
+    locatedAddress: depotAddress ?? '',
+  };
+}
+
+function toSettings({ name, timezone, officePhone, address, coordinates }) {
+  const position = parseCoordinates(coordinates);
+  return {
+    name,
+    timezone,
+    officePhone,
+    depotAddress: address || null,
+    depotLat: position?.lat ?? null,
+    depotLng: position?.lng ?? null,
+  };
+}
 
 function SettingsForm({ operator, header, onSaved }) {
   const { toast } = useDevice();
@@ -34,14 +83,14 @@ function SettingsForm({ operator, header, onSaved }) {
   const updateOperator = useUpdateOperator();
   const form = useForm({
     resolver: zodResolver(settingsSchema),
-    values: { ...operator, officePhone: operator.officePhone ?? '' },
+    values: toFormValues(operator),
     resetOptions: { keepDirtyValues: true },
   });
   const { control, formState } = form;
   const timeZone = useWatch({ control, name: 'timezone' });
   const markSaved = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
-  const { submit, errorMessage } = useFormSubmit(form, async (settings) => {
-    await updateOperator(settings);
+  const { submit, errorMessage } = useFormSubmit(form, async (values) => {
+    await updateOperator(toSettings(values));
     toast.show('Settings saved');
     markSaved();
     onSaved();
@@ -79,6 +128,14 @@ function SettingsForm({ operator, header, onSaved }) {
           message="This moves the day for pre-trips and work diaries, for every driver without a base time zone of their own."
         />
       )}
+      <Section title="Depot">
+        <Text color="secondary">A run-sheet’s planned distance starts and ends here.</Text>
+        <AddressFields
+          form={form}
+          isOptional
+          coordinatesHint="Paste them from a maps app to mark the truck gate."
+        />
+      </Section>
     </Screen>
   );
 }

@@ -48,3 +48,24 @@ test('keeps the input when there is no signal', async () => {
   expect(await screen.findByText(/^No signal/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Western Freight');
 });
+
+test('saves a depot at pasted coordinates', async () => {
+  const { api } = await renderSettings();
+
+  await fill('Address (optional)', 'Eastern Creek');
+  await fill('Coordinates', '-33.8087, 150.8425');
+  await press('Save settings');
+
+  expect(api.listRequests('PUT /operator')).toMatchObject([
+    { body: { depotAddress: 'Eastern Creek', depotLat: -33.8087, depotLng: 150.8425 } },
+  ]);
+});
+
+test('refuses a depot address that has no position', async () => {
+  await renderSettings();
+
+  await fill('Address (optional)', 'Eastern Creek');
+  await press('Save settings');
+
+  expect(await screen.findByText(/or paste its coordinates/)).toBeOnTheScreen();
+});

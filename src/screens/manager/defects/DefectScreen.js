@@ -23,6 +23,7 @@ import { DefectEventRow } from './DefectEventRow';
 import { getDefectTitle } from './defectLabels';
 import { DefectStatusBanner } from './DefectStatusBanner';
 import { EvidenceCard } from './EvidenceCard';
+import { RepairProposalCard } from './RepairProposalCard';
 import { SignOffSteps } from './SignOffSteps';
 
 function getDecisionParams(defect) {
@@ -73,10 +74,11 @@ function OtherMajorDefects({ defects }) {
 }
 
 function DefectDetails({ defect }) {
-  const { affectedShifts, events, otherMajorDefects } = defect;
+  const { affectedShifts, events, otherMajorDefects, repairProposal } = defect;
   return (
     <>
       <DefectStatusBanner defect={defect} />
+      {repairProposal ? <RepairProposalCard proposal={repairProposal} /> : null}
       <EvidenceCard defect={defect} />
       <Section title="Sign-off" isCompact>
         <SignOffSteps defect={defect} />
@@ -123,7 +125,12 @@ export function DefectScreen({ navigation, route }) {
           <Button
             label="Record repair"
             icon="wrench-outline"
-            onPress={() => navigation.navigate('RecordRepair', getDecisionParams(defect))}
+            onPress={() =>
+              navigation.navigate('RecordRepair', {
+                ...getDecisionParams(defect),
+                proposal: defect.repairProposal,
+              })
+            }
           />
         ) : null
       }

@@ -9,6 +9,13 @@ import { drawSignature, fill, press } from '../../../../dev/testing/renderApp';
 import { renderAlertSubject } from '../../../../dev/testing/renderManagerToday';
 
 const REPAIR_ROUTE = 'POST /defects/{id}/repair';
+const PROPOSAL = {
+  sourceName: 'Fleetbase',
+  repairer: 'Eastern Creek Diesel',
+  work: 'Replaced the air line',
+  cost: '385.00',
+  proposedAt: '2027-03-01T05:50:00+11:00',
+};
 const MINOR = { severity: 'minor', outOfServiceSince: null };
 
 function renderDefect(defect = buildDefect()) {
@@ -42,6 +49,23 @@ test('records a signed repair', async () => {
   expect(api.listRequests(REPAIR_ROUTE)).toMatchObject([
     { body: { repairer: 'Workshop', work: 'New hose', cost: '1240.50', seenReportCount: 1 } },
   ]);
+});
+
+test('shows the repair that a maintenance system proposes', async () => {
+  await renderDefect(buildDefect({ repairProposal: PROPOSAL }));
+
+  expect(await screen.findByText('Fleetbase says it is fixed')).toBeOnTheScreen();
+});
+
+test('signs a proposed repair without retyping it', async () => {
+  const { api } = await renderDefect(buildDefect({ repairProposal: PROPOSAL }));
+  await press('Record repair');
+  await drawSignature();
+
+  await press('Sign off repair');
+
+  const { repairer, work, cost } = PROPOSAL;
+  expect(api.listRequests(REPAIR_ROUTE)).toMatchObject([{ body: { repairer, work, cost } }]);
 });
 
 test('needs a signature on a repair', async () => {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { FormTextField } from '../../../components/ui';
+import { Banner, FormTextField } from '../../../components/ui';
 import {
   buildNoteSchema,
   buildOptionalSchema,
@@ -20,14 +20,23 @@ const repairSchema = z.object({
   signature: signatureSchema,
 });
 
-export function RecordRepairScreen() {
+export function RecordRepairScreen({ route }) {
+  const { proposal } = route.params;
   const form = useForm({
     resolver: zodResolver(repairSchema),
-    defaultValues: { repairer: '', work: '', cost: '', signature: null },
+    defaultValues: {
+      repairer: proposal?.repairer ?? '',
+      work: proposal?.work ?? '',
+      cost: proposal?.cost ?? '',
+      signature: null,
+    },
   });
 
   return (
     <DecisionForm decision="repair" title="Record repair" submitLabel="Sign off repair" form={form}>
+      {proposal ? (
+        <Banner message={`Filled in from ${proposal.sourceName}. Check it before you sign.`} />
+      ) : null}
       <FormTextField
         control={form.control}
         name="repairer"

@@ -67,8 +67,7 @@ export function PlannedDistanceSheet({ runSheet, onClose }) {
             onPress={calculateFromRoute}
           />
           <Text variant="meta" color="secondary">
-            The route runs from the first stop to the last. To count the trip from and to the depot,
-            add it as a stop.
+            The route runs from the depot through the stops in order, and back to the depot.
           </Text>
         </>
       ) : null}

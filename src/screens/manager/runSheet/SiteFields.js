@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { AddressFields } from '../../../components/AddressFields';
 import { FormTextField, ListCard, ListRow, SwitchRow } from '../../../components/ui';
 import { toSiteValues } from '../../../domain/planningForms';
-import { AddressFields } from './AddressFields';
 import { SitePicker } from './SitePicker';
 
 export function SiteFields({ form }) {
@@ -32,7 +32,10 @@ export function SiteFields({ form }) {
         label="Customer or site"
         autoCapitalize="words"
       />
-      <AddressFields form={form} />
+      <AddressFields
+        form={form}
+        coordinatesHint="For navigation. Paste them from a maps app to mark the truck gate."
+      />
       {isPickerOpen ? (
         <SitePicker onSelect={selectSite} onClose={() => setIsPickerOpen(false)} />
       ) : null}

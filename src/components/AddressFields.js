@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Banner, Button, FormTextField } from '../../../components/ui';
-import { toCoordinatesText } from '../../../domain/coordinates';
-import { isPositionStale } from '../../../domain/planningForms';
-import { useAddressLookup } from '../../../hooks/useAddressLookup';
+import { toCoordinatesText } from '../domain/coordinates';
+import { isPositionStale } from '../domain/planningForms';
+import { useAddressLookup } from '../hooks/useAddressLookup';
+import { Banner, Button, FormTextField } from './ui';
 
 const LOOKUP_FAILURE_MESSAGES = {
   not_found: 'No match in Australia. Add the suburb and state, or paste the coordinates.',
@@ -14,7 +14,7 @@ const LOOKUP_FAILURE_MESSAGES = {
 };
 
 /** The address and its coordinates. locatedAddress is the address that the coordinates belong to. */
-export function AddressFields({ form }) {
+export function AddressFields({ form, coordinatesHint, isOptional = false }) {
   const { control, getValues, setValue, trigger } = form;
   const { locateAddress, requestPermission } = useAddressLookup();
   const [lookup, setLookup] = useState(null);
@@ -53,7 +53,7 @@ export function AddressFields({ form }) {
       <FormTextField
         control={control}
         name="address"
-        label="Address"
+        label={isOptional ? 'Address (optional)' : 'Address'}
         placeholder="Street, suburb and state"
         autoCapitalize="words"
         onBlur={handleAddressBlur}
@@ -71,6 +71,7 @@ export function AddressFields({ form }) {
           icon="map-search-outline"
           variant="secondary"
           size="small"
+          isDisabled={isOptional && !address.trim()}
           onPress={findAddress}
         />
       ) : null}
@@ -90,7 +91,7 @@ export function AddressFields({ form }) {
         name="coordinates"
         label="Coordinates"
         placeholder="Latitude, longitude"
-        hint="For navigation. Paste them from a maps app to mark the truck gate."
+        hint={coordinatesHint}
         autoCapitalize="none"
         autoCorrect={false}
         onChangeText={setCoordinates}
