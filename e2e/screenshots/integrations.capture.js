@@ -1,0 +1,111 @@
+const { capture, test } = require('./capture');
+
+const INTEGRATION = {
+  isEnabled: true,
+  url: null,
+  hasSecret: false,
+  keySuffix: null,
+  lastSuccessAt: null,
+  lastErrorAt: null,
+  lastErrorCode: null,
+  lastErrorDetail: null,
+  pendingEventCount: 0,
+};
+// The demo fleet is shared, so these states and the issued key come from intercepted responses.
+const INTEGRATIONS = [
+  {
+    ...INTEGRATION,
+    id: 'fleetbase',
+    kind: 'fleetbase',
+    name: 'Fleetbase',
+    scopes: ['operations', 'maintenance'],
+    url: 'https://fleetbase.example.com/',
+    hasSecret: true,
+    lastSuccessAt: '2027-03-01T10:42:00+11:00',
+    lastErrorAt: '2027-03-01T11:18:00+11:00',
+    lastErrorCode: 'remote_timeout',
+    pendingEventCount: 3,
+  },
+  {
+    ...INTEGRATION,
+    id: 'traccar',
+    kind: 'traccar',
+    name: 'Truck trackers',
+    scopes: ['telematics', 'cameras'],
+    keySuffix: '7Qx2',
+    lastSuccessAt: '2027-03-01T11:18:00+11:00',
+  },
+  { ...INTEGRATION, id: 'api', kind: 'api', name: 'Workshop system', scopes: ['maintenance'] },
+];
+const ISSUED_KEY = { apiKey: 'hbk_exampleOnly0aK4mWz8RtYp2LcV6nHs1DgJ5uEb9Mf3' };
+const REPAIR_PROPOSAL = {
+  sourceName: 'Fleetbase',
+  repairer: 'Eastern Creek Diesel',
+  work: 'Replaced the brake hose and tested for leaks',
+  cost: '385.00',
+  proposedAt: '2027-03-01T10:42:00+11:00',
+};
+
+async function openAdminRow(phone, rowName) {
+  await phone.openTab('More');
+  await phone.tap(/^\W*Admin/);
+  await phone.tap(rowName);
+}
+
+test('integrations', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('admin');
+  await phone.page.route('**/integrations', (route) =>
+    route.fulfill({ json: { items: INTEGRATIONS } }),
+  );
+  await phone.page.route('**/integrations/*/key', (route) => route.fulfill({ json: ISSUED_KEY }));
+  await openAdminRow(phone, /Integrations/);
+  await capture(phone, 'admin-integrations', 'Truck trackers');
+
+  await phone.tap(/3 events waiting/);
+  await capture(phone, 'admin-integration-error', 'Last error');
+  await phone.tap('Edit');
+  await capture(phone, 'admin-integration-edit', 'Fleetbase address');
+  await phone.tap('Back');
+  await phone.tap('Back');
+
+  await phone.tap(/Truck trackers/);
+  await capture(phone, 'admin-integration-traccar', 'Key ending in');
+  await phone.tap('Check for calls');
+  await capture(phone, 'admin-integration-last-call', 'Haulbook never calls');
+  await phone.tap('OK');
+  await phone.tap('Replace');
+  await phone.tap('Replace key');
+  await capture(phone, 'admin-integration-key', 'New API key');
+  await phone.tap('I have copied it');
+  await phone.tap('Back');
+
+  await phone.tap('Add Haulbook API');
+  await capture(phone, 'admin-integration-add', 'What it can do');
+});
+
+test('no integrations', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('admin');
+  await phone.page.route('**/integrations', (route) => route.fulfill({ json: { items: [] } }));
+  await openAdminRow(phone, /Integrations/);
+  await capture(phone, 'admin-integrations-empty', 'Nothing connected yet');
+});
+
+test('the depot', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('admin');
+  await openAdminRow(phone, /Operator settings/);
+  await phone.getText('mark the truck gate').scrollIntoViewIfNeeded();
+  await capture(phone, 'admin-depot', 'Coordinates');
+});
+
+test('a proposed repair', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await phone.page.route('**/defects/*', async (route) => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), repairProposal: REPAIR_PROPOSAL };
+    await route.fulfill({ response, json });
+  });
+  await phone.tap('Review: XK90PS out of service');
+  await capture(phone, 'manager-defect-proposal', 'says it is fixed');
+  await phone.tap('Record repair');
+  await capture(phone, 'manager-record-proposed-repair', 'Filled in from');
+});
