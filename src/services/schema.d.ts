@@ -1234,7 +1234,7 @@ export interface paths {
         put?: never;
         /**
          * Route Run Sheet
-         * @description Route through the stops in order, and store the distance as plannedKm.
+         * @description Route from the depot through the stops and back, and store the distance as plannedKm.
          */
         post: operations["route_run_sheet"];
         delete?: never;
@@ -2609,6 +2609,7 @@ export interface components {
             otherMajorDefects: components["schemas"]["KnownDefect"][];
             /** Affectedshifts */
             affectedShifts: components["schemas"]["AffectedShift"][];
+            repairProposal: components["schemas"]["RepairProposal"] | null;
         };
         /** DefectEntry */
         DefectEntry: {
@@ -4016,9 +4017,21 @@ export interface components {
             timezone: string;
             /** Officephone */
             officePhone: string | null;
+            /** Depotaddress */
+            depotAddress: string | null;
+            /** Depotlat */
+            depotLat: number | null;
+            /** Depotlng */
+            depotLng: number | null;
         };
         /** OperatorUpdate */
         OperatorUpdate: {
+            /** Depotaddress */
+            depotAddress?: string | null;
+            /** Depotlat */
+            depotLat?: number | null;
+            /** Depotlng */
+            depotLng?: number | null;
             /** Name */
             name: string;
             /** Timezone */
@@ -4926,6 +4939,25 @@ export interface components {
             severity: components["schemas"]["DefectSeverity"];
             /** Repairminutes */
             repairMinutes: number;
+        };
+        /**
+         * RepairProposal
+         * @description A repair that a maintenance system reported, which no manager has signed.
+         */
+        RepairProposal: {
+            /** Sourcename */
+            sourceName: string;
+            /** Repairer */
+            repairer: string;
+            /** Work */
+            work: string;
+            /** Cost */
+            cost: number | string | null;
+            /**
+             * Proposedat
+             * Format: date-time
+             */
+            proposedAt: string;
         };
         /** RepairReview */
         RepairReview: {
