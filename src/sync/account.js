@@ -1,6 +1,8 @@
-import { hasSendableWork } from '../domain/outboxItem';
+import { hasSendableWork, isDelivered } from '../domain/outboxItem';
+import { getPhotoDirectory } from '../domain/photo';
 import { createClient } from '../services/client';
 import { syncItems } from '../services/sync';
+import { AppError } from '../utils/errors';
 import { createCredentials } from './credentials';
 import { createLocalStore } from './localStore';
 import { createLocalValues } from './localValues';
@@ -88,6 +90,26 @@ export async function openAccount({
     async checkIn() {
       await syncLoop.runNow();
       if (!hasSendableWork(outbox.getState().items)) await syncItems(client, []).catch(() => {});
+    },
+
+    /** Sends every record, photo and ping, and rejects if any remains only on this phone. */
+    async sendAll() {
+      await syncLoop.runNow();
+      const unsentCount = outbox.getState().items.filter((item) => !isDelivered(item)).length;
+      if (unsentCount > 0) {
+        throw new AppError('unsent_items_remain', `the outbox has ${unsentCount} unsent items`);
+      }
+      await pingQueue.sendAll();
+    },
+
+    /** Removes the user's tokens, records, drafts, offline copies, pings and photo files. */
+    async erase() {
+      await credentials.clear();
+      await localStore.erase();
+      const directory = getPhotoDirectory(userId);
+      for (const fileName of await photoFiles.listFileNames(directory)) {
+        await photoFiles.remove(`${directory}/${fileName}`);
+      }
     },
 
     /** Stores a write durably, then starts sending it without waiting for the network. */

@@ -1,7 +1,7 @@
 import { logOut, refreshSignIn } from '../services/auth';
 import { AppError } from '../utils/errors';
 
-const SIGN_IN_ENDED_CODES = ['session_expired', 'account_disabled'];
+const SIGN_IN_ENDED_CODES = ['session_expired', 'account_disabled', 'account_deleted'];
 
 /**
  * Holds one user's tokens in the keychain.
@@ -70,6 +70,7 @@ export function createCredentials({
   }
 
   return {
+    clear,
     refreshAccessToken,
 
     async getAccessToken() {

@@ -3,6 +3,7 @@ import { AppError } from '../utils/errors';
 /** Creates a JSON view of the AsyncStorage keys under prefix. */
 export function createLocalStore(storage, prefix) {
   const toStorageKey = (key) => `${prefix}/${key}`;
+  let isErased = false;
 
   async function listStorageKeys(keyPrefix) {
     const storageKeys = await storage.getAllKeys();
@@ -27,6 +28,7 @@ export function createLocalStore(storage, prefix) {
     },
 
     async write(key, value) {
+      if (isErased) return;
       try {
         await storage.setItem(toStorageKey(key), JSON.stringify(value));
       } catch (cause) {
@@ -37,5 +39,12 @@ export function createLocalStore(storage, prefix) {
     },
 
     remove: (key) => storage.removeItem(toStorageKey(key)),
+
+    /** Removes every key and ignores later writes, such as that of a request still in flight. */
+    async erase() {
+      isErased = true;
+      const storageKeys = await listStorageKeys('');
+      await Promise.all(storageKeys.map((storageKey) => storage.removeItem(storageKey)));
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { changePassword, confirmPasswordReset, getCurrentUser, logIn } from '../services/auth';
 import { createClient } from '../services/client';
+import { requestAccountDeletion } from '../services/erasure';
 import { createStore } from '../utils/store';
 import { openAccount } from './account';
 import { createClock } from './clock';
@@ -8,6 +9,7 @@ import { createLocalStore } from './localStore';
 import { createTracker } from './tracker';
 
 const SIGN_INS_KEY = 'sign-ins';
+const PENDING_ERASURE_KEY_PREFIX = 'pending-erasures/';
 
 /**
  * Creates the part of the app that works without React: who is signed in, and the sending of every
@@ -61,9 +63,26 @@ export function createRuntime(device) {
     await saveSignIns({ tokenHolderIds: tokenHolderIds.filter((id) => id !== userId) });
   }
 
-  async function handleSignInEnded(userId, code) {
+  async function endSignIn(userId, code) {
     if (isSignedIn(userId)) await clearSignedInUser(code);
     await releaseAccount(userId);
+  }
+
+  /** Removes a deleted user's data. The stored key makes the next launch finish a partial run. */
+  async function eraseAccount(userId) {
+    const pendingKey = PENDING_ERASURE_KEY_PREFIX + userId;
+    // A full disk must not prevent the erasure.
+    await localStore.write(pendingKey, true).catch(console.warn);
+    const account = await getAccount(userId);
+    await endSignIn(userId, 'account_deleted').catch(console.warn);
+    await account.erase();
+    await localStore.remove(pendingKey);
+  }
+
+  async function resumeErasures() {
+    for (const [userId] of await localStore.readEntries(PENDING_ERASURE_KEY_PREFIX)) {
+      await eraseAccount(userId);
+    }
   }
 
   async function handleOutboxEmpty(userId) {
@@ -85,7 +104,8 @@ export function createRuntime(device) {
         connection,
         publicClient,
         onUserRefreshed: updateUser,
-        onSignInEnded: (code) => handleSignInEnded(userId, code),
+        onSignInEnded: (code) =>
+ code === 'account_deleted' ? eraseAccount(userId) : endSignIn(userId, code),
         onOutboxEmpty: () => handleOutboxEmpty(userId),
       });
       accountsByUserId.set(userId, account);
@@ -130,6 +150,7 @@ export function createRuntime(device) {
       connection.recordLinkState(isConnected);
       if (isConnected) syncNow();
     });
+    resumeErasures().catch(console.warn);
     reloadUser();
     syncNow();
   }
@@ -181,6 +202,14 @@ export function createRuntime(device) {
     async changePassword(change) {
       updateUser(await changePassword(store.getState().account.client, change));
       store.setState({ oneTimePassword: null });
+    },
+
+    /** Sends what is unsent, requests the deletion, then erases the user's data on this phone. */
+    async deleteAccount({ currentPassword }) {
+      const { account } = store.getState();
+      await account.sendAll();
+      await requestAccountDeletion(account.client, { currentPassword });
+      await eraseAccount(account.userId);
     },
 
     async signOut() {

@@ -100,13 +100,17 @@ def revoke_user_sign_ins(
     queue_access_check(transaction, user)
 
 
-def change_password(transaction: Transaction, sign_in: SignIn, change: PasswordChange) -> None:
-    user = sign_in.user
+def verify_current_password(transaction: Transaction, user: User, password: str) -> None:
     limiter = transaction.resources.rate_limiter
     limiter.check_limit(FAILURES_PER_ACCOUNT, "password", str(user.id))
-    if not verify_password(change.current_password, user.password_hash):
+    if not verify_password(password, user.password_hash):
         limiter.record_attempt(FAILURES_PER_ACCOUNT, "password", str(user.id))
         raise InvalidInputError("wrong_current_password", "currentPassword is incorrect")
+
+
+def change_password(transaction: Transaction, sign_in: SignIn, change: PasswordChange) -> None:
+    user = sign_in.user
+    verify_current_password(transaction, user, change.current_password)
     if change.new_password == change.current_password:
         raise InvalidInputError("password_unchanged", "newPassword equals currentPassword")
 
@@ -155,6 +159,8 @@ def require_role(user: User, roles: frozenset[Role]) -> None:
 
 
 def _require_active(user: User) -> None:
+    if user.deleted_at:
+        raise UnauthorizedError("account_deleted", f"User {user.id} is deleted")
     if not user.active:
         raise ForbiddenError("account_disabled", "Account disabled – contact your operator")
 

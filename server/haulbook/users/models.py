@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint
+from sqlalchemy import CheckConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from haulbook.core.models import TenantModel, build_tenant_key
@@ -18,6 +18,7 @@ class UserStatus(StrEnum):
     ACTIVE = "active"
     INVITED = "invited"
     DEACTIVATED = "deactivated"
+    DELETED = "deleted"
 
 
 ALL_ROLES = frozenset(Role)
@@ -30,6 +31,12 @@ class User(TenantModel):
     __table_args__ = (
         build_tenant_key(),
         CheckConstraint("email = lower(email)", name="email_is_lower_case"),
+        CheckConstraint("deleted_at IS NULL OR NOT active", name="deleted_user_is_inactive"),
+        Index(
+            "ix_users_pending_erasure",
+            "deleted_at",
+            postgresql_where=text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+        ),
     )
     owner_column = "id"
 
@@ -46,6 +53,9 @@ class User(TenantModel):
     one_time_password_expires_at: Mapped[datetime | None]
     last_synced_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+    # A user with deleted_at and no erased_at is queued for erasure.
+    deleted_at: Mapped[datetime | None]
+    erased_at: Mapped[datetime | None]
 
     operator: Mapped[Operator] = relationship()
 
@@ -68,6 +78,8 @@ class User(TenantModel):
 
     @property
     def status(self) -> UserStatus:
+        if self.deleted_at:
+            return UserStatus.DELETED
         if not self.active:
             return UserStatus.DEACTIVATED
         return UserStatus.INVITED if self.must_change_password else UserStatus.ACTIVE

@@ -26,7 +26,8 @@ MAX_LISTED_SHIFTS = 3
 STATUS_FILTERS = {
     UserStatus.ACTIVE: User.active & User.one_time_password_expires_at.is_(None),
     UserStatus.INVITED: User.active & User.one_time_password_expires_at.is_not(None),
-    UserStatus.DEACTIVATED: ~User.active,
+    UserStatus.DEACTIVATED: ~User.active & User.deleted_at.is_(None),
+    UserStatus.DELETED: User.deleted_at.is_not(None),
 }
 
 
@@ -67,6 +68,7 @@ def build_user_detail(context: Context, user: User) -> UserDetail:
         time_zone=user.time_zone,
         last_synced_at=user.last_synced_at,
         created_at=user.created_at,
+        deleted_at=user.deleted_at,
         is_last_admin=is_last_admin(context, user),
         shifts=[
             UserShift(
@@ -89,7 +91,7 @@ def _build_summaries(context: Context, users: Sequence[User]) -> list[UserSummar
             role=user.role,
             status=user.status,
             name=user.name,
-            email=user.email,
+            email=None if user.deleted_at else user.email,
             invitation=_build_invitation(user, mail_by_user[user.id], now=context.now),
             mail_problem=get_mail_problem(mail_by_user[user.id], now=context.now),
         )

@@ -29,7 +29,7 @@ class UserSummary(Schema):
     role: Role
     status: UserStatus
     name: str
-    email: str
+    email: str | None = Field(description="Null for a deleted user.")
     invitation: Invitation | None
     mail_problem: MailProblem | None
 
@@ -53,6 +53,7 @@ class UserDetail(UserSummary):
     time_zone: str
     last_synced_at: datetime | None
     created_at: datetime
+    deleted_at: datetime | None = None
     is_last_admin: bool
     shifts: list[UserShift] = Field(description="The active shift, then the next planned ones.")
     shift_count: int = Field(description="All active and upcoming shifts, listed or not.")

@@ -97,13 +97,20 @@ def deactivate_user(context: Context, user_id: UUID) -> User:
     user = _lock_user(context, user_id)
     if not user.active:
         return user
-    _require_another_admin(context, user)
-    user.active = False
-    cancel_password_reset(context, user)
-    cancel_mail(context, user, MailKind.INVITATION)
+    _revoke_access(context, user)
     record_audit_entry(context, "user.deactivated", user)
-    queue_access_check(context, user)
-    _propagate_user_change(context, user)
+    return user
+
+
+def mark_user_deleted(context: Context, user_id: UUID) -> User:
+    """Deactivate the user permanently, which queues the erasure of their personal data."""
+    user = _lock_user(context, user_id)
+    # Only the driver can record the end of the shift in their diary.
+    if _has_active_shift(context, user):
+        raise ConflictError("deletion_during_shift", f"User {user.id} has an active shift")
+    _revoke_access(context, user)
+    user.deleted_at = context.now
+    record_audit_entry(context, "user.deleted", user)
     return user
 
 
@@ -134,6 +141,15 @@ def is_last_admin(context: Context, user: User) -> bool:
     return not context.session.scalar(select(other_admins.exists()))
 
 
+def _revoke_access(context: Context, user: User) -> None:
+    _require_another_admin(context, user)
+    user.active = False
+    cancel_password_reset(context, user)
+    cancel_mail(context, user, MailKind.INVITATION)
+    queue_access_check(context, user)
+    _propagate_user_change(context, user)
+
+
 def _require_another_admin(context: Context, user: User) -> None:
     if is_last_admin(context, user):
         raise ConflictError("last_admin", f"User {user.id} is the last active admin")
@@ -155,6 +171,8 @@ def _lock_user(context: Context, user_id: UUID) -> User:
     )
     user = get_visible(context, User, user_id)
     context.session.refresh(user, with_for_update={"key_share": True, "of": User})
+    if user.deleted_at:
+        raise ConflictError("user_deleted", f"User {user.id} is deleted and cannot be changed")
     return user
 
 

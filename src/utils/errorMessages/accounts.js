@@ -1,6 +1,11 @@
 export const ACCOUNTS_MESSAGES = {
   wrong_credentials: 'Wrong credentials',
   account_disabled: 'Account disabled – contact your operator',
+  account_deleted: 'Your account has been deleted, and its data removed from this phone.',
+  deletion_during_shift: 'You are on a shift. End it first, then delete your account.',
+  unsent_items_remain:
+    'Some records on this phone have not reached your operator, so nothing was deleted.',
+  user_deleted: 'This person has deleted their account, so it cannot be changed.',
   one_time_password_expired: 'That one-time password has expired. Ask your operator to resend it.',
   password_change_required: 'Choose a new password first.',
   session_expired: 'You have been signed out. Sign in again.',

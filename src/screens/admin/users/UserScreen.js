@@ -23,6 +23,7 @@ import { ROLE_LABELS } from '../../../utils/labels';
 import { getDayKey } from '../../../utils/time';
 import { formatTimeZoneCity } from '../../../utils/formatTimeZoneCity';
 import { DeactivationSheet } from './DeactivationSheet';
+import { DeletedUserDetails } from './DeletedUserDetails';
 import { DriverActivityCard } from './DriverActivityCard';
 import { InvitationCard } from './InvitationCard';
 import { RoleSheet } from './RoleSheet';
@@ -112,6 +113,7 @@ export function UserScreen({ navigation, route }) {
     });
   }
 
+  const isEditable = query.data && query.data.status !== 'deleted';
   const editButton = (
     <Button
       size="small"
@@ -125,7 +127,7 @@ export function UserScreen({ navigation, route }) {
   return (
     <Screen
       header={
-        <Header title="User" onBack={navigation.goBack} trailing={query.data && editButton} />
+        <Header title="User" onBack={navigation.goBack} trailing={isEditable ? editButton : null} />
       }
       footer={
         query.data?.status === 'deactivated' ? (
@@ -134,7 +136,7 @@ export function UserScreen({ navigation, route }) {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>{(user) => <UserDetails user={user} />}</QueryState>
+      <QueryState query={query}>{(user) => user.status === 'deleted' ? <DeletedUserDetails user={user} /> : <UserDetails user={user} />}</QueryState>
     </Screen>
   );
 }

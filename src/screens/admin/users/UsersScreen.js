@@ -31,6 +31,7 @@ const STATUS_FILTERS = [
   { value: 'active', label: 'Active' },
   { value: 'invited', label: 'Invited' },
   { value: 'deactivated', label: 'Deactivated' },
+  { value: 'deleted', label: 'Deleted' },
 ];
 
 function MailDelayBanner() {

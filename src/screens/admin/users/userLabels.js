@@ -11,6 +11,7 @@ const MAIL_PROBLEM_BADGES = {
 
 /** Returns the most urgent state of a user's login, or null when it simply works. */
 export function getUserBadge({ status, invitation, mailProblem }) {
+  if (status === 'deleted') return { label: 'Deleted', tone: 'neutral' };
   if (status === 'deactivated') return { label: 'Deactivated', tone: 'neutral' };
   if (mailProblem) return MAIL_PROBLEM_BADGES[mailProblem];
   return invitation ? INVITATION_BADGES[invitation.status] : null;

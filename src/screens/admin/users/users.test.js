@@ -153,3 +153,11 @@ test('offers no deactivation for the last admin', async () => {
   expect(await screen.findByText(/only active admin/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Deactivate$/ })).toBeNull();
 });
+
+test('offers no change to a deleted user', async () => {
+  await openUser({ status: 'deleted', email: null, deletedAt: toIsoString(NOW) });
+
+  await screen.findByText(/They deleted their account/);
+
+  expect(screen.queryByRole('button', { name: /Edit|Reactivate|Change role/ })).toBeNull();
+});

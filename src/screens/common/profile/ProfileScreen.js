@@ -80,6 +80,7 @@ export function ProfileScreen({ navigation }) {
             onPress={() => navigation.navigate('ChangePassword')}
           />
           <SignOutRow />
+<ListRow icon="account-remove-outline" tone="danger" title="Delete my account" onPress={() => navigation.navigate('DeleteAccount')} />
         </ListCard>
       </Section>
     </Screen>
