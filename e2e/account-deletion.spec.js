@@ -2,7 +2,10 @@ const { openAccountDeletion, submitAccountDeletion } = require('./support/deleti
 const { expect, test } = require('./support/fixtures');
 const steps = require('./support/inspectionSteps');
 
-test('deletion waits for an unsent inspection, keeps it and clears the phone', async ({ server, openPhone }) => {
+test('deletion waits for an unsent inspection, keeps it and clears the phone', async ({
+  server,
+  openPhone,
+}) => {
   const { users } = await server.createFleet({ shifts: [{ driver: 'mia' }] });
   const phone = await openPhone(users.mia);
   await expect(phone.getControl('Start pre-trip')).toBeVisible();

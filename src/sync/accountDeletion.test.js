@@ -1,5 +1,10 @@
 import { buildUser, buildWrite } from '../../dev/testing/builders';
-import { createTestPhone, flushPromises, launchRuntime, signInAs } from '../../dev/testing/testRuntime';
+import {
+  createTestPhone,
+  flushPromises,
+  launchRuntime,
+  signInAs,
+} from '../../dev/testing/testRuntime';
 import { getPhotoPath } from '../domain/photo';
 
 const mia = buildUser();
@@ -18,7 +23,11 @@ async function openPhone() {
 }
 
 async function listStoredKeys({ photoFiles, secureStore, storage }, user) {
-  const keys = [...(await storage.getAllKeys()), ...(await secureStore.getAllKeys()), ...photoFiles.paths];
+  const keys = [
+    ...(await storage.getAllKeys()),
+    ...(await secureStore.getAllKeys()),
+    ...photoFiles.paths,
+  ];
   return keys.filter((key) => key.includes(user.id));
 }
 
@@ -62,7 +71,9 @@ test('requests no deletion while an item cannot be sent', async () => {
   api.refuse('POST /sync', 503, 'service_unavailable');
   await account.submit(buildWrite());
 
-  await expect(runtime.deleteAccount(DELETION)).rejects.toMatchObject({ code: 'unsent_items_remain' });
+  await expect(runtime.deleteAccount(DELETION)).rejects.toMatchObject({
+    code: 'unsent_items_remain',
+  });
 
   expect(api.listRequests('POST /me/deletion')).toEqual([]);
 });

@@ -105,7 +105,7 @@ export function createRuntime(device) {
         publicClient,
         onUserRefreshed: updateUser,
         onSignInEnded: (code) =>
- code === 'account_deleted' ? eraseAccount(userId) : endSignIn(userId, code),
+          code === 'account_deleted' ? eraseAccount(userId) : endSignIn(userId, code),
         onOutboxEmpty: () => handleOutboxEmpty(userId),
       });
       accountsByUserId.set(userId, account);

@@ -1,7 +1,6 @@
+from haulbook.users.models import Role
 from tests.access.matrix import SIGNED_IN, Route
 from tests.builders.fleet import PASSWORD
-from tests.builders.users import log_in
-from haulbook.users.models import Role
 
 
 def build_deletion(scene):

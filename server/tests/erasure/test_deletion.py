@@ -3,12 +3,11 @@ import pytest
 from haulbook.users.models import User
 from tests.builders.api import get_error, get_json, list_alerts
 from tests.builders.diary import change_activity, get_diary
-from tests.builders.mail import request_reset_code
 from tests.builders.retention import count_rows, delete_and_erase, request_deletion
 from tests.builders.shifts import close_shift, plan_shift, sign_pre_trips, start_shift
 from tests.builders.time import format_time
 from tests.builders.tracking import build_ping, send_pings
-from tests.builders.users import build_user_details, get_user, invite_user, log_in
+from tests.builders.users import get_user, invite_user, log_in
 
 
 def test_wrong_password_deletes_nothing(driver_client):

@@ -7,7 +7,7 @@ from haulbook.auth.service import revoke_user_sign_ins
 from haulbook.core.models import RECORD_RETENTION
 from haulbook.pay.models import PAY_RETENTION
 from haulbook.retention.tasks import delete_expired_records
-from tests.builders.api import get_json, post_json
+from tests.builders.api import get_json
 from tests.builders.defects import repair_defect, report_defect
 from tests.builders.diary import build_entry, change_activity, correct_diary
 from tests.builders.evidence import build_export

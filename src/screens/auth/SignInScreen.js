@@ -49,7 +49,12 @@ export function SignInScreen({ navigation }) {
         returnKeyType="go"
         onSubmitEditing={submit}
       />
-      {error ? <Banner tone={error.code === 'account_deleted' ? 'success' : 'danger'} message={getErrorMessage(error)} /> : null}
+      {error ? (
+        <Banner
+          tone={error.code === 'account_deleted' ? 'success' : 'danger'}
+          message={getErrorMessage(error)}
+        />
+      ) : null}
       <Button label="Sign in" isLoading={formState.isSubmitting} onPress={submit} />
       <Button
         variant="text"

@@ -136,7 +136,15 @@ export function UserScreen({ navigation, route }) {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>{(user) => user.status === 'deleted' ? <DeletedUserDetails user={user} /> : <UserDetails user={user} />}</QueryState>
+      <QueryState query={query}>
+        {(user) =>
+          user.status === 'deleted' ? (
+            <DeletedUserDetails user={user} />
+          ) : (
+            <UserDetails user={user} />
+          )
+        }
+      </QueryState>
     </Screen>
   );
 }

@@ -21,9 +21,24 @@ function ErasedDataSection() {
   return (
     <Section title="Erased now" isCompact>
       <ListCard>
-        <ListRow icon="key-outline" tone="danger" title="Login and contact details" subtitle="Password, e-mail and phone number" />
-        <ListRow icon="map-marker-off-outline" tone="danger" title="Location history" subtitle="Your tracking on the Live Map" />
-        <ListRow icon="cellphone-remove" tone="danger" title="Your data on this phone" subtitle="Records, drafts, photos and routes" />
+        <ListRow
+          icon="key-outline"
+          tone="danger"
+          title="Login and contact details"
+          subtitle="Password, e-mail and phone number"
+        />
+        <ListRow
+          icon="map-marker-off-outline"
+          tone="danger"
+          title="Location history"
+          subtitle="Your tracking on the Live Map"
+        />
+        <ListRow
+          icon="cellphone-remove"
+          tone="danger"
+          title="Your data on this phone"
+          subtitle="Records, drafts, photos and routes"
+        />
       </ListCard>
     </Section>
   );
@@ -39,7 +54,12 @@ function RetainedDataSection({ operatorName }) {
           subtitle="Diaries, inspections, rosters, PODs and reports"
           trailing={<Pill label="3 years" tone="primary" />}
         />
-        <ListRow icon="cash-multiple" title="Pay records" subtitle="Hours, rates and approvals" trailing={<Pill label="7 years" tone="primary" />} />
+        <ListRow
+          icon="cash-multiple"
+          title="Pay records"
+          subtitle="Hours, rates and approvals"
+          trailing={<Pill label="7 years" tone="primary" />}
+        />
       </ListCard>
       <Text variant="meta" color="secondary">
         {operatorName} keeps these with your name, licence number, signatures and where they were
@@ -56,7 +76,9 @@ function UnsentRecordsBanner({ onReview }) {
     failedCount > 0
       ? `${formatCount(failedCount, 'record')} could not be sent. Retry or discard before you delete.`
       : `${formatCount(unsentItems.length, 'unsent record')} will be sent first.`;
-  return <Banner tone="warning" message={message} action={{ label: 'Review', onPress: onReview }} />;
+  return (
+    <Banner tone="warning" message={message} action={{ label: 'Review', onPress: onReview }} />
+  );
 }
 
 export function DeleteAccountScreen({ navigation }) {
@@ -79,12 +101,21 @@ export function DeleteAccountScreen({ navigation }) {
       footer={
         <>
           {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-          <Button variant="danger" label="Delete account" isLoading={form.formState.isSubmitting} onPress={submit} />
+          <Button
+            variant="danger"
+            label="Delete account"
+            isLoading={form.formState.isSubmitting}
+            onPress={submit}
+          />
         </>
       }
     >
       {isOnline ? null : (
-        <Banner tone="warning" icon="wifi-off" message="You need a signal to delete your account." />
+        <Banner
+          tone="warning"
+          icon="wifi-off"
+          message="You need a signal to delete your account."
+        />
       )}
       <UnsentRecordsBanner onReview={() => navigation.navigate('Outbox')} />
       <ErasedDataSection />

@@ -80,7 +80,12 @@ export function ProfileScreen({ navigation }) {
             onPress={() => navigation.navigate('ChangePassword')}
           />
           <SignOutRow />
-<ListRow icon="account-remove-outline" tone="danger" title="Delete my account" onPress={() => navigation.navigate('DeleteAccount')} />
+          <ListRow
+            icon="account-remove-outline"
+            tone="danger"
+            title="Delete my account"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </ListCard>
       </Section>
     </Screen>
