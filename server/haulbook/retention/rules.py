@@ -26,6 +26,7 @@ from haulbook.runsheets.models import RunSheet, Stop
 from haulbook.service_records.models import ServiceRecord
 from haulbook.shifts.models import Shift, VehicleUse
 from haulbook.sync.models import Receipt, RejectedItem
+from haulbook.telematics.models import CameraEvent
 from haulbook.uploads.models import Photo
 from haulbook.uploads.schemas import PhotoSize
 from haulbook.uploads.service import get_storage_key
@@ -45,11 +46,11 @@ class RetentionRule:
     list_storage_keys: Callable[[Any], list[str]] | None = None
 
 
-def _select_stop_ids(shift_ids: Sequence[UUID]) -> Select[tuple[UUID]]:
+def _select_stop_ids(shift_ids: Sequence[UUID]) -> Select[UUID]:
     return select(Stop.id).where(Stop.run_sheet_id.in_(shift_ids))
 
 
-def _select_version_ids(root_ids: Sequence[UUID]) -> Select[tuple[UUID]]:
+def _select_version_ids(root_ids: Sequence[UUID]) -> Select[UUID]:
     return select(DiaryEntry.id).where(DiaryEntry.root_id.in_(root_ids))
 
 
@@ -83,6 +84,7 @@ RETENTION_RULES = [
     RetentionRule(DiaryConfirmation, lambda now: DiaryConfirmation.retain_until <= now),
     RetentionRule(FatigueBreach, lambda now: FatigueBreach.period_end <= now - RECORD_RETENTION),
     RetentionRule(Report, lambda now: Report.retain_until <= now),
+    RetentionRule(CameraEvent, lambda now: CameraEvent.retain_until <= now),
     RetentionRule(ServiceRecord, lambda now: ServiceRecord.recorded_at <= now - RECORD_RETENTION),
     RetentionRule(Receipt, lambda now: Receipt.applied_at <= now - RECORD_RETENTION),
     RetentionRule(RejectedItem, lambda now: RejectedItem.rejected_at <= now - RECORD_RETENTION),
@@ -110,6 +112,9 @@ EXEMPT_TABLES = {
     "allocations": "Deleted with its shift by ON DELETE CASCADE.",
     "checklists": "Configuration without personal data.",
     "fatigue_statuses": "Deleted with its driver by ON DELETE CASCADE.",
+    "fleetbase_stop_links": "External ids only. Deleted with its integration by ON DELETE CASCADE.",
+    "fleetbase_throttles": "Deleted with its integration by ON DELETE CASCADE.",
+    "fleetbase_work_order_links": "Deleted with its defect by ON DELETE CASCADE.",
     "integrations": "Configuration that an admin deletes.",
     "operators": "The tenant itself.",
     "password_resets": "Deleted when used or replaced, and by erase_deleted_users.",
