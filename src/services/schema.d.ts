@@ -518,6 +518,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/me/deletion": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Request Deletion
+         * @description Deactivates the caller permanently and queues the erasure of their personal data.
+         */
+        post: operations["request_deletion"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/evidence-exports": {
         parameters: {
             query?: never;
@@ -2793,6 +2813,11 @@ export interface components {
             /** Note */
             note: string;
             signature?: components["schemas"]["Signature"] | null;
+        };
+        /** DeletionRequest */
+        DeletionRequest: {
+            /** Currentpassword */
+            currentPassword: string;
         };
         /** DeliveryProof */
         DeliveryProof: {
@@ -6345,8 +6370,11 @@ export interface components {
             status: components["schemas"]["UserStatus"];
             /** Name */
             name: string;
-            /** Email */
-            email: string;
+            /**
+             * Email
+             * @description Null for a deleted user.
+             */
+            email: string | null;
             invitation: components["schemas"]["Invitation"] | null;
             mailProblem: components["schemas"]["MailProblem"] | null;
             /** Phone */
@@ -6366,6 +6394,8 @@ export interface components {
              * Format: date-time
              */
             createdAt: string;
+            /** Deletedat */
+            deletedAt?: string | null;
             /** Islastadmin */
             isLastAdmin: boolean;
             /**
@@ -6406,7 +6436,7 @@ export interface components {
          * UserStatus
          * @enum {string}
          */
-        UserStatus: "active" | "invited" | "deactivated";
+        UserStatus: "active" | "invited" | "deactivated" | "deleted";
         /** UserSummary */
         UserSummary: {
             /**
@@ -6418,8 +6448,11 @@ export interface components {
             status: components["schemas"]["UserStatus"];
             /** Name */
             name: string;
-            /** Email */
-            email: string;
+            /**
+             * Email
+             * @description Null for a deleted user.
+             */
+            email: string | null;
             invitation: components["schemas"]["Invitation"] | null;
             mailProblem: components["schemas"]["MailProblem"] | null;
         };
@@ -8389,6 +8422,55 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["DriverShifts"];
                 };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    request_deletion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DeletionRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Invalid input */
             422: {
