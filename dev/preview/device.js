@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { backgroundLocation } from './backgroundLocation';
 import { camera } from './camera';
 import { DateTimePicker } from './DateTimePicker';
+import { documentPicker } from './documentPicker';
 import { documents } from './documents';
 import { fileSharing } from './fileSharing';
 import { FleetMap } from './FleetMap';
@@ -24,6 +25,7 @@ export function createPreviewDevice({ apiUrl }) {
     backgroundLocation,
     camera,
     DateTimePicker,
+    documentPicker,
     documents,
     FleetMap,
     geocoder,

@@ -88,6 +88,9 @@ export function createTestDevice(api = {}) {
       recoverPhoto: jest.fn(async () => null),
     },
     DateTimePicker: jest.fn(() => null),
+    documentPicker: {
+      pickCsvFile: jest.fn(async () => ({ name: 'Fleet.csv', byteCount: 120, filePart: 'csv' })),
+    },
     documents: { sharePdf: jest.fn(async () => {}) },
     FleetMap: jest.fn(() => null),
     geocoder: { findPosition: jest.fn(async () => null) },

@@ -29,7 +29,9 @@ from haulbook.events.router import router as events_router
 from haulbook.evidence.router import router as evidence_router
 from haulbook.fatigue_status.router import router as fatigue_status_router
 from haulbook.health.router import router as health_router
+from haulbook.imports.router import IMPORT_PATHS
 from haulbook.imports.router import router as imports_router
+from haulbook.imports.table import MAX_FILE_BYTES
 from haulbook.inspections.router import router as inspections_router
 from haulbook.integration_api.router import router as integration_api_router
 from haulbook.integrations.router import router as integrations_router
@@ -117,7 +119,10 @@ def create_app(resources: Resources) -> FastAPI:
     app.add_middleware(
         BodyLimitMiddleware,
         default_max_bytes=MAX_JSON_BYTES,
-        max_bytes_by_path={"/uploads": MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES},
+        max_bytes_by_path={
+            "/uploads": MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES,
+            **dict.fromkeys(IMPORT_PATHS, MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES),
+        },
     )
     app.add_middleware(InternalErrorMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=5)

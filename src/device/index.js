@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { backgroundLocation } from './backgroundLocation';
 import { camera } from './camera';
 import { DateTimePicker } from './DateTimePicker';
+import { documentPicker } from './documentPicker';
 import { documents } from './documents';
 import { haptics, toast } from './feedback';
 import { fileSharing } from './fileSharing';
@@ -25,6 +26,7 @@ export function createDevice() {
     backgroundLocation,
     camera,
     DateTimePicker,
+    documentPicker,
     documents,
     FleetMap,
     geocoder,

@@ -1,1 +1,4 @@
-export const importScreens = null;
+import { ImportScreen } from '../../screens/common/import/ImportScreen';
+import { Stack } from '../navigators';
+
+export const importScreens = <Stack.Screen name="Import" component={ImportScreen} />;

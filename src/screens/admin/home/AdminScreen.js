@@ -45,6 +45,22 @@ export function AdminScreen({ navigation }) {
           />
         </ListCard>
       </Section>
+      <Section title="From a spreadsheet" isCompact>
+        <ListCard>
+          <ListRow
+            icon="file-upload-outline"
+            title="Import vehicles"
+            subtitle="Add a whole fleet from a CSV file"
+            onPress={open('Import', { kind: 'vehicles' })}
+          />
+          <ListRow
+            icon="file-account-outline"
+            title="Import users"
+            subtitle="Invite a whole team from a CSV file"
+            onPress={open('Import', { kind: 'users' })}
+          />
+        </ListCard>
+      </Section>
       <Section title="Business" isCompact>
         <ListCard>
           <ListRow

@@ -6,6 +6,7 @@ import {
   Chip,
   EmptyState,
   Header,
+  IconButton,
   ListScreen,
   Row,
   SearchField,
@@ -102,12 +103,20 @@ export function ScheduleScreen({ navigation }) {
         <Header
           title="Schedule"
           trailing={
-            <Button
-              size="small"
-              icon="plus"
-              label="New shift"
-              onPress={() => navigation.navigate('ShiftForm', { dayKey })}
-            />
+            <Row gap="sm">
+              <IconButton
+                variant="secondary"
+                icon="file-upload-outline"
+                label="Import stops"
+                onPress={() => navigation.navigate('Import', { kind: 'stops' })}
+              />
+              <Button
+                size="small"
+                icon={isNarrow ? undefined : 'plus'}
+                label="New shift"
+                onPress={() => navigation.navigate('ShiftForm', { dayKey })}
+              />
+            </Row>
           }
         />
       }

@@ -1,0 +1,35 @@
+const steps = require('../support/importSteps');
+const { capture, test } = require('./capture');
+
+const STOPS = [
+  'Date,Driver,Site,Address,Window start,Window end',
+  '1/3/2027,Tom Walker,Bunnings Alexandria,"8-40 Euston Rd, Alexandria NSW",1pm,2:30pm',
+].join('\n');
+
+test('import of vehicles', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('admin');
+  await steps.openVehicleImport(phone);
+  await capture(phone, 'import', 'Columns you need');
+  await steps.chooseFile(phone, 'Choose file', 'PK\x03\x04', 'Fleet list.xlsx');
+  await capture(phone, 'import-file-problem', 'Check this file');
+  await steps.chooseFile(phone, 'Choose another file', steps.INVALID_VEHICLES);
+  await capture(phone, 'import-errors', /^Fix 1 row/);
+  const previewResponse = phone.page.waitForResponse('**/imports/vehicles/preview');
+  await steps.chooseFile(phone, 'Choose the fixed file', steps.FIXED_VEHICLES);
+  await capture(phone, 'import-preview', 'Import 3 vehicles');
+
+  // The demo fleet is shared, so the import does not reach the server.
+  const json = { ...(await (await previewResponse).json()), isImported: true };
+  await phone.page.route('**/imports/vehicles', (route) => route.fulfill({ json }));
+  await phone.tap('Import 3 vehicles');
+  await capture(phone, 'import-result', '3 vehicles imported');
+});
+
+test('import of stops', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('manager');
+  await phone.openTab('Schedule');
+  await capture(phone, 'import-entry', 'Drivers');
+  await phone.tap('Import stops');
+  await steps.chooseFile(phone, 'Choose file', STOPS, 'Monday.csv');
+  await capture(phone, 'import-stops', '1 row checked');
+});
