@@ -6,6 +6,7 @@ const SUBJECT_ROUTES = {
   driver: { name: 'Driver', paramName: 'driverId' },
   shift: { name: 'Shift', paramName: 'shiftId' },
   report: { name: 'Report', paramName: 'reportId' },
+  camera_event: { name: 'CameraEvent', paramName: 'cameraEventId' },
   rejected_item: { name: 'RejectedItem', paramName: 'rejectedItemId' },
 };
 

@@ -7,6 +7,7 @@ test.each([
   ['vehicle', ['Vehicle', { vehicleId: 'subject' }]],
   ['driver', ['Driver', { driverId: 'subject' }]],
   ['shift', ['Shift', { shiftId: 'subject' }]],
+  ['camera_event', ['CameraEvent', { cameraEventId: 'subject' }]],
   ['rejected_item', ['RejectedItem', { rejectedItemId: 'subject' }]],
 ])('opens a %s subject', (subjectType, expectedRoute) => {
   const alert = buildAlert({ subjectType, subjectId: 'subject' });

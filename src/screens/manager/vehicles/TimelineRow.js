@@ -18,6 +18,7 @@ import {
 } from '../../../utils/labels';
 import { getDayKey } from '../../../utils/time';
 import { ReportRow } from '../../common/reports/ReportRow';
+import { CameraEventRow } from './CameraEventRow';
 
 export const TIMELINE_FILTER_OPTIONS = [
   { value: undefined, label: 'All' },
@@ -25,6 +26,7 @@ export const TIMELINE_FILTER_OPTIONS = [
   { value: 'inspection', label: 'Inspections' },
   { value: 'defect', label: 'Defects' },
   { value: 'report', label: 'Reports' },
+  { value: 'camera', label: 'Cameras' },
 ];
 
 const MAX_EXCERPT_LENGTH = 80;
@@ -97,6 +99,8 @@ export function TimelineRow({ entry: { type, record }, onOpenService }) {
       return <DefectRow defect={record} />;
     case 'report':
       return <ReportRow report={record} />;
+    case 'camera':
+      return <CameraEventRow event={record} />;
     default:
       // A newer server can send a type that this version of the app does not know.
       return null;

@@ -130,7 +130,7 @@ export function VehicleScreen({ navigation, route }) {
         <EmptyState
           illustration="wrench"
           title="No records yet"
-          message="Services, inspections, defects and reports show here as they happen."
+          message="Services, inspections, defects, reports and camera events show here as they happen."
         />
       }
     >
