@@ -1,4 +1,4 @@
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 
 from haulbook.alerts.models import AlertKind, AlertSeverity, AlertSubjectType
 from haulbook.alerts.service import AlertCondition, raise_alert
@@ -8,6 +8,7 @@ from haulbook.core.scoping import select_operator_rows
 from haulbook.events.service import queue_change
 from haulbook.mail.models import PendingMail
 from haulbook.shifts.models import Shift, ShiftStatus
+from haulbook.telematics.models import CameraEvent
 from haulbook.tracking.models import PINGS, VehiclePosition
 from haulbook.users.models import User
 from haulbook.users.service import mark_user_deleted
@@ -50,6 +51,9 @@ def _delete_location_history(context: Context, user: User) -> None:
         delete(PINGS).where(PINGS.c.vehicle_id.in_(vehicle_ids), PINGS.c.driver_id == user.id)
     )
     context.session.execute(delete(VehiclePosition).where(VehiclePosition.driver_id == user.id))
+    context.session.execute(
+        update(CameraEvent).where(CameraEvent.driver_id == user.id).values(lat=None, lng=None)
+    )
 
 
 def _raise_reassignment_alert(context: Context, user: User) -> None:

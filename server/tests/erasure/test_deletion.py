@@ -5,6 +5,7 @@ from tests.builders.api import get_error, get_json, list_alerts
 from tests.builders.diary import change_activity, get_diary
 from tests.builders.retention import count_rows, delete_and_erase, request_deletion
 from tests.builders.shifts import close_shift, plan_shift, sign_pre_trips, start_shift
+from tests.builders.telematics import list_camera_events, send_camera_event
 from tests.builders.time import format_time
 from tests.builders.tracking import build_ping, send_pings
 from tests.builders.users import get_user, invite_user, log_in
@@ -105,6 +106,20 @@ def test_erasure_removes_only_that_drivers_location_history(
     delete_and_erase(driver_client)
 
     assert count_rows(resources, "pings", "vehicle_positions") == [1, 1]
+
+
+def test_erasure_removes_the_position_of_a_camera_event(
+    fleet, tracked_vehicle, driver_client, key_client, manager_client, clock
+):
+    shift = start_shift(driver_client, fleet, tracked_vehicle)
+    clock.advance(hours=12)
+    send_camera_event(key_client, occurredAt=format_time(minutes=30), lat=-33.8, lng=150.9)
+    close_shift(driver_client, shift["id"])
+
+    delete_and_erase(driver_client)
+
+    [event] = list_camera_events(manager_client, tracked_vehicle)
+    assert (event["lat"], event["lng"]) == (None, None)
 
 
 def test_inspection_is_unchanged_by_erasure(fleet, driver_client, manager_client):
