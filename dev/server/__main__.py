@@ -13,6 +13,7 @@ from dev.server.database import create_database, delete_database, has_operators
 from dev.server.mailbox import Mailbox
 from dev.server.sample_routes import SampleRouteProvider
 from dev.server.seed import DEMO_LOGINS, seed_demo
+from dev.server.seed.positions import start_position_feed
 from dev.server.settings import get_data_directory, load_settings
 from dev.server.users import DEMO_PASSWORD
 from haulbook.cli import MAX_SOCKET_MESSAGE_BYTES, CommandGroup
@@ -81,6 +82,7 @@ def serve_api(host: str, port: int, test_controls: bool) -> None:
         app.include_router(create_controls_router(clock, mailbox))
     else:
         app = create_app(resources)
+        start_position_feed(resources)
     uvicorn.run(
         app, host=host, port=port, log_level="warning", ws_max_size=MAX_SOCKET_MESSAGE_BYTES
     )

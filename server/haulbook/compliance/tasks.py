@@ -1,22 +1,19 @@
-import logging
 from collections.abc import Sequence
 from datetime import timedelta
 from typing import TypeVar
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement
 
 from haulbook.alerts.models import Alert
 from haulbook.alerts.service import AlertCondition
 from haulbook.compliance import rules, service
 from haulbook.core.clock import get_local_date
-from haulbook.core.context import Context, open_operator_context, open_transaction
+from haulbook.core.context import Context
+from haulbook.core.jobs import run_for_each_operator
 from haulbook.core.resources import Resources
 from haulbook.core.scoping import select_operator_rows
-from haulbook.operators.models import Operator
 from haulbook.users.models import User
 from haulbook.vehicles.models import Vehicle
-
-logger = logging.getLogger(__name__)
 
 SubjectT = TypeVar("SubjectT", User, Vehicle)
 
@@ -26,14 +23,7 @@ TIME_ZONE_MARGIN = timedelta(days=2)
 
 def scan_compliance(resources: Resources) -> None:
     """Refresh the licence, rego and service alerts that the passing of time changes."""
-    with open_transaction(resources) as transaction:
-        operator_ids = transaction.session.scalars(select(Operator.id)).all()
-    for operator_id in operator_ids:
-        try:
-            with open_operator_context(resources, operator_id) as context:
-                scan_operator(context)
-        except Exception:
-            logger.exception("Compliance scan failed for operator_id %s", operator_id)
+    run_for_each_operator(resources, scan_operator)
 
 
 def scan_operator(context: Context) -> None:

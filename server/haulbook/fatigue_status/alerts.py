@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from haulbook.alerts.models import Alert, AlertKind, AlertSeverity, AlertSubjectType
 from haulbook.alerts.service import AlertCondition, raise_alert, resolve_alert
 from haulbook.core.context import Context
+from haulbook.core.durations import format_minutes
 from haulbook.core.scoping import select_operator_rows
 from haulbook.fatigue.rules import RULES_BY_ID, UNCHANGED_DIARY_MINUTES
 from haulbook.fatigue_status.breaches import BreachChanges
@@ -50,7 +51,7 @@ def refresh_state_alerts(context: Context, driver: User, state: FatigueState | N
         resolve_alert(context, REST_DUE, driver.id)
 
     if state and state.is_diary_unchanged:
-        duration = _format_minutes(UNCHANGED_DIARY_MINUTES)
+        duration = format_minutes(UNCHANGED_DIARY_MINUTES)
         since_time = _format_instant(state.activity_since, driver)
         raise_alert(
             context,
@@ -124,15 +125,10 @@ def _raise_breach_alert(
 def _describe_breach(breach: FatigueBreach) -> str:
     rule = RULES_BY_ID[breach.rule]
     if breach.kind == "max_work":
-        return f"Over {_format_minutes(rule.max_work_minutes)} of work"
+        return f"Over {format_minutes(rule.max_work_minutes)} of work"
     if breach.kind == "night_rest":
         return f"Fewer than {rule.min_night_rest_count} night rests, or none on consecutive days,"
-    return f"Under {_format_minutes(rule.min_rest_minutes)} of qualifying rest"
-
-
-def _format_minutes(total_minutes: int) -> str:
-    hours, minutes = divmod(total_minutes, 60)
-    return " ".join(f"{count} {unit}" for count, unit in ((hours, "h"), (minutes, "min")) if count)
+    return f"Under {format_minutes(rule.min_rest_minutes)} of qualifying rest"
 
 
 def _format_instant(instant: datetime, driver: User) -> str:

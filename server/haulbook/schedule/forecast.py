@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from haulbook.core.durations import format_minutes
 from haulbook.fatigue.breaches import has_rest_breach, has_work_breach
 from haulbook.fatigue.intervals import floor_to_minute, to_epoch_ms
 from haulbook.fatigue.periods import get_periods
@@ -12,7 +13,6 @@ from haulbook.fatigue.rest_requirements import Period
 from haulbook.fatigue.rules import RULES
 from haulbook.fatigue.timeline import FatigueEntry, Timeline, build_timeline
 from haulbook.fatigue_status.alerts import PERIOD_NAMES
-from haulbook.schedule.wording import format_minutes
 
 # Breaks within a shift satisfy the other rules, and are the driver's to take.
 ROSTER_RULES = [rule for rule in RULES if rule.rest_kind != "blocks"]

@@ -16,14 +16,6 @@ def format_period(start: datetime, end: datetime, time_zone: str) -> str:
     return f"{start_day}, {start_time} – {end_prefix}{end_time}"
 
 
-def format_minutes(total_minutes: int) -> str:
-    """Return text such as "6 h 30 min"."""
-    hours, minutes = divmod(total_minutes, 60)
-    if not hours:
-        return f"{minutes} min"
-    return f"{hours} h {minutes} min" if minutes else f"{hours} h"
-
-
 def _format_time(instant: datetime, time_zone: str) -> str:
     local = instant.astimezone(ZoneInfo(time_zone))
     return f"{local.hour % 12 or 12}:{local:%M} {'am' if local.hour < 12 else 'pm'}"

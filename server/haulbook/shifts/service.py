@@ -17,6 +17,7 @@ from haulbook.shifts.models import Shift, ShiftStatus, VehicleUse
 from haulbook.shifts.planning import queue_shift_change
 from haulbook.shifts.rules import check_combination, get_passed_pre_trip
 from haulbook.shifts.schemas import ShiftClose, ShiftStart, VehicleSwap
+from haulbook.tracking.service import verify_early_pings
 from haulbook.vehicles.models import Vehicle
 from haulbook.vehicles.service import lock_vehicles, record_odometer, refresh_vehicle_status
 
@@ -176,6 +177,7 @@ def _change_combination(
     for use in previous_uses.values():
         use.is_swapped_out = True
         use.ended_at = max(changed_at, use.started_at)
+    verify_early_pings(context)
 
 
 def _close_earlier_shift(context: Context, *shifts: Shift) -> None:

@@ -102,5 +102,5 @@ def _record_change(
 ) -> None:
     record_audit_entry(context, action, vehicle, details={"rego": vehicle.rego, **(details or {})})
     refresh_vehicle_alerts(context, vehicle)
-    queue_change(context, "vehicles", "today")
+    queue_change(context, "vehicles", "shifts", "today")
     queue_all_drivers_change(context, "driverOverview")
