@@ -24,7 +24,7 @@ async function openOffice({ openPhone, manager }) {
 }
 
 function expectDeliveryWithinOneMinute(office) {
-  return expect(office.getControl(/^Coastal Grocers.*Signed.*Delivered/)).toBeVisible({
+  return expect(office.getControl(/^Coastal Grocers.*Delivered.*Signed/)).toBeVisible({
     timeout: MINUTE_MS,
   });
 }

@@ -50,7 +50,7 @@ export function DeliveryProgress({ item }) {
       <ListCard>
         <ListRow
           {...STATUS_STYLES.sent}
-          title="Signed and saved on this phone"
+          title="Saved on this phone"
           subtitle={formatTime(item.createdAt, timeZone)}
         />
         <ListRow

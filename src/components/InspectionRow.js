@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useUser } from '../context/AccountContext';
 import { useNow } from '../hooks/useClock';
-import { formatRelativeTime, joinDetails } from '../utils/format';
-import { formatRecentTime } from '../utils/formatRecentTime';
+import { formatRecentTime, formatRelativeTime, joinDetails } from '../utils/format';
 import {
   INSPECTION_FLAG_LABELS,
   INSPECTION_KIND_LABELS,

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useAccount } from '../context/AccountContext';
+import { invalidateResources } from './invalidateResources';
 
 /**
  * Returns a function for a write that needs a signal. It calls a service function, then refreshes
@@ -14,9 +15,7 @@ export function useApiMutation(write, resources) {
 
   return async (...args) => {
     const result = await write(client, ...args);
-    await queryClient.invalidateQueries({
-      predicate: ({ queryKey }) => resources.includes(queryKey[0]),
-    });
+    await invalidateResources(queryClient, resources);
     return result;
   };
 }

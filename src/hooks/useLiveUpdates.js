@@ -4,6 +4,7 @@ import { useAccount } from '../context/AccountContext';
 import { useRuntime } from '../context/AuthContext';
 import { useDevice } from '../context/DeviceContext';
 import { subscribeToEvents } from '../services/events';
+import { invalidateResources } from './invalidateResources';
 import { useConnection } from './useConnection';
 import { useIsForeground } from './useIsForeground';
 import { useStore } from './useStore';
@@ -35,9 +36,7 @@ export function useLiveUpdates() {
         checkIn();
       },
       onChange(resources) {
-        queryClient.invalidateQueries({
-          predicate: ({ queryKey }) => resources.includes(queryKey[0]),
-        });
+        invalidateResources(queryClient, resources);
         if (resources.includes('users')) reloadUser();
       },
     });

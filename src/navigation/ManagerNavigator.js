@@ -1,5 +1,5 @@
 import { useUser } from '../context/AccountContext';
-import { useOpenAlertCount } from '../hooks/useAlerts';
+import { useAnnounceCriticalAlerts, useOpenAlertCount } from '../hooks/useAlerts';
 import { AlertsScreen } from '../screens/manager/alerts/AlertsScreen';
 import { LiveMapScreen } from '../screens/manager/map/LiveMapScreen';
 import { ManagerMoreScreen } from '../screens/manager/more/ManagerMoreScreen';
@@ -29,6 +29,7 @@ const renderTabBar = (props) => <TabBar variant="docked" {...props} />;
 
 function ManagerTabs() {
   const openAlertCount = useOpenAlertCount();
+  useAnnounceCriticalAlerts();
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
       <Tabs.Screen

@@ -80,6 +80,13 @@ export function formatRelativeTime(instant, now, timeZone) {
   return `${day} ${formatTime(instant, timeZone)}`;
 }
 
+/** "5:19 am" for today, otherwise "Mon 11 Jan, 5:19 am". Unlike "Today 5:19 am", it fits mid-sentence. */
+export function formatRecentTime(instant, now, timeZone) {
+  const dayKey = getDayKey(instant, timeZone);
+  const time = formatTime(instant, timeZone);
+  return dayKey === getDayKey(now, timeZone) ? time : `${formatWeekday(dayKey)}, ${time}`;
+}
+
 /** "45 min", "2 h", "1 h 30 min" */
 export function formatMinutes(totalMinutes) {
   const hours = Math.floor(totalMinutes / 60);

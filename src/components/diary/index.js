@@ -5,4 +5,3 @@ export { DiaryLegalNotice } from './DiaryLegalNotice';
 export { DiaryLegend } from './DiaryLegend';
 export { DiaryTimeline } from './DiaryTimeline';
 export { ShareDiarySheet } from './ShareDiarySheet';
-export { SharePdfButton } from './SharePdfButton';

@@ -13,7 +13,16 @@ export function PhotoThumbnail({ photo, label = 'Photo', size = THUMBNAIL_SIZE }
   const shape = { width: size, height: size, borderRadius: radii.tile };
 
   if (uri) {
-    return <Image source={{ uri }} alt={label} resizeMethod="resize" style={shape} />;
+    return (
+      <Image
+        source={{ uri }}
+        accessible
+        role="img"
+        aria-label={label}
+        resizeMethod="resize"
+        style={shape}
+      />
+    );
   }
   if (isPending) return <Skeleton width={size} height={size} radius={radii.tile} />;
 

@@ -5,6 +5,8 @@ export const GENERAL_MESSAGES = {
   rate_limited: 'Too many tries. Wait a few minutes, then try again.',
   storage_write_failed: 'This phone could not save that. Free up some space and try again.',
   keychain_unavailable: 'Unlock your phone and try again.',
+  download_failed: 'The file did not download. Check your connection and free space, then retry.',
+  share_failed: 'This phone could not share the file. Try again.',
   forbidden: 'Your role does not allow this.',
   not_found: 'The office no longer has this record.',
   payload_too_large: 'That is too large to send.',

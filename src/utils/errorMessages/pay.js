@@ -1,6 +1,4 @@
 export const PAY_MESSAGES = {
-  download_failed: 'The file did not download. Check your connection and free space, then retry.',
-  share_failed: 'This phone could not share the file. Try again.',
   pay_entry_open: 'The diary still has work running. Approve once the driver logs a rest.',
   pay_shift_open: 'A shift is still open. Approve once it is closed.',
   pay_rate_missing: 'No pay rate covers some of this work. An admin can add one.',

@@ -3,6 +3,7 @@ import { DEFECT_SEVERITY_BADGES, ROLE_LABELS, VEHICLE_TYPE_LABELS } from '../../
 import { getTimeZoneLabel } from '../../../utils/timeZones';
 
 // Identifiers mean nothing to a reader, and the entry's sentence already names its record.
+const ID_NAME_PATTERN = /^(driver|vehicle|trailer)Ids?$/;
 const HIDDEN_NAME_PATTERN = /Ids?$|^(condition|rego)$/;
 const UNIT_SUFFIX_PATTERN = /(^km|Km|Kg|M)$/;
 const DAY_PATTERN = /^\d{4}-\d\d-\d\d$/;
@@ -64,7 +65,9 @@ function getPairSuffix(details, key) {
 
 /** A change is either a pair of keys, or an entry of details.changes in the form {from, to}. */
 function listFields({ changes = {}, ...details }) {
-  const changedFields = Object.entries(changes).map(([name, change]) => ({ name, ...change }));
+  const changedFields = Object.entries(changes)
+    .filter(([name]) => !ID_NAME_PATTERN.test(name))
+    .map(([name, change]) => ({ name, ...change }));
   const otherFields = Object.entries(details).flatMap(([key, value]) => {
     const suffix = getPairSuffix(details, key);
     if (HIDDEN_NAME_PATTERN.test(key) || (suffix && key.startsWith('from'))) return [];

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ReorderRow } from '../../../components/ReorderRow';
 import {
   Banner,
   Button,
@@ -19,7 +20,6 @@ import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { formatCount } from '../../../utils/format';
 import { getChecklistItemIcon, VEHICLE_TYPE_LABELS } from '../../../utils/labels';
 import { ChecklistItemSheet } from './ChecklistItemSheet';
-import { ReorderRow } from './ReorderRow';
 
 const NEW_ITEM = { code: null, label: '', guidance: '', commonFaults: [] };
 

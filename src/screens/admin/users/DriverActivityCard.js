@@ -5,10 +5,10 @@ import {
   formatAge,
   formatCount,
   formatDateTime,
+  formatRecentTime,
   formatRelativeTime,
   joinDetails,
 } from '../../../utils/format';
-import { formatRecentTime } from '../../../utils/formatRecentTime';
 import { toEpochMs } from '../../../utils/time';
 
 /** Shows what a driver may still have under way: unsent records and shifts. */

@@ -15,8 +15,7 @@ import { useUser } from '../../../context/AccountContext';
 import { useNow } from '../../../hooks/useClock';
 import { useSearch } from '../../../hooks/useSearch';
 import { useMailStatus, useUserList } from '../../../hooks/useUsers';
-import { formatCount, joinDetails } from '../../../utils/format';
-import { formatRecentTime } from '../../../utils/formatRecentTime';
+import { formatCount, formatRecentTime, joinDetails } from '../../../utils/format';
 import { ROLE_LABELS } from '../../../utils/labels';
 import { getUserBadge } from './userLabels';
 

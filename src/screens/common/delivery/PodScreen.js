@@ -1,4 +1,4 @@
-import { SharePdfButton } from '../../../components/diary/SharePdfButton';
+import { SharePdfButton } from '../../../components/SharePdfButton';
 import { PhotoStrip } from '../../../components/photos';
 import { SignatureImage } from '../../../components/signature';
 import {

@@ -1,9 +1,9 @@
 import { DriverContactCard } from '../../../components/DriverContactCard';
 import { InspectionRow } from '../../../components/InspectionRow';
+import { SharePdfButton } from '../../../components/SharePdfButton';
 import { SignatureImage } from '../../../components/signature';
 import {
   Banner,
-  Button,
   Card,
   DetailRow,
   Header,
@@ -152,12 +152,7 @@ export function InspectionScreen({ navigation, route }) {
       subtitle={joinDetails(inspection.vehicle.rego, describeVehicle(inspection.vehicle))}
       onBack={navigation.goBack}
       trailing={
-        <Button
-          label="PDF"
-          aria-label="Share PDF"
-          icon="tray-arrow-up"
-          variant="secondary"
-          size="small"
+        <SharePdfButton
           onPress={() =>
             runWithErrorDialog('Could not make the PDF', () => shareInspection(inspection))
           }

@@ -3,8 +3,8 @@ import {
   DiaryDayCard,
   DiaryEntryList,
   DiaryLegalNotice,
-  SharePdfButton,
 } from '../../../components/diary';
+import { SharePdfButton } from '../../../components/SharePdfButton';
 import { Header, QueryState, Screen } from '../../../components/ui';
 import { useRoadsideDiary } from '../../../hooks/useDiarySheets';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';

@@ -3,8 +3,7 @@ import { useUser } from '../../../context/AccountContext';
 import { isUnresolved } from '../../../domain/defect';
 import { getLapsedDeferralDate } from '../../../domain/defectHistory';
 import { useNow } from '../../../hooks/useClock';
-import { formatCount, formatDate } from '../../../utils/format';
-import { formatRecentTime } from '../../../utils/formatRecentTime';
+import { formatCount, formatDate, formatRecentTime } from '../../../utils/format';
 import { describeRemainingHold } from './defectLabels';
 
 function describeAffectedShifts({ affectedShifts: { length }, vehicle }) {

@@ -1,7 +1,6 @@
 import { useUser } from '../../../context/AccountContext';
 import { useNow } from '../../../hooks/useClock';
-import { joinDetails } from '../../../utils/format';
-import { formatRecentTime } from '../../../utils/formatRecentTime';
+import { formatRecentTime, joinDetails } from '../../../utils/format';
 
 /** Returns a function that gives who did a defect event and when: "Mia Nguyen · 5:19 am". */
 export function useDescribeActor() {

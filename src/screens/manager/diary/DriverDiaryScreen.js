@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import { ShareDiarySheet, SharePdfButton } from '../../../components/diary';
+import { ShareDiarySheet } from '../../../components/diary';
+import { SharePdfButton } from '../../../components/SharePdfButton';
 import { Banner, Header, ListSkeleton, QueryState, Screen, Skeleton } from '../../../components/ui';
 import { getFirstDayKey } from '../../../domain/diaryDay';
 import { useNow } from '../../../hooks/useClock';

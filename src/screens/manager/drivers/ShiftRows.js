@@ -4,12 +4,12 @@ import { useUser } from '../../../context/AccountContext';
 import { useNow } from '../../../hooks/useClock';
 import { useTodayKey } from '../../../hooks/useTodayKey';
 import {
+  formatRecentTime,
   formatRelativeDay,
   formatRelativeTime,
   formatTimeRange,
   joinDetails,
 } from '../../../utils/format';
-import { formatRecentTime } from '../../../utils/formatRecentTime';
 import { getDayKey } from '../../../utils/time';
 
 function ShiftRow({ shift, ...rowProps }) {

@@ -22,6 +22,7 @@ export function ManagerMoreScreen({ navigation }) {
           <ListRow icon="truck-outline" title="Vehicles" onPress={open('Vehicles')} />
           <ListRow icon="account-multiple-outline" title="Drivers" onPress={open('Drivers')} />
           <ListRow icon="timer-outline" title="Fatigue" onPress={open('Fatigue')} />
+          <ListRow icon="map-marker-path" title="Run-sheets" onPress={open('RunSheets')} />
           <ListRow icon="alert-outline" title="Reports" onPress={open('Reports')} />
         </ListCard>
       </Section>

@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { ReorderRow } from '../../../components/ReorderRow';
 import { Button, ListCard, Sheet } from '../../../components/ui';
 import { useDevice } from '../../../context/DeviceContext';
 import { orderStops } from '../../../domain/dispatch';
 import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { useRunSheetActions } from '../../../hooks/useManagerRunSheets';
-import { ReorderRow } from '../../admin/checklists/ReorderRow';
 
 export function ReorderStopsSheet({ runSheet, onClose }) {
   const { toast } = useDevice();

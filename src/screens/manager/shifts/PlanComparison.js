@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Row, Stack, Text } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useNow } from '../../../hooks/useClock';
-import { formatDuration } from '../../../utils/format';
-import { formatRecentTime } from '../../../utils/formatRecentTime';
+import { formatDuration, formatRecentTime } from '../../../utils/format';
 import { toEpochMs } from '../../../utils/time';
 
 function formatSpan(start, end) {

@@ -97,7 +97,7 @@ function ShiftDetails({ shift }) {
       <ShiftBanners shift={shift} />
       <DriverContactCard driver={shift.driver} />
       <PlanComparison shift={shift} />
-      {shift.status === 'cancelled' ? null : <RunSheetSummary shiftId={shift.id} />}
+      <RunSheetSummary shiftId={shift.id} />
       <Section title="Vehicles" isCompact>
         <ListCard>
           {uses.map((use) => (

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ListCard, ListRow } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useNow } from '../../../hooks/useClock';
-import { formatCount, joinDetails } from '../../../utils/format';
-import { formatRecentTime } from '../../../utils/formatRecentTime';
+import { formatCount, formatRecentTime, joinDetails } from '../../../utils/format';
 import {
   ALERT_KINDS,
   ALERT_SEVERITY_BADGES,

@@ -18,7 +18,6 @@ import {
   Text,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
-import { useAnnounceCriticalAlerts } from '../../../hooks/useAlerts';
 import { useDayRunSheets } from '../../../hooks/useManagerRunSheets';
 import { useToday } from '../../../hooks/useToday';
 import { useTodayKey } from '../../../hooks/useTodayKey';
@@ -89,7 +88,6 @@ export function TodayScreen({ navigation }) {
   const query = useToday();
   const runSheetsQuery = useDayRunSheets(useTodayKey());
   // The first tab stays mounted, so this covers every manager screen.
-  useAnnounceCriticalAlerts();
   const skeleton = (
     <>
       <Skeleton height={SUMMARY_HEIGHT} />

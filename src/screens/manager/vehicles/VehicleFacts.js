@@ -4,8 +4,12 @@ import { useUser } from '../../../context/AccountContext';
 import { useNow } from '../../../hooks/useClock';
 import { useTodayKey } from '../../../hooks/useTodayKey';
 import { formatServiceLimits, getExpiryStatus, getServiceStatus } from '../../../utils/compliance';
-import { formatDate, formatRelativeTime, joinDetails } from '../../../utils/format';
-import { formatRecentTime } from '../../../utils/formatRecentTime';
+import {
+  formatDate,
+  formatRecentTime,
+  formatRelativeTime,
+  joinDetails,
+} from '../../../utils/format';
 import { ALERT_KINDS } from '../../../utils/labels';
 
 /** Who has the vehicle, and when its service and rego fall due. */

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { IconButton, Row, Text } from '../../../components/ui';
-import { spacing } from '../../../theme/tokens';
+import { IconButton, Row, Text } from './ui';
+import { spacing } from '../theme/tokens';
 
 export function ReorderRow({ label, index, itemCount, onMove }) {
   return (

@@ -1,4 +1,4 @@
-import { Button } from '../ui';
+import { Button } from './ui';
 
 /** For the trailing side of a Header. */
 export function SharePdfButton({ onPress }) {
