@@ -20,7 +20,7 @@ import { useIntegrationActions, useIntegrations } from '../../../hooks/useIntegr
 import { ActivitySection } from './ActivitySection';
 import { ApiKeySection } from './ApiKeySection';
 import { SelectableValue } from './ConnectionDetails';
-import { KIND_LABELS, SCOPE_LABELS, STATE_BADGES } from './integrationLabels';
+import { describeKind, KIND_LABELS, SCOPE_LABELS, STATE_BADGES } from './integrationLabels';
 import { IssuedKeySheet } from './IssuedKeySheet';
 import { TestConnectionButton } from './TestConnectionButton';
 
@@ -40,7 +40,7 @@ function SummaryCard({ integration }) {
       <ListRow
         icon={KIND_LABELS[kind].icon}
         title={name}
-        subtitle={KIND_LABELS[kind].name}
+        subtitle={describeKind(integration)}
         trailing={<Pill {...STATE_BADGES[getIntegrationState(integration)]} />}
       />
       {url ? <SelectableValue label="Haulbook calls" value={url} /> : null}
@@ -131,7 +131,7 @@ export function IntegrationScreen({ navigation, route }) {
     if (!integration) {
       return (
         <EmptyState
-          illustration="cloud"
+          illustration="search"
           title="This integration is not in the list"
           message="It may have been removed."
           action={{ label: 'See integrations', onPress: navigation.goBack }}

@@ -11,21 +11,23 @@ import {
 import { getIntegrationState } from '../../../domain/integration';
 import { useNow } from '../../../hooks/useClock';
 import { useIntegrations } from '../../../hooks/useIntegrations';
-import { formatAge, formatCount, joinDetails } from '../../../utils/format';
-import { KIND_LABELS, STATE_BADGES } from './integrationLabels';
+import { formatAge, formatCount } from '../../../utils/format';
+import { describeKind, KIND_LABELS, STATE_BADGES } from './integrationLabels';
 
 function IntegrationRow({ integration, onPress }) {
   const now = useNow();
   const { kind, lastSuccessAt, name, pendingEventCount } = integration;
-  const activity = joinDetails(
+  const activity = [
     lastSuccessAt && `Last worked ${formatAge(now - Date.parse(lastSuccessAt))}`,
     pendingEventCount > 0 && `${formatCount(pendingEventCount, 'event')} waiting`,
-  );
+  ]
+    .filter(Boolean)
+    .join('\n');
   return (
     <ListRow
       icon={KIND_LABELS[kind].icon}
       title={name}
-      subtitle={activity || KIND_LABELS[kind].name}
+      subtitle={activity || describeKind(integration)}
       trailing={<Pill {...STATE_BADGES[getIntegrationState(integration)]} />}
       onPress={onPress}
     />
@@ -40,7 +42,7 @@ export function IntegrationsScreen({ navigation }) {
       <>
         {items.length === 0 ? (
           <EmptyState
-            illustration="cloud"
+            illustration="truck"
             title="Nothing connected yet"
             message="Connect the systems you already use, so nobody types things twice."
           />

@@ -47,3 +47,9 @@ export const STATE_BADGES = {
   waiting: { label: 'No calls yet', tone: 'primary' },
   on: { label: 'On', tone: 'success', icon: 'check' },
 };
+
+/** Returns the kind's name, or null when the integration already has that name. */
+export function describeKind({ kind, name }) {
+  const kindName = KIND_LABELS[kind].name;
+  return name === kindName ? null : kindName;
+}
