@@ -21,7 +21,7 @@ WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 # Excel obeys this first line and does not show it as a row.
 DELIMITER_DIRECTIVE = re.compile(r"\Asep=.\r?\n")
 TOTAL_LABELS = frozenset({"total", "totals", "subtotal", "grandtotal"})
-SAVE_ADVICE = "In Excel, choose Save As, then “CSV UTF-8”."
+SAVE_ADVICE = "Save it as “CSV UTF-8” in Excel, then choose it again."
 
 
 class FileError(Exception):
@@ -68,7 +68,7 @@ def read_table(content: bytes, columns: Sequence[Column]) -> Table:
 
 def _decode_text(content: bytes) -> str:
     if content.startswith(WORKBOOK_SIGNATURES):
-        raise FileError(f"This is a workbook, such as an .xlsx, not a CSV file. {SAVE_ADVICE}")
+        raise FileError(f"This is a workbook (such as .xlsx), not a CSV file. {SAVE_ADVICE}")
     try:
         return content.decode("utf-8-sig")
     except UnicodeDecodeError:

@@ -66,7 +66,7 @@ def check_rows(context: Context, rows: Sequence[Row]) -> list[UserCreate]:
             row.reject_cell("email", f"is also in row {earlier_number}. Each user needs their own.")
         elif user is None:
             entries.append(details)
-        elif user.operator_id != context.operator.id:
+        elif user.operator_id != context.operator.id or user.deleted_at:
             row.reject_cell("email", "is already in use. Use another address.")
         else:
             row.mark_existing(user, details)

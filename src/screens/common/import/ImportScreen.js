@@ -1,10 +1,20 @@
-import { Banner, Button, Header, ResultHero, Screen } from '../../../components/ui';
+import {
+  Banner,
+  Button,
+  Header,
+  ListCard,
+  ListRow,
+  ResultHero,
+  Screen,
+} from '../../../components/ui';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { useImport } from '../../../hooks/useImport';
-import { formatCount } from '../../../utils/format';
+import { formatCount, formatInteger } from '../../../utils/format';
 import { ImportGuide } from './ImportGuide';
 import { IMPORT_KINDS } from './importLabels';
 import { ImportPreview } from './ImportPreview';
+
+const MAX_RESULT_ROW_COUNT = 5;
 
 function groupRows(rows) {
   const filterRows = (status) => rows.filter((row) => row.status === status);
@@ -30,12 +40,21 @@ function FileProblem({ header, message, onShareTemplate, onChooseFile }) {
 }
 
 function ImportResult({ header, labels, groups: { newRows, existingRows }, onDone }) {
+  const hiddenCount = newRows.length - MAX_RESULT_ROW_COUNT;
   return (
     <Screen header={header} footer={<Button label="Done" onPress={onDone} />}>
       <ResultHero
         title={`${formatCount(newRows.length, labels.noun)} imported`}
         message={newRows.length > 0 ? labels.outcome : null}
       />
+      {newRows.length > 0 ? (
+        <ListCard>
+          {newRows.slice(0, MAX_RESULT_ROW_COUNT).map((row) => (
+            <ListRow key={row.number} icon={labels.icon} title={row.title} subtitle={row.summary} />
+          ))}
+          {hiddenCount > 0 ? <ListRow title={`And ${formatInteger(hiddenCount)} more`} /> : null}
+        </ListCard>
+      ) : null}
       {existingRows.length > 0 ? (
         <Banner
           message={`Already in Haulbook, and not changed: ${formatCount(existingRows.length, labels.noun)}.`}

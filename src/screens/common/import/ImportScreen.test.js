@@ -21,7 +21,7 @@ async function openImport(preview = buildReport()) {
   const user = buildUser({ role: 'admin' });
   const app = await renderApp({ user, routes: { [PREVIEW_ROUTE]: preview } });
   await press(/^More/, 'tab');
-  await press(/^\W*Admin/);
+  await press(/Admin$/);
   await press(/Import vehicles/);
   return app;
 }
