@@ -6,7 +6,12 @@ const HEADING_VARIANTS = ['display', 'title'];
 const LARGE_VARIANTS = ['display', 'title', 'figure'];
 const LARGE_FONT_SCALE_LIMIT = 1.5;
 
-export function Text({ variant = 'body', color = 'text', align, style, ...textProps }) {
+/** Stops a line from wrapping between "5:19" and "am". */
+function keepTimesUnbroken(text) {
+  return text.replace(/(\d) ([ap]m)\b/g, '$1\u00a0$2');
+}
+
+export function Text({ variant = 'body', color = 'text', align, style, children, ...textProps }) {
   const { colors } = useTheme();
   return (
     <NativeText
@@ -19,7 +24,9 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? keepTimesUnbroken(children) : children}
+    </NativeText>
   );
 }
 

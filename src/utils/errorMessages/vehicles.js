@@ -1,4 +1,5 @@
 export const VEHICLES_MESSAGES = {
+  telematics_id_taken: 'Another vehicle in your fleet has this telematics ID.',
   rego_taken: 'Another vehicle in your fleet has this rego.',
   vehicle_archived: 'This vehicle is archived. An admin can restore it.',
   vehicle_in_use: 'A driver is on shift with this vehicle. Archive it once the shift ends.',

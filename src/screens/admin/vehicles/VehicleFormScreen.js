@@ -10,7 +10,7 @@ import { useVehicleActions, useVehicleOverview } from '../../../hooks/useVehicle
 import { ArchiveRow } from './ArchiveRow';
 import { VehicleFields } from './VehicleFields';
 
-const FIELDS_BY_ERROR_CODE = { rego_taken: 'rego' };
+const FIELDS_BY_ERROR_CODE = { rego_taken: 'rego', telematics_id_taken: 'telematicsId' };
 
 /** Edits overview.vehicle, or registers a vehicle when there is no overview. */
 function VehicleForm({ navigation, overview }) {
