@@ -18,4 +18,6 @@ export const fileSharing = {
     link.download = fileName;
     link.click();
   },
+
+  async clearCache() {},
 };

@@ -97,7 +97,7 @@ export function createTestDevice(api = {}) {
     speech: { speak: jest.fn(), stop: jest.fn() },
     wakeLock: { acquire: jest.fn(), release: jest.fn() },
     positionWatcher: { subscribe: jest.fn(() => () => {}) },
-    fileSharing: { shareDownload: jest.fn(async () => {}) },
+    fileSharing: { shareDownload: jest.fn(async () => {}), clearCache: jest.fn(async () => {}) },
     haptics: { tap: jest.fn(), success: jest.fn(), warning: jest.fn() },
     location: {
       getRecentPosition: jest.fn(async () => null),

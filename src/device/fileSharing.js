@@ -22,4 +22,9 @@ export const fileSharing = {
       throw new AppError('share_failed', `could not share ${fileName}`, { cause });
     }
   },
+
+  /** Deletes the cache directory's contents: shared PDFs, downloads and camera originals. */
+  async clearCache() {
+    Paths.cache.list().forEach((entry) => entry.delete());
+  },
 };

@@ -46,3 +46,12 @@ test('rejects with share_failed when the share sheet cannot open', async () => {
 
   await expect(fileSharing.shareDownload(DOWNLOAD)).rejects.toMatchObject({ code: 'share_failed' });
 });
+
+test('clearing the cache deletes a shared file', async () => {
+  const file = new File(Paths.cache, 'Diary.pdf');
+  file.write('content');
+
+  await fileSharing.clearCache();
+
+  expect(file.exists).toBe(false);
+});

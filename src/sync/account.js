@@ -102,7 +102,7 @@ export async function openAccount({
       await pingQueue.sendAll();
     },
 
-    /** Removes the user's tokens, records, drafts, offline copies, pings and photo files. */
+    /** Removes the user's tokens, records, drafts, offline copies, pings, photos and shared files. */
     async erase() {
       await credentials.clear();
       await localStore.erase();
@@ -110,6 +110,7 @@ export async function openAccount({
       for (const fileName of await photoFiles.listFileNames(directory)) {
         await photoFiles.remove(`${directory}/${fileName}`);
       }
+      await device.fileSharing.clearCache().catch(console.warn);
     },
 
     /** Stores a write durably, then starts sending it without waiting for the network. */

@@ -27,6 +27,8 @@ class DriverRecords:
     approvals: Sequence[PayApproval]
     flags: Sequence[PayFlag]
     distances: Sequence[PayDistance]
+    # Diaries and shifts before this date may have been removed, while approvals stay.
+    first_retained_date: date
 
 
 def build_line(records: DriverRecords, period: schemas.PayPeriod) -> schemas.PayLineDetail:
@@ -94,6 +96,9 @@ def _list_line_days(records: DriverRecords, period: schemas.PayPeriod) -> list[P
         day = period.from_day + timedelta(days=offset)
         figures, approved = records.figures_by_date.get(day), approved_by_date.get(day)
         if figures is None and approved is None:
+            continue
+        if approved and day < records.first_retained_date:
+            days.append(PayLineDay(figures=approved, is_approved=True, revised=None))
             continue
         # An entered distance lapses when a correction leaves its date with no work and no shift.
         entered_km = entered_km_by_date.get(day) if figures else None

@@ -11,6 +11,7 @@ from sqlalchemy.orm import joinedload
 
 from haulbook.core.clock import get_day_end, get_day_start
 from haulbook.core.context import Context
+from haulbook.core.models import RECORD_RETENTION
 from haulbook.core.scoping import get_visible, select_visible
 from haulbook.diary.queries import list_effective_entries
 from haulbook.pay import rules, schemas
@@ -21,6 +22,8 @@ from haulbook.runsheets.models import SHIFT_START, RunSheet
 from haulbook.shifts.models import Shift, ShiftStatus, VehicleUse
 from haulbook.users.models import User
 
+# A day's figures also depend on entries and shifts that began in the days before it.
+RETENTION_MARGIN = timedelta(days=14)
 # Covers the rest before the first work day, and a driver's zone that is not the operator's.
 MARGIN_BEFORE = timedelta(days=2)
 # Covers a last work day that runs on without a long rest.
@@ -82,6 +85,7 @@ def list_lines(
             approvals=approvals[driver.id],
             flags=flags[driver.id],
             distances=distances[driver.id],
+            first_retained_date=(context.now - RECORD_RETENTION + RETENTION_MARGIN).date(),
         )
         lines.append(build_line(records, period))
     return lines

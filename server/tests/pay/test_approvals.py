@@ -98,6 +98,17 @@ def test_correction_marks_a_frozen_line_for_review(fleet, manager_client, monday
     assert (line["earnings"]["amount"], line["difference"]) == ("320.00", "120.00")
 
 
+def test_line_older_than_its_retained_diary_stays_approved(
+    fleet, manager_client, create_client, monday_entry_id, clock
+):
+    approve_period(manager_client, fleet)
+    record_work(fleet, 0, 6, 16, corrects_id=monday_entry_id)
+
+    clock.advance(days=4 * 365)
+
+    assert get_line(create_client(fleet.manager), fleet)["status"] == "approved"
+
+
 def test_reapproval_keeps_the_earlier_approval(fleet, manager_client, monday_entry_id):
     approve_period(manager_client, fleet)
     record_work(fleet, 0, 6, 16, corrects_id=monday_entry_id)

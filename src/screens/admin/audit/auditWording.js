@@ -54,6 +54,7 @@ const PREDICATES_BY_ACTION = {
   'stop.updated': (name) => `edited the stop at ${name}`,
   'user.created': (name) => `added ${name}`,
   'user.deactivated': (name) => `deactivated ${name}`,
+  'user.deleted': () => 'deleted their own account',
   'user.invitation_resent': (name) => `sent ${name} a new one-time password`,
   'user.reactivated': (name) => `reactivated ${name}`,
   'user.role_changed': (name) => `changed ${name}’s role`,

@@ -8,7 +8,21 @@ import { renderAlertSubject } from '../../../../dev/testing/renderManagerToday';
 const vehicle = buildVehicleSummary({ status: 'out_of_service' });
 
 async function renderVehicleDefects() {
-  const shift = buildShiftDetail({ plannedVehicles: [vehicle] });
+  const startedAt = '2027-03-01T05:55:00+11:00';
+  const use = {
+    id: vehicle.id,
+    vehicle,
+    startedAt,
+    endedAt: null,
+    startOdometerKm: 99_000,
+    endOdometerKm: null,
+  };
+  const shift = buildShiftDetail({
+    status: 'active',
+    startedAt,
+    plannedVehicles: [vehicle],
+    uses: [use],
+  });
   const app = await renderAlertSubject('shift', shift.id, {
     'GET /shifts/{id}': shift,
     'GET /defects': buildPage([buildDefectSummary({ vehicle })]),
