@@ -66,7 +66,7 @@ export function AdminScreen({ navigation }) {
           <ListRow
             icon="office-building-cog-outline"
             title="Operator settings"
-            subtitle="Name, time zone and office phone"
+            subtitle="Name, time zone, office phone and depot"
             onPress={open('OperatorSettings')}
           />
           <ListRow
