@@ -28,7 +28,7 @@ test('a drive that reaches its limit, offline', async ({ openDemoPhone, advanceT
   await capture(phone, 'driver-notifications', 'Sound rest alerts?');
   await phone.tap('Not now');
   await allowNotifications(phone);
-  await capture(phone, 'driver-home-driving', 'until rest');
+  await expect(phone.getText('until rest')).toBeVisible();
   await phone.goOffline();
   await advanceTime(68 * MINUTE_MS);
   await waitForNotificationToast(phone);

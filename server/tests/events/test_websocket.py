@@ -43,7 +43,10 @@ def test_manager_hears_of_a_major_defect(fleet, client, driver_client, manager_c
 
         message = socket.receive_json()
 
-    assert message == {"type": "changed", "resources": ["alerts", "defects", "today", "vehicles"]}
+    assert message == {
+        "type": "changed",
+        "resources": ["alerts", "defects", "shifts", "today", "vehicles"],
+    }
 
 
 def test_driver_receives_only_own_events(fleet, client, driver_client):
