@@ -8,8 +8,10 @@ const resolvePath = (relativePath) => path.join(ROOT_DIRECTORY, relativePath);
 
 async function generateFiles() {
   const { default: generateTypes, astToString } = await import('openapi-typescript');
-  const command = path.join(path.dirname(PYTHON_PATH), 'haulbook');
-  const openApi = execFileSync(command, ['openapi'], { encoding: 'utf8', maxBuffer: Infinity });
+  const openApi = execFileSync(PYTHON_PATH, ['-m', 'haulbook', 'openapi'], {
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  });
   return {
     'server/openapi.json': openApi,
     'src/services/schema.d.ts': astToString(await generateTypes(JSON.parse(openApi))),

@@ -1,11 +1,9 @@
 const { execFileSync, spawn } = require('node:child_process');
 const { once } = require('node:events');
-const { dirname, join } = require('node:path');
 const { expect } = require('@playwright/test');
 const { PYTHON_PATH, ROOT_DIRECTORY } = require('../../dev/scripts/paths');
 
 const DATABASE_URL = process.env.E2E_DATABASE_URL ?? 'postgresql://localhost/haulbook_e2e';
-const COMMAND_PATH = join(dirname(PYTHON_PATH), 'haulbook');
 const FIRST_PORT = Number(process.env.E2E_PORT ?? 8090);
 
 /** A Monday morning in Sydney. Every test starts here, whenever and wherever it runs. */
@@ -75,7 +73,7 @@ async function startServer({ workerIndex, demoFleetTime }) {
         ...processOptions,
         stdio: 'pipe',
       });
-      execFileSync(COMMAND_PATH, args, {
+      execFileSync(PYTHON_PATH, ['-m', 'haulbook', ...args], {
         ...processOptions,
         env: { ...processOptions.env, ...JSON.parse(settings) },
       });

@@ -1,0 +1,3 @@
+from haulbook.cli import cli
+
+cli(prog_name="haulbook")
