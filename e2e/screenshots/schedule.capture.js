@@ -49,7 +49,7 @@ test('a shift with a refusal and a fatigue warning', async ({ openDemoPhone, ser
   });
   await capture(phone, 'manager-shift-warning', /gets 6 h rest/);
   await phone.tap('Save anyway');
-  await capture(phone, 'manager-schedule-warning', /5 ?am ?– ?3 ?pm/);
+  await capture(phone, 'manager-schedule-warning', '5 am – 3 pm');
   await openShift(phone, 'Tom Walker');
   await capture(phone, 'manager-shift-fatigue', /gets 6 h rest/);
   await phone.tap('Cancel shift');

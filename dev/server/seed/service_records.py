@@ -15,6 +15,7 @@ from haulbook.vehicles.models import Vehicle
 from haulbook.vehicles.service import lock_vehicles
 
 SERVICE_DUE_REGO = "XB18RD"
+RECENTLY_SERVICED_REGOS = {"YL85DS", "YM30RW", "YN64VK", "YP23HG"}
 SERVICE_DUE_IN_KM = 700
 SERVICE_INTERVAL_KM = 40_000
 SERVICE_INTERVAL = timedelta(days=190)
@@ -32,10 +33,13 @@ TRAILER_SERVICES = [
 
 def seed_service_records(demo: Demo) -> None:
     with open_user_context(demo.resources, demo.manager_id, now=demo.now) as context:
+        today = get_local_date(context.now, TIME_ZONE)
         vehicle_ids = [vehicle.id for vehicle in demo.vehicles_by_rego.values()]
         for vehicle in lock_vehicles(context, vehicle_ids):
             if vehicle.rego == SERVICE_DUE_REGO:
                 vehicle.next_service_km = round(vehicle.odometer_km + SERVICE_DUE_IN_KM, -2)
+            if vehicle.rego in RECENTLY_SERVICED_REGOS:
+                vehicle.next_service_date = today + SERVICE_INTERVAL
             _add_history(context, vehicle)
         scan_operator(context)
 

@@ -80,6 +80,9 @@ export function SheetPanel({ onClose, title, subtitle, trailing, footer, childre
             animatedIndex={animatedIndex}
             animationConfigs={ANIMATION_CONFIG}
             enablePanDownToClose
+            // Over-dragging pads the content, and focusing an input can scroll that padding into view.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             // Only the handle drags, so that scrolling or signing never moves the sheet.
             enableContentPanningGesture={false}
             handleComponent={SheetHandle}

@@ -17,10 +17,10 @@ function ComparisonRow({ label, planned, actual, variance, isFlagged }) {
           </Text>
           {isNarrow ? null : pill}
         </Row>
-        <Text align="right" style={styles.figure}>
+        <Text align="right" style={styles.planned}>
           {planned}
         </Text>
-        <Text variant="bodyStrong" align="right" style={styles.figure}>
+        <Text variant="bodyStrong" align="right" style={styles.actual}>
           {actual}
         </Text>
       </Row>
@@ -35,10 +35,10 @@ export function PayComparison({ figures }) {
     <Stack gap="xs">
       <Row gap="xs" aria-hidden>
         <View style={styles.label} />
-        <Text variant="overline" color="secondary" align="right" style={styles.figure}>
+        <Text variant="overline" color="secondary" align="right" style={styles.planned}>
           Planned
         </Text>
-        <Text variant="overline" color="secondary" align="right" style={styles.figure}>
+        <Text variant="overline" color="secondary" align="right" style={styles.actual}>
           Actual
         </Text>
       </Row>
@@ -63,5 +63,6 @@ export function PayComparison({ figures }) {
 const styles = StyleSheet.create({
   row: { minHeight: 32 },
   label: { flex: 1 },
-  figure: { width: 92 },
+  planned: { width: 84 },
+  actual: { width: 102 },
 });
