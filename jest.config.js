@@ -15,6 +15,8 @@ const sharedConfig = {
 module.exports = {
   // The first render with a cold transform cache exceeds the default timeout.
   testTimeout: 60_000,
+  // A worker keeps each suite's modules in memory, and would reach the heap limit on a long run.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     { ...sharedConfig, displayName: 'ios', preset: 'jest-expo/ios' },
     {
