@@ -29,5 +29,6 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '**/*.spec.js' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '**/*.capture.js' },
+    { name: 'review', testDir: 'e2e/screenshots', testMatch: '**/*.capture.js', timeout: 900_000 },
   ],
 });

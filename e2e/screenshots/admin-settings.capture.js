@@ -1,4 +1,4 @@
-const { capture, test } = require('./capture');
+const { captureState, test } = require('./capture');
 
 const NEW_OPERATOR_PROGRESS = {
   hasVehicle: false,
@@ -13,31 +13,31 @@ test('checklists, settings and the audit log', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('admin');
   await phone.openTab('More');
   await phone.tap(/^\W*Admin/);
-  await capture(phone, 'admin', 'People and fleet');
+  await captureState(phone, 'admin', 'People and fleet');
 
   await phone.tap(/Operator settings/);
-  await capture(phone, 'admin-operator-settings', 'Business name');
+  await captureState(phone, 'admin-operator-settings', 'Business name');
   await phone.tap('Back');
 
   await phone.tap(/Audit log/);
-  await capture(phone, 'admin-audit-log', /2027, /);
+  await captureState(phone, 'admin-audit-log', /2027, /);
   await phone.tap('Defects');
-  await capture(phone, 'admin-audit-log-defects', /recorded the repair/);
+  await captureState(phone, 'admin-audit-log-defects', /recorded the repair/);
   await phone.tap('Back');
 
   await phone.tap(/Checklists/);
-  await capture(phone, 'admin-checklists', 'Prime mover');
+  await captureState(phone, 'admin-checklists', 'Prime mover');
   await phone.tap(/Rigid truck/);
   await phone.tap('Add item');
   await phone.tap('Name', 'textbox');
   await phone.fill('Name', 'Fire extinguisher');
   await phone.fill('Guidance', 'Charged and in date');
   await phone.fill('Common faults', 'Missing\nOut of date\nGauge in the red');
-  await capture(phone, 'admin-checklist-item', 'New item');
+  await captureState(phone, 'admin-checklist-item', 'New item');
   await phone.tap('Save item');
-  await capture(phone, 'admin-checklist-editor', 'Publish version');
+  await captureState(phone, 'admin-checklist-editor', 'Publish version');
   await phone.tap('Reorder');
-  await capture(phone, 'admin-checklist-reorder', 'Done');
+  await captureState(phone, 'admin-checklist-reorder', 'Done');
 });
 
 test('the set-up guide', async ({ openDemoPhone }) => {
@@ -46,5 +46,5 @@ test('the set-up guide', async ({ openDemoPhone }) => {
     route.fulfill({ json: NEW_OPERATOR_PROGRESS }),
   );
   await phone.restart();
-  await capture(phone, 'admin-setup-guide', 'No vehicles yet');
+  await captureState(phone, 'admin-setup-guide', 'No vehicles yet');
 });

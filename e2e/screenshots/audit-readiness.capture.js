@@ -1,6 +1,6 @@
 const { pathToFileURL } = require('node:url');
 const { extractSharedExport, openAuditReadiness } = require('../support/evidenceSteps');
-const { capture, captureDocument, test } = require('./capture');
+const { captureState, captureDocument, test } = require('./capture');
 
 const KPI_SCREENS = [
   ['pre-trips', /Shifts with a signed/, 'Signed'],
@@ -12,29 +12,29 @@ const KPI_SCREENS = [
 test('the KPIs and their records', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await openAuditReadiness(phone);
-  await capture(phone, 'manager-readiness', 'This period so far');
+  await captureState(phone, 'manager-readiness', 'This period so far');
   await phone.getText(/claims no accreditation/).scrollIntoViewIfNeeded();
-  await capture(phone, 'manager-readiness-kpis', /claims no accreditation/);
+  await captureState(phone, 'manager-readiness-kpis', /claims no accreditation/);
   for (const [name, cardName, expectedText] of KPI_SCREENS) {
     await phone.tap(cardName);
-    await capture(phone, `manager-readiness-${name}`, expectedText);
+    await captureState(phone, `manager-readiness-${name}`, expectedText);
     await phone.tap('Back');
   }
   await phone.tap(/Services done on time/);
-  await capture(phone, 'manager-readiness-services', /^Due /);
+  await captureState(phone, 'manager-readiness-services', /^Due /);
 });
 
 test('an evidence export', async ({ openDemoPhone, server, page }, testInfo) => {
   const phone = await openDemoPhone('manager');
   await openAuditReadiness(phone);
   await phone.tap('Export evidence');
-  await capture(phone, 'manager-evidence-empty', 'One ZIP for your auditor');
+  await captureState(phone, 'manager-evidence-empty', 'One ZIP for your auditor');
   await phone.tap('New export');
-  await capture(phone, 'manager-evidence-new', 'First day');
+  await captureState(phone, 'manager-evidence-new', 'First day');
   await phone.tap('Build export');
-  await capture(phone, 'manager-evidence-queued', /Waiting to start/);
+  await captureState(phone, 'manager-evidence-queued', /Waiting to start/);
   await server.runScans();
-  await capture(phone, 'manager-evidence-ready', /Kept until/);
+  await captureState(phone, 'manager-evidence-ready', /Kept until/);
 
   await extractSharedExport(phone, testInfo.outputPath('evidence'));
   await page.goto(pathToFileURL(testInfo.outputPath('evidence/index.html')).href);

@@ -1,4 +1,4 @@
-const { capture, captureDocument, test } = require('./capture');
+const { captureState, captureDocument, test } = require('./capture');
 
 async function scrollToText(phone, text) {
   await phone.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
@@ -13,20 +13,20 @@ test('the roadside view and its PDF', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('tom');
   await phone.openTab('More');
   await phone.tap(/Roadside view/);
-  await capture(phone, 'driver-roadside', 'Sydney, AEDT');
+  await captureState(phone, 'driver-roadside', 'Sydney, AEDT');
   await phone.tap('Share PDF');
-  await capture(phone, 'driver-roadside-share', 'Share diary sheets');
+  await captureState(phone, 'driver-roadside-share', 'Share diary sheets');
   await captureDocument(
     await phone.openDocument(() => phone.tap('Share 28 days')),
     'diary-summary',
   );
   await phone.page.mouse.move(160, 400);
   await phone.page.mouse.wheel(0, 400);
-  await capture(phone, 'driver-roadside-days', /corrections/);
+  await captureState(phone, 'driver-roadside-days', /corrections/);
   await phone.tap(/corrections$/);
-  await capture(phone, 'driver-roadside-day', 'Daily sheet');
+  await captureState(phone, 'driver-roadside-day', 'Daily sheet');
   await scrollToText(phone, 'Corrected · original kept');
-  await capture(phone, 'driver-roadside-correction', 'Corrected · original kept');
+  await captureState(phone, 'driver-roadside-correction', 'Corrected · original kept');
   await captureDocument(await phone.openDocument(() => phone.tap('Share PDF')), 'diary-sheet');
 });
 
@@ -34,9 +34,9 @@ test('a driver’s diary today, for a manager', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await openFatigue(phone);
   await phone.tap(/Tom Walker/);
-  await capture(phone, 'manager-driver-diary', 'Entries');
+  await captureState(phone, 'manager-driver-diary', 'Entries');
   await phone.pick(/Choose a day$/, '2026-10-04');
-  await capture(phone, 'manager-driver-diary-empty', 'No entries on this day');
+  await captureState(phone, 'manager-driver-diary-empty', 'No entries on this day');
 });
 
 test('a day with a possible breach', async ({ openDemoPhone }) => {
@@ -44,7 +44,7 @@ test('a day with a possible breach', async ({ openDemoPhone }) => {
   await openFatigue(phone);
   await phone.tap('Possible breaches');
   await phone.tap(/Ben Tuala/);
-  await capture(phone, 'manager-driver-diary-breach', 'Entries');
+  await captureState(phone, 'manager-driver-diary-breach', 'Entries');
   await scrollToText(phone, /signed/i);
-  await capture(phone, 'manager-driver-diary-signature', /signed/i);
+  await captureState(phone, 'manager-driver-diary-signature', /signed/i);
 });

@@ -1,49 +1,49 @@
 const steps = require('../support/deliverySteps');
 const { addPhoto } = require('../support/inspectionSteps');
-const { capture, expect, test } = require('./capture');
+const { captureState, expect, test } = require('./capture');
 
 test('a driver works through stops offline', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('tom');
-  await capture(phone, 'driver-home-driving', 'Open stop');
+  await captureState(phone, 'driver-home-driving', 'Open stop');
   await steps.openRunSheet(phone);
   await phone.goOffline();
   await phone.tap(/^Hume Produce Markets/);
-  await capture(phone, 'driver-stop', 'Load sheet');
+  await captureState(phone, 'driver-stop', 'Load sheet');
   await phone.tap(/load sheet$/);
   await addPhoto(phone);
-  await capture(phone, 'driver-load-sheet', 'Consignment number');
+  await captureState(phone, 'driver-load-sheet', 'Consignment number');
   await phone.tap('Save load sheet');
   await phone.tap('Capture POD');
   await phone.choose('Can someone sign?', 'Receiver unavailable');
   await phone.tap('Nobody on site');
   await addPhoto(phone);
-  await capture(phone, 'driver-pod-unavailable', 'Why could nobody sign?');
+  await captureState(phone, 'driver-pod-unavailable', 'Why could nobody sign?');
   await phone.choose('Can someone sign?', 'Receiver signs');
   await steps.signPod(phone);
-  await capture(phone, 'driver-pod', 'Receiver’s signature');
+  await captureState(phone, 'driver-pod', 'Receiver’s signature');
   await phone.tap('Complete delivery');
-  await capture(phone, 'driver-stop-delivered', 'Signed by Priya Shah');
+  await captureState(phone, 'driver-stop-delivered', 'Signed by Priya Shah');
   await phone.tap('Back');
-  await capture(phone, 'driver-run-sheet', 'not sent yet');
+  await captureState(phone, 'driver-run-sheet', 'not sent yet');
   await phone.tap(/^Highlands Rural/);
   await phone.tap('Can’t deliver');
   await phone.tap('Site closed');
-  await capture(phone, 'driver-stop-failure', 'Why can’t you deliver?');
+  await captureState(phone, 'driver-stop-failure', 'Why can’t you deliver?');
   await phone.tap('Mark as failed');
-  await capture(phone, 'driver-stop-failed', 'Not delivered');
+  await captureState(phone, 'driver-stop-failed', 'Not delivered');
   await phone.tap('Back');
   await expect(phone.getText('1 failed')).toBeVisible();
   await phone.openTab('Home');
   await phone.tap('End shift');
-  await capture(phone, 'driver-end-shift-open-stops', 'not finished');
+  await captureState(phone, 'driver-end-shift-open-stops', 'not finished');
 });
 
 test('a driver looks at the run-sheet before the shift', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('mia');
   await phone.openTab('Run-sheet');
-  await capture(phone, 'driver-run-sheet-planned', 'delivered');
+  await captureState(phone, 'driver-run-sheet-planned', 'delivered');
   await phone.tap(/^Tomorrow/);
-  await capture(phone, 'driver-run-sheet-upcoming', /^Shift /);
+  await captureState(phone, 'driver-run-sheet-upcoming', /^Shift /);
 });
 
 test('the office removes a stop that has a draft', async ({ server, openPhone }) => {
@@ -56,8 +56,8 @@ test('the office removes a stop that has a draft', async ({ server, openPhone })
   await steps.signPod(phone);
   const [stop] = await steps.listStops(request);
   await request('DELETE', `/stops/${stop.id}`);
-  await capture(phone, 'driver-pod-stop-removed', 'took this stop off');
+  await captureState(phone, 'driver-pod-stop-removed', 'took this stop off');
   await phone.tap('Back');
   await phone.tap('Back');
-  await capture(phone, 'driver-run-sheet-empty', 'No run-sheet today');
+  await captureState(phone, 'driver-run-sheet-empty', 'No run-sheet today');
 });

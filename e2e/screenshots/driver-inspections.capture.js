@@ -1,5 +1,5 @@
 const steps = require('../support/inspectionSteps');
-const { capture, captureDocument, getDemoLogin, test } = require('./capture');
+const { captureState, captureDocument, getDemoLogin, test } = require('./capture');
 
 const MINUTE_MS = 60_000;
 
@@ -18,51 +18,51 @@ async function confirmRepairs(phone) {
 test('sign-in', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone();
   await phone.submitSignIn({ ...getDemoLogin('mia'), password: 'not-the-password' });
-  await capture(phone, 'sign-in', 'Wrong credentials');
+  await captureState(phone, 'sign-in', 'Wrong credentials');
 });
 
 test('a pre-trip with a major defect, offline', async ({ openDemoPhone, advanceTime }) => {
   const phone = await openDemoPhone('mia');
-  await capture(phone, 'driver-home', 'Pre-trip comes first');
+  await captureState(phone, 'driver-home', 'Pre-trip comes first');
   await phone.goOffline();
   await phone.tap('Start shift');
-  await capture(phone, 'driver-pre-trip-gate', 'Do your pre-trip inspection first');
+  await captureState(phone, 'driver-pre-trip-gate', 'Do your pre-trip inspection first');
   await phone.tap('Start pre-trip');
   await enterPlausibleOdometer(phone);
-  await capture(phone, 'driver-inspection-setup', 'Start walk-around');
+  await captureState(phone, 'driver-inspection-setup', 'Start walk-around');
   await phone.tap('Start walk-around');
   await phone.choose('Brakes', 'Defect');
   await phone.tap(/^Major/, 'radio');
   await phone.tap('Air leak');
   await phone.fill('What is wrong?', 'Air leak, left steer wheel');
   await steps.addPhoto(phone);
-  await capture(phone, 'driver-defect-sheet', 'Brakes defect');
+  await captureState(phone, 'driver-defect-sheet', 'Brakes defect');
   await phone.tap('Save defect');
   await confirmRepairs(phone);
   await phone.choose('Lights', 'Pass');
-  await capture(phone, 'driver-walk-around', 'items to go');
+  await captureState(phone, 'driver-walk-around', 'items to go');
   await steps.passItems(phone, steps.TRUCK_ITEMS.slice(2));
   await phone.tap(/^Next: trailer/);
-  await capture(phone, 'driver-walk-around-trailer', 'YT41KP');
+  await captureState(phone, 'driver-walk-around-trailer', 'YT41KP');
   await confirmRepairs(phone);
   await steps.passItems(phone, steps.TRAILER_ITEMS);
   await advanceTime(9 * MINUTE_MS);
   await phone.tap('Review and sign');
   await phone.drawSignature();
-  await capture(phone, 'driver-review-and-sign', 'Your signature');
+  await captureState(phone, 'driver-review-and-sign', 'Your signature');
   await phone.tap('Sign and submit');
-  await capture(phone, 'driver-major-defect', 'Do not drive');
+  await captureState(phone, 'driver-major-defect', 'Do not drive');
   await phone.tap('Back to Home');
-  await capture(phone, 'driver-home-out-of-service', 'is out of service');
+  await captureState(phone, 'driver-home-out-of-service', 'is out of service');
   await phone.tap(/to send/);
-  await capture(phone, 'unsent-records', 'Pre-trip inspection');
+  await captureState(phone, 'unsent-records', 'Pre-trip inspection');
   await phone.tap('Back');
   await phone.openTab('Inspect');
   await phone.tap(/XQ72LM.*not sent yet/);
-  await capture(phone, 'driver-inspection', 'Brakes defect');
+  await captureState(phone, 'driver-inspection', 'Brakes defect');
   await captureDocument(await phone.openDocument(() => phone.tap('Share PDF')), 'inspection-pdf');
   await phone.tap('Open photo 1');
-  await capture(phone, 'photo-viewer', 'Photo 1 of 1');
+  await captureState(phone, 'photo-viewer', 'Photo 1 of 1');
 });
 
 test('a clean pre-trip', async ({ openDemoPhone }) => {
@@ -71,30 +71,30 @@ test('a clean pre-trip', async ({ openDemoPhone }) => {
   await phone.goOffline();
   await enterPlausibleOdometer(phone);
   await phone.tap('Start walk-around');
-  await capture(phone, 'driver-known-defects', 'items to go');
+  await captureState(phone, 'driver-known-defects', 'items to go');
   await confirmRepairs(phone);
   await steps.passItems(phone, steps.TRUCK_ITEMS);
   await steps.signInspection(phone);
-  await capture(phone, 'driver-inspection-signed', 'Pre-trip signed');
+  await captureState(phone, 'driver-inspection-signed', 'Pre-trip signed');
 });
 
 test('during a shift', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('tom');
-  await capture(phone, 'driver-home-on-shift', 'End shift');
+  await captureState(phone, 'driver-home-on-shift', 'End shift');
   await phone.tap('Swap vehicle');
-  await capture(phone, 'driver-choose-vehicles', 'Swap vehicles');
+  await captureState(phone, 'driver-choose-vehicles', 'Swap vehicles');
   await phone.tap('Back');
   await phone.tap('End shift');
-  await capture(phone, 'driver-end-shift', 'One last walk-around');
+  await captureState(phone, 'driver-end-shift', 'One last walk-around');
   await phone.tap('Back');
   await phone.openTab('Inspect');
-  await capture(phone, 'driver-inspections', 'Clear');
+  await captureState(phone, 'driver-inspections', 'Clear');
   await phone.tap(/^Report a defect/);
   await phone.tap('Lights');
-  await capture(phone, 'driver-report-defect', 'Which part?');
+  await captureState(phone, 'driver-report-defect', 'Which part?');
   await phone.tap('Back');
   await phone.openTab('More');
-  await capture(phone, 'driver-more', 'Sign out');
+  await captureState(phone, 'driver-more', 'Sign out');
   await phone.tap(/^My roster/);
-  await capture(phone, 'driver-roster', 'Tomorrow');
+  await captureState(phone, 'driver-roster', 'Tomorrow');
 });

@@ -1,4 +1,4 @@
-const { capture, expect, test } = require('./capture');
+const { captureState, expect, test } = require('./capture');
 
 const MINUTE_MS = 60_000;
 
@@ -17,29 +17,29 @@ test('the manager’s fatigue screen', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await phone.openTab('More');
   await phone.tap(/Fatigue/);
-  await capture(phone, 'manager-fatigue', 'rest soon');
+  await captureState(phone, 'manager-fatigue', 'rest soon');
   await phone.tap('Possible breaches');
-  await capture(phone, 'manager-breaches', /over the/);
+  await captureState(phone, 'manager-breaches', /over the/);
 });
 
 test('a drive that reaches its limit, offline', async ({ openDemoPhone, advanceTime }) => {
   const phone = await openDemoPhone('tom');
   await phone.tap('Turn on');
-  await capture(phone, 'driver-notifications', 'Sound rest alerts?');
+  await captureState(phone, 'driver-notifications', 'Sound rest alerts?');
   await phone.tap('Not now');
   await allowNotifications(phone);
   await expect(phone.getText('until rest')).toBeVisible();
   await phone.goOffline();
   await advanceTime(68 * MINUTE_MS);
   await waitForNotificationToast(phone);
-  await capture(phone, 'driver-fatigue-warning', /^Rest due in/);
+  await captureState(phone, 'driver-fatigue-warning', /^Rest due in/);
   await advanceTime(22 * MINUTE_MS);
   await waitForNotificationToast(phone);
-  await capture(phone, 'driver-fatigue-critical', /^Rest was due/);
+  await captureState(phone, 'driver-fatigue-critical', /^Rest was due/);
   await phone.tap('Rest');
   await phone.tap('Skip');
   await advanceTime(6 * MINUTE_MS);
-  await capture(phone, 'driver-home-resting', 'rest to go');
+  await captureState(phone, 'driver-home-resting', 'rest to go');
   await advanceTime(12 * MINUTE_MS);
-  await capture(phone, 'driver-home-rested', 'You can work now');
+  await captureState(phone, 'driver-home-rested', 'You can work now');
 });

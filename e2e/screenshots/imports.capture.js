@@ -1,5 +1,5 @@
 const steps = require('../support/importSteps');
-const { capture, test } = require('./capture');
+const { captureState, test } = require('./capture');
 
 const STOPS = [
   'Date,Driver,Site,Address,Window start,Window end',
@@ -9,27 +9,27 @@ const STOPS = [
 test('import of vehicles', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('admin');
   await steps.openVehicleImport(phone);
-  await capture(phone, 'import', 'Columns you need');
+  await captureState(phone, 'import', 'Columns you need');
   await steps.chooseFile(phone, 'Choose file', 'PK\x03\x04', 'Fleet list.xlsx');
-  await capture(phone, 'import-file-problem', 'Check this file');
+  await captureState(phone, 'import-file-problem', 'Check this file');
   await steps.chooseFile(phone, 'Choose another file', steps.INVALID_VEHICLES);
-  await capture(phone, 'import-errors', /^Fix 1 row/);
+  await captureState(phone, 'import-errors', /^Fix 1 row/);
   const previewResponse = phone.page.waitForResponse('**/imports/vehicles/preview');
   await steps.chooseFile(phone, 'Choose the fixed file', steps.FIXED_VEHICLES);
-  await capture(phone, 'import-preview', 'Import 3 vehicles');
+  await captureState(phone, 'import-preview', 'Import 3 vehicles');
 
   // The demo fleet is shared, so the import does not reach the server.
   const json = { ...(await (await previewResponse).json()), isImported: true };
   await phone.page.route('**/imports/vehicles', (route) => route.fulfill({ json }));
   await phone.tap('Import 3 vehicles');
-  await capture(phone, 'import-result', '3 vehicles imported');
+  await captureState(phone, 'import-result', '3 vehicles imported');
 });
 
 test('import of stops', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await phone.openTab('Schedule');
-  await capture(phone, 'import-entry', 'Drivers');
+  await captureState(phone, 'import-entry', 'Drivers');
   await phone.tap('Import stops');
   await steps.chooseFile(phone, 'Choose file', STOPS, 'Monday.csv');
-  await capture(phone, 'import-stops', '1 row checked');
+  await captureState(phone, 'import-stops', '1 row checked');
 });

@@ -1,4 +1,4 @@
-const { capture, test } = require('./capture');
+const { captureState, test } = require('./capture');
 
 const INTEGRATION = {
   isEnabled: true,
@@ -59,42 +59,42 @@ test('integrations', async ({ openDemoPhone }) => {
   );
   await phone.page.route('**/integrations/*/key', (route) => route.fulfill({ json: ISSUED_KEY }));
   await openAdminRow(phone, /Integrations/);
-  await capture(phone, 'admin-integrations', 'Truck trackers');
+  await captureState(phone, 'admin-integrations', 'Truck trackers');
 
   await phone.tap(/3 events waiting/);
-  await capture(phone, 'admin-integration-error', 'Last error');
+  await captureState(phone, 'admin-integration-error', 'Last error');
   await phone.tap('Edit');
-  await capture(phone, 'admin-integration-edit', 'Fleetbase address');
+  await captureState(phone, 'admin-integration-edit', 'Fleetbase address');
   await phone.tap('Back');
   await phone.tap('Back');
 
   await phone.tap(/Truck trackers/);
-  await capture(phone, 'admin-integration-traccar', 'Key ending in');
+  await captureState(phone, 'admin-integration-traccar', 'Key ending in');
   await phone.tap('Check for calls');
-  await capture(phone, 'admin-integration-last-call', 'Haulbook never calls');
+  await captureState(phone, 'admin-integration-last-call', 'Haulbook never calls');
   await phone.tap('OK');
   await phone.tap('Replace');
   await phone.tap('Replace key');
-  await capture(phone, 'admin-integration-key', 'New API key');
+  await captureState(phone, 'admin-integration-key', 'New API key');
   await phone.tap('I have copied it');
   await phone.tap('Back');
 
   await phone.tap('Add Haulbook API');
-  await capture(phone, 'admin-integration-add', 'What it can do');
+  await captureState(phone, 'admin-integration-add', 'What it can do');
 });
 
 test('no integrations', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('admin');
   await phone.page.route('**/integrations', (route) => route.fulfill({ json: { items: [] } }));
   await openAdminRow(phone, /Integrations/);
-  await capture(phone, 'admin-integrations-empty', 'Nothing connected yet');
+  await captureState(phone, 'admin-integrations-empty', 'Nothing connected yet');
 });
 
 test('the depot', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('admin');
   await openAdminRow(phone, /Operator settings/);
   await phone.getText('mark the truck gate').scrollIntoViewIfNeeded();
-  await capture(phone, 'admin-depot', 'Coordinates');
+  await captureState(phone, 'admin-depot', 'Coordinates');
 });
 
 test('a proposed repair', async ({ openDemoPhone }) => {
@@ -105,7 +105,7 @@ test('a proposed repair', async ({ openDemoPhone }) => {
     await route.fulfill({ response, json });
   });
   await phone.tap('Review: XK90PS out of service');
-  await capture(phone, 'manager-defect-proposal', 'says it is fixed');
+  await captureState(phone, 'manager-defect-proposal', 'says it is fixed');
   await phone.tap('Record repair');
-  await capture(phone, 'manager-record-proposed-repair', 'Filled in from');
+  await captureState(phone, 'manager-record-proposed-repair', 'Filled in from');
 });

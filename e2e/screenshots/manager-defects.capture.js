@@ -1,57 +1,57 @@
 const { randomUUID } = require('node:crypto');
 const { startShift } = require('../support/inspectionSteps');
-const { capture, test } = require('./capture');
+const { captureState, test } = require('./capture');
 
 test('today and a major defect', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
-  await capture(phone, 'manager-today', 'To act on');
+  await captureState(phone, 'manager-today', 'To act on');
   await phone.tap('Review: XK90PS out of service');
-  await capture(phone, 'manager-defect', 'Waiting for repair');
+  await captureState(phone, 'manager-defect', 'Waiting for repair');
   await phone.tap('Open inspection');
-  await capture(phone, 'manager-inspection', 'Open defect');
+  await captureState(phone, 'manager-inspection', 'Open defect');
   await phone.tap('Back');
   await phone.tap(/^No repair needed/);
-  await capture(phone, 'manager-no-repair-needed', 'Why is no repair needed?');
+  await captureState(phone, 'manager-no-repair-needed', 'Why is no repair needed?');
   await phone.tap('Back');
   await phone.tap(/^Tomorrow/);
-  await capture(phone, 'manager-shift-planned', 'No pre-trip yet');
+  await captureState(phone, 'manager-shift-planned', 'No pre-trip yet');
   await phone.tap('Back');
   await phone.tap('Record repair');
   await phone.fill('Repaired by', 'Eastern Creek workshop');
   await phone.fill('Work done', 'Replaced the brake hose and tested for leaks');
   await phone.fill('Cost (optional)', '385.00');
-  await capture(phone, 'manager-record-repair', 'Work done');
+  await captureState(phone, 'manager-record-repair', 'Work done');
 });
 
 test('alerts', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await phone.openTab('Alerts');
-  await capture(phone, 'manager-alerts', 'Acknowledge');
+  await captureState(phone, 'manager-alerts', 'Acknowledge');
   await phone.tap('Resolve');
-  await capture(phone, 'manager-resolve-alert', 'Resolve this alert?');
+  await captureState(phone, 'manager-resolve-alert', 'Resolve this alert?');
   await phone.tap('Cancel');
   await phone.tap('Type');
-  await capture(phone, 'manager-alert-filter', 'Records');
+  await captureState(phone, 'manager-alert-filter', 'Records');
 });
 
 test('inspections', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await phone.tap('See all');
-  await capture(phone, 'manager-inspections', /Pre-trip · /);
+  await captureState(phone, 'manager-inspections', /Pre-trip · /);
   await phone.tap('Dates');
-  await capture(phone, 'manager-inspection-dates', 'Last 7 days');
+  await captureState(phone, 'manager-inspection-dates', 'Last 7 days');
 });
 
 test('defects', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await phone.openTab('More');
   await phone.tap('Defects');
-  await capture(phone, 'manager-defects', 'Needs repair');
+  await captureState(phone, 'manager-defects', 'Needs repair');
   await phone.tap(/^XV19RD/);
   await phone.getText('Sealed the lens').scrollIntoViewIfNeeded();
-  await capture(phone, 'manager-defect-history', 'Sealed the lens');
+  await captureState(phone, 'manager-defect-history', 'Sealed the lens');
   await phone.tap(/^Defer the repair/);
-  await capture(phone, 'manager-defer-defect', 'Why can it wait?');
+  await captureState(phone, 'manager-defer-defect', 'Why can it wait?');
   await phone.tap('Back');
   await phone.tap('Back');
   await phone.tap('Raise a defect');
@@ -59,11 +59,11 @@ test('defects', async ({ openDemoPhone }) => {
   await phone.tap('Tyres');
   await phone.tap(/^Major/, 'radio');
   await phone.fill('What is wrong?', 'Tyre fitter found a cut in the sidewall');
-  await capture(phone, 'manager-raise-defect', 'Which part?');
+  await captureState(phone, 'manager-raise-defect', 'Which part?');
   await phone.goOffline();
   await phone.drawSignature();
   await phone.tap('Sign and report');
-  await capture(phone, 'manager-defect-raised', 'Defect raised');
+  await captureState(phone, 'manager-defect-raised', 'Defect raised');
 });
 
 test('a rejected record and an active shift', async ({ server, openDemoPhone }) => {
@@ -89,13 +89,13 @@ test('a rejected record and an active shift', async ({ server, openDemoPhone }) 
   await phone.signIn(users.manager);
   await phone.openTab('Alerts');
   await phone.tap(/was not accepted/);
-  await capture(phone, 'manager-rejected-record', 'What was sent');
+  await captureState(phone, 'manager-rejected-record', 'What was sent');
   await phone.tap('Back');
 
   await phone.tap(/^(Stop using XB18RD|XB18RD used)/);
-  await capture(phone, 'manager-shift', 'Actual');
+  await captureState(phone, 'manager-shift', 'Actual');
   await phone.tap('Close shift');
-  await capture(phone, 'manager-close-shift', 'Close this shift?');
+  await captureState(phone, 'manager-close-shift', 'Close this shift?');
 });
 
 test('missing pre-trips, and a report that arrives during sign-off', async ({
@@ -122,21 +122,21 @@ test('missing pre-trips, and a report that arrives during sign-off', async ({
   await phone.tap('Review: YT41KP out of service');
   await phone.tap('Record repair');
   await reportDefect('The front axle is leaking too');
-  await capture(phone, 'manager-unseen-report', 'A new report has arrived');
+  await captureState(phone, 'manager-unseen-report', 'A new report has arrived');
   await phone.tap('Read the new report');
-  await capture(phone, 'manager-new-report', 'I have read it');
+  await captureState(phone, 'manager-new-report', 'I have read it');
   await phone.tap('I have read it');
   await phone.tap('Back');
   await phone.tap('Back');
   await phone.tap('View: 2 pre-trips missing');
-  await capture(phone, 'manager-missing-pre-trips', / · due /);
+  await captureState(phone, 'manager-missing-pre-trips', / · due /);
 });
 
 test('nothing to act on', async ({ server, openDemoPhone }) => {
   const { users } = await server.createFleet();
   const phone = await openDemoPhone();
   await phone.signIn(users.manager);
-  await capture(phone, 'manager-today-all-clear', 'All clear');
+  await captureState(phone, 'manager-today-all-clear', 'All clear');
   await phone.openTab('Alerts');
-  await capture(phone, 'manager-no-alerts', 'No alerts');
+  await captureState(phone, 'manager-no-alerts', 'No alerts');
 });

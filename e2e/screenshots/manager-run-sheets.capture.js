@@ -1,5 +1,5 @@
 const { openShift } = require('../support/scheduleSteps');
-const { capture, captureDocument, test } = require('./capture');
+const { captureState, captureDocument, test } = require('./capture');
 
 const DELIVERIES_CARD = /\d+ run-sheets/;
 
@@ -15,24 +15,24 @@ function scrollToText(phone, text) {
 test('the day’s run-sheets', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await scrollToText(phone, 'Deliveries');
-  await capture(phone, 'manager-today-deliveries', DELIVERIES_CARD);
+  await captureState(phone, 'manager-today-deliveries', DELIVERIES_CARD);
   await phone.tap(DELIVERIES_CARD);
-  await capture(phone, 'manager-run-sheets', /failed at/);
+  await captureState(phone, 'manager-run-sheets', /failed at/);
   await phone.tap(/Aisha Rahman.* delivered/);
   await phone.tap(/Refused by the receiver/);
-  await capture(phone, 'manager-stop-failed', /Could not deliver/);
+  await captureState(phone, 'manager-stop-failed', /Could not deliver/);
 });
 
 test('a run-sheet and a proof of delivery', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await openRunSheet(phone, 'Tom Walker');
-  await capture(phone, 'manager-run-sheet', 'Stops');
+  await captureState(phone, 'manager-run-sheet', 'Stops');
   await scrollToText(phone, /km planned/);
-  await capture(phone, 'manager-run-sheet-totals', /total load/);
+  await captureState(phone, 'manager-run-sheet-totals', /total load/);
   await phone.tap(/^.?Coastal Grocers/);
-  await capture(phone, 'manager-stop-delivered', /Load sheet/);
+  await captureState(phone, 'manager-stop-delivered', /Load sheet/);
   await phone.tap(/Proof of delivery/);
-  await capture(phone, 'proof-of-delivery', 'Photos');
+  await captureState(phone, 'proof-of-delivery', 'Photos');
   const documentPage = await phone.openDocument(() => phone.tap('Share PDF'));
   await captureDocument(documentPage, 'proof-of-delivery-pdf');
 });
@@ -41,32 +41,32 @@ test('reordering stops', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await openRunSheet(phone, 'Tom Walker');
   await phone.tap('Reorder');
-  await capture(phone, 'manager-reorder-stops', 'Save order');
+  await captureState(phone, 'manager-reorder-stops', 'Save order');
 });
 
 test('the planned distance', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await openRunSheet(phone, 'Tom Walker');
   await phone.tap(/km planned/);
-  await capture(phone, 'manager-planned-distance', 'Use the truck route');
+  await captureState(phone, 'manager-planned-distance', 'Use the truck route');
 });
 
 test('the stop form', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await openRunSheet(phone, 'Tom Walker');
   await phone.tap(/14 Finlay Rd/);
-  await capture(phone, 'manager-stop', 'Edit stop');
+  await captureState(phone, 'manager-stop', 'Edit stop');
   await phone.tap('Edit stop');
   await phone.fill('Address', '2 Sydney Rd, Goulburn');
-  await capture(phone, 'manager-stop-form-moved', /coordinates are still for/);
+  await captureState(phone, 'manager-stop-form-moved', /coordinates are still for/);
   await scrollToText(phone, 'Delivery window');
-  await capture(phone, 'manager-stop-form-window', 'Delivery window');
+  await captureState(phone, 'manager-stop-form-window', 'Delivery window');
   await phone.tap('Back');
   await phone.tap('Discard');
   await phone.tap('Add stop');
-  await capture(phone, 'manager-stop-form', 'Find this address');
+  await captureState(phone, 'manager-stop-form', 'Find this address');
   await phone.tap(/Choose a saved site/);
-  await capture(phone, 'manager-saved-sites', 'Botany Freight Store');
+  await captureState(phone, 'manager-saved-sites', 'Botany Freight Store');
 });
 
 test('the summary on a shift', async ({ openDemoPhone }) => {
@@ -74,7 +74,7 @@ test('the summary on a shift', async ({ openDemoPhone }) => {
   await phone.openTab('Schedule');
   await openShift(phone, 'Aisha Rahman');
   await scrollToText(phone, /^Run-sheet$/);
-  await capture(phone, 'manager-run-sheet-summary', /failed at/);
+  await captureState(phone, 'manager-run-sheet-summary', /failed at/);
 });
 
 test('an empty run-sheet', async ({ openDemoPhone, server }) => {
@@ -84,5 +84,5 @@ test('an empty run-sheet', async ({ openDemoPhone, server }) => {
   await phone.openTab('Schedule');
   await openShift(phone, 'Mia Nguyen');
   await phone.tap(/Build the run-sheet/);
-  await capture(phone, 'manager-run-sheet-empty', 'No stops yet');
+  await captureState(phone, 'manager-run-sheet-empty', 'No stops yet');
 });

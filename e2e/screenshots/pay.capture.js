@@ -1,4 +1,4 @@
-const { capture, test } = require('./capture');
+const { captureScreen, captureState, test } = require('./capture');
 
 async function openPay(openDemoPhone, name) {
   const phone = await openDemoPhone(name);
@@ -31,36 +31,35 @@ function buildReviewLine(line) {
 
 test('pay reconciliation', async ({ openDemoPhone }) => {
   const phone = await openPay(openDemoPhone, 'manager');
-  await capture(phone, 'pay', /^Total for/);
+  await captureState(phone, 'pay', /^Total for/);
   await phone.tap(/unflagged$/);
-  await capture(phone, 'pay-approve', 'Approve pay');
+  await captureState(phone, 'pay-approve', 'Approve pay');
   await phone.tap('Cancel');
 
-  await phone.tap(/Ben Tuala/);
-  await capture(phone, 'pay-line', 'Day by day');
+  await captureScreen(phone, 'pay-line', 'Day by day', () => phone.tap(/Ben Tuala/));
   await phone.tap(/^Correct distance/);
-  await capture(phone, 'pay-distance', 'Distance driven');
+  await captureState(phone, 'pay-distance', 'Distance driven');
   await closeSheet(phone);
   await phone.tap('Flag');
-  await capture(phone, 'pay-flag', 'Flag this pay');
+  await captureState(phone, 'pay-flag', 'Flag this pay');
   await closeSheet(phone);
   await phone.tap('Back');
 
   await phone.tap('Previous period');
-  await capture(phone, 'pay-approved', /^Approved$/);
+  await captureState(phone, 'pay-approved', /^Approved$/);
   await phone.page.route('**/payroll/drivers/*', async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, json: buildReviewLine(await response.json()) });
   });
   await phone.tap(/Ben Tuala/);
-  await capture(phone, 'pay-line-review', 'Re-approve');
+  await captureState(phone, 'pay-line-review', 'Re-approve');
   await phone.tap('Back');
 
   await phone.tap('Next period');
   await phone.tap('Next period');
-  await capture(phone, 'pay-this-week', /^Total for/);
+  await captureState(phone, 'pay-this-week', /^Total for/);
   await phone.tap('Custom');
-  await capture(phone, 'pay-custom-period', 'Custom period');
+  await captureState(phone, 'pay-custom-period', 'Custom period');
 });
 
 test('pay rates', async ({ openDemoPhone }) => {
@@ -68,9 +67,9 @@ test('pay rates', async ({ openDemoPhone }) => {
   await phone.openTab('More');
   await phone.tap(/^\W*Admin/);
   await phone.tap(/Pay rates/);
-  await capture(phone, 'pay-rates', 'Current');
+  await captureState(phone, 'pay-rates', 'Current');
   await phone.tap(/\$44\.50/);
-  await capture(phone, 'pay-rate-form', 'Edit pay rate');
+  await captureState(phone, 'pay-rate-form', 'Edit pay rate');
   await phone.tap('Back');
   await phone.tap('Back');
   await phone.tap('Back');
@@ -79,5 +78,5 @@ test('pay rates', async ({ openDemoPhone }) => {
     route.fulfill({ json: { lines: [], totalAmount: '0.00', hasRates: false } }),
   );
   await phone.tap(/Pay reconciliation/);
-  await capture(phone, 'pay-no-rate', 'No pay rate yet.');
+  await captureState(phone, 'pay-no-rate', 'No pay rate yet.');
 });

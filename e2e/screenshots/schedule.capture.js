@@ -1,15 +1,15 @@
 const { chooseOption, fillShiftForm, openShift } = require('../support/scheduleSteps');
-const { capture, test } = require('./capture');
+const { captureState, test } = require('./capture');
 
 test('the day’s schedule', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await phone.openTab('Schedule');
-  await capture(phone, 'manager-schedule', /\d of \d stops/);
+  await captureState(phone, 'manager-schedule', /\d of \d stops/);
   await phone.tap('Tuesday 2 March 2027');
   await phone.tap('Vehicles');
-  await capture(phone, 'manager-schedule-vehicles', 'Needs a truck');
+  await captureState(phone, 'manager-schedule-vehicles', 'Needs a truck');
   await phone.tap(/^Swap truck/);
-  await capture(phone, 'manager-swap-truck', 'Swap XK90PS');
+  await captureState(phone, 'manager-swap-truck', 'Swap XK90PS');
 });
 
 test('copying a week', async ({ openDemoPhone }) => {
@@ -18,7 +18,7 @@ test('copying a week', async ({ openDemoPhone }) => {
   await phone.tap('Next week');
   await phone.tap('Next week');
   await phone.tap('Copy last week');
-  await capture(phone, 'manager-copy-week', /will be added/);
+  await captureState(phone, 'manager-copy-week', /will be added/);
 });
 
 test('a shift with a refusal and a fatigue warning', async ({ openDemoPhone, server }) => {
@@ -29,13 +29,13 @@ test('a shift with a refusal and a fatigue warning', async ({ openDemoPhone, ser
   await phone.signIn(users.manager);
   await phone.openTab('Schedule');
   await phone.tap('New shift');
-  await capture(phone, 'manager-shift-form', 'Choose a truck');
+  await captureState(phone, 'manager-shift-form', 'Choose a truck');
   await phone.tap('Choose a truck');
-  await capture(phone, 'manager-choose-truck', /XB18RD is with/);
+  await captureState(phone, 'manager-choose-truck', /XB18RD is with/);
   await chooseOption(phone, 'XB18RD');
   await phone.tap('Choose a driver');
   await chooseOption(phone, 'Mia Nguyen');
-  await capture(phone, 'manager-shift-refusal', /XB18RD is with/);
+  await captureState(phone, 'manager-shift-refusal', /XB18RD is with/);
   await phone.tap('Back');
   await phone.tap('Discard');
 
@@ -47,11 +47,11 @@ test('a shift with a refusal and a fatigue warning', async ({ openDemoPhone, ser
     trailerRegos: ['YT41KP'],
     startTime: '05:00',
   });
-  await capture(phone, 'manager-shift-warning', /gets 6 h rest/);
+  await captureState(phone, 'manager-shift-warning', /gets 6 h rest/);
   await phone.tap('Save anyway');
-  await capture(phone, 'manager-schedule-warning', '5 am – 3 pm');
+  await captureState(phone, 'manager-schedule-warning', '5 am – 3 pm');
   await openShift(phone, 'Tom Walker');
-  await capture(phone, 'manager-shift-fatigue', /gets 6 h rest/);
+  await captureState(phone, 'manager-shift-fatigue', /gets 6 h rest/);
   await phone.tap('Cancel shift');
-  await capture(phone, 'manager-cancel-shift', 'Cancel this shift?');
+  await captureState(phone, 'manager-cancel-shift', 'Cancel this shift?');
 });

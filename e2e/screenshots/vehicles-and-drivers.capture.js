@@ -1,4 +1,4 @@
-const { capture, test } = require('./capture');
+const { captureState, test } = require('./capture');
 
 async function openFromMore(phone, name) {
   await phone.openTab('More');
@@ -17,24 +17,24 @@ function scrollTo(phone, text) {
 test('vehicle records', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await openFromMore(phone, /Vehicles/);
-  await capture(phone, 'manager-vehicles', 'Service due');
+  await captureState(phone, 'manager-vehicles', 'Service due');
   await openVehicle(phone, 'XB18RD');
-  await capture(phone, 'manager-vehicle', 'To next service');
+  await captureState(phone, 'manager-vehicle', 'To next service');
   await scrollTo(phone, 'History');
-  await capture(phone, 'manager-vehicle-history', 'Pre-trip');
+  await captureState(phone, 'manager-vehicle-history', 'Pre-trip');
   await phone.tap('Services');
   await phone.tap(/A service/);
-  await capture(phone, 'manager-service-record', 'Was due');
+  await captureState(phone, 'manager-service-record', 'Was due');
   await phone.page.mouse.click(100, 20);
   await phone.tap('Add service record');
-  await capture(phone, 'manager-service-form', 'Work done');
+  await captureState(phone, 'manager-service-form', 'Work done');
   await scrollTo(phone, 'Provider');
-  await capture(phone, 'manager-service-form-next', 'Next service by');
+  await captureState(phone, 'manager-service-form-next', 'Next service by');
   await phone.tap('Back');
   await phone.tap(/Update odometer/);
   await phone.fill('Odometer', '201000');
   await phone.tap('Save odometer');
-  await capture(phone, 'manager-odometer-correction', 'Reason for the correction');
+  await captureState(phone, 'manager-odometer-correction', 'Reason for the correction');
 });
 
 test('a vehicle that is out of service', async ({ openDemoPhone }) => {
@@ -42,40 +42,40 @@ test('a vehicle that is out of service', async ({ openDemoPhone }) => {
   await openFromMore(phone, /Vehicles/);
   await phone.tap('Out of service');
   await phone.tap(/^[A-Z0-9]{6}.*Out of service/);
-  await capture(phone, 'manager-vehicle-out-of-service', 'Open defects');
+  await captureState(phone, 'manager-vehicle-out-of-service', 'Open defects');
 });
 
 test('the vehicle form', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('admin');
   await openFromMore(phone, /Vehicles/);
   await phone.tap('Add');
-  await capture(phone, 'admin-vehicle-add', 'Add a vehicle');
+  await captureState(phone, 'admin-vehicle-add', 'Add a vehicle');
   await phone.tap('Back');
   await openVehicle(phone, 'XQ72LM');
   await phone.tap('Edit vehicle');
   await scrollTo(phone, 'Size and mass');
-  await capture(phone, 'admin-vehicle-edit', 'Archive vehicle');
+  await captureState(phone, 'admin-vehicle-edit', 'Archive vehicle');
   await phone.tap(/Archive vehicle/);
-  await capture(phone, 'admin-vehicle-archive', 'Archive XQ72LM?');
+  await captureState(phone, 'admin-vehicle-archive', 'Archive XQ72LM?');
 });
 
 test('drivers', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('admin');
   await openFromMore(phone, /Drivers/);
-  await capture(phone, 'manager-drivers', 'Licence: valid');
+  await captureState(phone, 'manager-drivers', 'Licence: valid');
   await phone.getControl('Search name or licence', 'searchbox').fill('mia');
   await phone.tap(/Mia Nguyen/);
-  await capture(phone, 'manager-driver', 'Next shift');
+  await captureState(phone, 'manager-driver', 'Next shift');
   await scrollTo(phone, 'Recent shifts');
-  await capture(phone, 'manager-driver-activity', 'Recent shifts');
+  await captureState(phone, 'manager-driver-activity', 'Recent shifts');
 });
 
 test('the pickers', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await openFromMore(phone, /Inspections/);
   await phone.tap(/^Vehicle/);
-  await capture(phone, 'manager-vehicle-picker', 'Scania P360');
+  await captureState(phone, 'manager-vehicle-picker', 'Scania P360');
   await phone.page.mouse.click(100, 8);
   await phone.tap(/^Driver/);
-  await capture(phone, 'manager-driver-picker', 'Choose a driver');
+  await captureState(phone, 'manager-driver-picker', 'Choose a driver');
 });

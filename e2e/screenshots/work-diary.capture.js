@@ -1,25 +1,25 @@
-const { capture, test } = require('./capture');
+const { captureState, test } = require('./capture');
 
 const MINUTE_MS = 60_000;
 
 test('the diary and its changes, offline', async ({ openDemoPhone, advanceTime }) => {
   const phone = await openDemoPhone('tom');
   await phone.openTab('Diary');
-  await capture(phone, 'driver-diary', /^Drive · since/);
+  await captureState(phone, 'driver-diary', /^Drive · since/);
   await phone.goOffline();
 
   await phone.tap('Rest');
-  await capture(phone, 'driver-diary-odometer', 'Rest started');
+  await captureState(phone, 'driver-diary-odometer', 'Rest started');
   await phone.tap('Skip');
   await advanceTime(12 * MINUTE_MS);
   await phone.tap('Drive');
-  await capture(phone, 'driver-diary-short-rest', 'Keep resting');
+  await captureState(phone, 'driver-diary-short-rest', 'Keep resting');
   await phone.tap('Keep resting');
 
   await phone.tap(/Rest · since/);
-  await capture(phone, 'driver-diary-entry', 'Correct this entry');
+  await captureState(phone, 'driver-diary-entry', 'Correct this entry');
   await phone.tap(/Add a note/);
-  await capture(phone, 'driver-diary-note', 'Save note');
+  await captureState(phone, 'driver-diary-note', 'Save note');
   await phone.tap('Refuelling');
   await phone.tap('Save note');
 
@@ -27,22 +27,22 @@ test('the diary and its changes, offline', async ({ openDemoPhone, advanceTime }
   await phone.tap(/Correct this entry/);
   await phone.pick(/^End time/, '11:10');
   await phone.tap('Forgot to tap');
-  await capture(phone, 'driver-diary-correction', 'Save correction');
+  await captureState(phone, 'driver-diary-correction', 'Save correction');
   await phone.tap('Save correction');
   await phone.getText('Original').scrollIntoViewIfNeeded();
-  await capture(phone, 'driver-diary-corrected', 'Original');
+  await captureState(phone, 'driver-diary-corrected', 'Original');
 
   await phone.tap(/Rest · since/);
   await phone.tap(/Remove this entry/);
-  await capture(phone, 'driver-diary-removal', 'Remove entry');
+  await captureState(phone, 'driver-diary-removal', 'Remove entry');
   await phone.tap('Tapped by mistake');
   await phone.tap('Remove entry');
 
   await phone.tap('Previous day');
-  await capture(phone, 'driver-diary-past-day', 'Confirm this day');
+  await captureState(phone, 'driver-diary-past-day', 'Confirm this day');
   await phone.tap('Confirm this day');
   await phone.drawSignature();
-  await capture(phone, 'driver-diary-confirm', 'Sign and confirm');
+  await captureState(phone, 'driver-diary-confirm', 'Sign and confirm');
   await phone.tap('Sign and confirm');
 
   await phone.tap('Add missed entry');
@@ -50,5 +50,5 @@ test('the diary and its changes, offline', async ({ openDemoPhone, advanceTime }
   await phone.pick(/^End time/, '10:00');
   await phone.tap('Phone was flat');
   await phone.tap('Add entry');
-  await capture(phone, 'driver-diary-conflict', 'This overlaps');
+  await captureState(phone, 'driver-diary-conflict', 'This overlaps');
 });

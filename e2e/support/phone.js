@@ -14,18 +14,10 @@ function servePreviewFile(route) {
 
 /** One phone running the preview: a browser context with its own storage and signal. */
 class Phone {
-  static async open({
-    browser,
-    server,
-    width = 390,
-    height = 844,
-    colorScheme = 'light',
-    scale = 1,
-  }) {
+  static async open({ browser, server, scale = 1 }) {
     const context = await browser.newContext({
-      viewport: { width, height },
+      viewport: { width: 390, height: 844 },
       deviceScaleFactor: scale,
-      colorScheme,
       locale: 'en-AU',
       // Not the fleet's zone, so that any use of the phone's own zone shows up.
       timezoneId: 'America/Los_Angeles',
@@ -37,12 +29,13 @@ class Phone {
       server.url,
     );
     await context.clock.install({ time: await server.getTime() });
-    const phone = new Phone(context, await context.newPage());
+    const phone = new Phone(context, await context.newPage(), server.url);
     await phone.page.goto(PREVIEW_ORIGIN);
     return phone;
   }
 
-  constructor(context, page) {
+  constructor(context, page, apiUrl) {
+    this.apiUrl = apiUrl;
     this.context = context;
     this.page = page;
     this.tapCount = 0;

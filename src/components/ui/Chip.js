@@ -9,7 +9,7 @@ export function Chip({ label, isSelected = false, onPress, icon }) {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'onPrimary' : 'text';
   return (
-    <Touchable aria-selected={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable isSelected={isSelected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon ? <Icon name={icon} size={17} color={color} /> : null}
         <Text variant="label" color={color}>

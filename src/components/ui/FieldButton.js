@@ -12,7 +12,7 @@ export function FieldButton({ label, text, placeholder, icon, onPress }) {
   return (
     <Touchable
       aria-label={label}
-      aria-valuetext={text ?? placeholder}
+      accessibilityValue={{ text: text ?? placeholder }}
       onPress={handlePress}
       style={layoutStyles.fill}
     >

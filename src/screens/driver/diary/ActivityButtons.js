@@ -17,7 +17,7 @@ function ActivityButton({ activity, isSelected, onPress }) {
   return (
     <Touchable
       aria-label={ACTIVITY_LABELS[activity]}
-      aria-selected={isSelected}
+      isSelected={isSelected}
       onPress={handlePress}
       style={[styles.button, isSelected && styles.selected]}
     >

@@ -15,7 +15,7 @@ function DayButton({ dayKey, isSelected, isToday, onPress }) {
   return (
     <Touchable
       aria-label={`${formatLongDate(dayKey)}${isToday ? ', today' : ''}`}
-      aria-selected={isSelected}
+      isSelected={isSelected}
       onPress={onPress}
       style={[styles.day, isToday && styles.today, isSelected && styles.selected]}
     >
