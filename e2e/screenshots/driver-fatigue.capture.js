@@ -13,15 +13,6 @@ async function waitForNotificationToast(phone) {
   await expect(toast).toBeHidden();
 }
 
-test('the manager’s fatigue screen', async ({ openDemoPhone }) => {
-  const phone = await openDemoPhone('manager');
-  await phone.openTab('More');
-  await phone.tap(/Fatigue/);
-  await captureState(phone, 'manager-fatigue', 'rest soon');
-  await phone.tap('Possible breaches');
-  await captureState(phone, 'manager-breaches', /over the/);
-});
-
 test('a drive that reaches its limit, offline', async ({ openDemoPhone, advanceTime }) => {
   const phone = await openDemoPhone('tom');
   await phone.tap('Turn on');
