@@ -1,4 +1,5 @@
-const { captureState, test } = require('./capture');
+const { openAdmin } = require('../support/officeSteps');
+const { captureScreen, captureState, test } = require('./capture');
 
 const NEW_OPERATOR_PROGRESS = {
   hasVehicle: false,
@@ -11,22 +12,20 @@ const NEW_OPERATOR_PROGRESS = {
 
 test('checklists, settings and the audit log', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('admin');
-  await phone.openTab('More');
-  await phone.tap(/^\W*Admin/);
-  await captureState(phone, 'admin', 'People and fleet');
+  await openAdmin(phone);
+  await captureScreen(phone, 'admin-home', 'People and fleet');
 
-  await phone.tap(/Operator settings/);
-  await captureState(phone, 'admin-operator-settings', 'Business name');
+  await captureScreen(phone, 'admin-operator-settings', 'Business name', () =>
+    phone.tap(/Operator settings/),
+  );
   await phone.tap('Back');
 
-  await phone.tap(/Audit log/);
-  await captureState(phone, 'admin-audit-log', /2027, /);
+  await captureScreen(phone, 'admin-audit-log', /2027, /, () => phone.tap(/Audit log/));
   await phone.tap('Defects');
   await captureState(phone, 'admin-audit-log-defects', /recorded the repair/);
   await phone.tap('Back');
 
-  await phone.tap(/Checklists/);
-  await captureState(phone, 'admin-checklists', 'Prime mover');
+  await captureScreen(phone, 'admin-checklists', 'Prime mover', () => phone.tap(/Checklists/));
   await phone.tap(/Rigid truck/);
   await phone.tap('Add item');
   await phone.tap('Name', 'textbox');
@@ -35,7 +34,7 @@ test('checklists, settings and the audit log', async ({ openDemoPhone }) => {
   await phone.fill('Common faults', 'Missing\nOut of date\nGauge in the red');
   await captureState(phone, 'admin-checklist-item', 'New item');
   await phone.tap('Save item');
-  await captureState(phone, 'admin-checklist-editor', 'Publish version');
+  await captureScreen(phone, 'admin-checklist-editor', 'Publish version');
   await phone.tap('Reorder');
   await captureState(phone, 'admin-checklist-reorder', 'Done');
 });

@@ -1,15 +1,17 @@
 const { openUsers } = require('../support/accountSteps');
-const { captureState, test } = require('./capture');
+const { openAdmin } = require('../support/officeSteps');
+const { captureScreen, captureState, test } = require('./capture');
 
 const MAIL_DELAY_MS = 3 * 60_000;
 
 test('users', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('admin');
-  await openUsers(phone);
-  await captureState(phone, 'admin-users', 'Aisha Rahman');
+  await openAdmin(phone);
+  await captureScreen(phone, 'admin-users', 'Aisha Rahman', () => phone.tap(/Users/));
+  await phone.page.getByRole('searchbox').fill('Nobody');
+  await captureState(phone, 'admin-users-no-match', 'No one matches');
   await phone.page.getByRole('searchbox').fill('Mia');
-  await phone.tap(/Mia Nguyen/);
-  await captureState(phone, 'admin-user', 'Added');
+  await captureScreen(phone, 'admin-user', 'Added', () => phone.tap(/Mia Nguyen/));
   await phone.tap(/Deactivate$/);
   await captureState(phone, 'admin-user-deactivate', 'Keep active');
   await phone.tap('Keep active');
@@ -26,9 +28,11 @@ test('an invitation', async ({ server, openDemoPhone, advanceTime }) => {
   await phone.signIn(users.admin);
   await openUsers(phone);
   await phone.tap('Add user');
+  await phone.tap('Add and send password');
+  await captureState(phone, 'admin-user-form-errors', /^Enter /);
   await phone.fill('Full name', 'Alexandra Papadopoulos-Whitford');
   await phone.fill('E-mail', email);
-  await captureState(phone, 'admin-user-form', 'Add driver');
+  await captureScreen(phone, 'admin-user-form', 'Add driver');
   await phone.tap('Add and send password');
   await captureState(phone, 'admin-user-invited', 'Sending their one-time password');
   await advanceTime(MAIL_DELAY_MS);

@@ -1,4 +1,5 @@
-const { captureState, test } = require('./capture');
+const { scrollToText } = require('../support/officeSteps');
+const { captureScreen, captureState, test } = require('./capture');
 
 test('camera events', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
@@ -6,10 +7,11 @@ test('camera events', async ({ openDemoPhone }) => {
   await phone.tap(/^Type/);
   await phone.tap('Cameras', 'radio');
   await captureState(phone, 'manager-camera-alert', '3 events close together');
-  await phone.tap(/Harsh braking/);
-  await captureState(phone, 'manager-camera-event', 'Around the same time');
+  await captureScreen(phone, 'manager-camera-event', 'Around the same time', () =>
+    phone.tap(/Harsh braking/),
+  );
   await phone.tap(/In use/);
   await phone.tap('Cameras');
-  await phone.getText('History').evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await scrollToText(phone, 'History');
   await captureState(phone, 'manager-vehicle-camera-events', 'Lane departure');
 });

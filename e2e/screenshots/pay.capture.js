@@ -1,16 +1,5 @@
+const { closeSheet, openAdmin } = require('../support/officeSteps');
 const { captureScreen, captureState, test } = require('./capture');
-
-async function openPay(openDemoPhone, name) {
-  const phone = await openDemoPhone(name);
-  await phone.openTab('More');
-  await phone.tap(/Pay reconciliation/);
-  return phone;
-}
-
-// On a small phone, the sheet covers the centre of its backdrop.
-function closeSheet(phone) {
-  return phone.getControl('Close').click({ position: { x: 10, y: 10 } });
-}
 
 /** Turns a line's first day into one that was approved with an hour less of overtime. */
 function buildReviewLine(line) {
@@ -30,13 +19,14 @@ function buildReviewLine(line) {
 }
 
 test('pay reconciliation', async ({ openDemoPhone }) => {
-  const phone = await openPay(openDemoPhone, 'manager');
-  await captureState(phone, 'pay', /^Total for/);
+  const phone = await openDemoPhone('manager');
+  await phone.openTab('More');
+  await captureScreen(phone, 'manager-pay', /^Total for/, () => phone.tap(/Pay reconciliation/));
   await phone.tap(/unflagged$/);
   await captureState(phone, 'pay-approve', 'Approve pay');
   await phone.tap('Cancel');
 
-  await captureScreen(phone, 'pay-line', 'Day by day', () => phone.tap(/Ben Tuala/));
+  await captureScreen(phone, 'manager-pay-line', 'Day by day', () => phone.tap(/Ben Tuala/));
   await phone.tap(/^Correct distance/);
   await captureState(phone, 'pay-distance', 'Distance driven');
   await closeSheet(phone);
@@ -64,12 +54,10 @@ test('pay reconciliation', async ({ openDemoPhone }) => {
 
 test('pay rates', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('admin');
-  await phone.openTab('More');
-  await phone.tap(/^\W*Admin/);
-  await phone.tap(/Pay rates/);
-  await captureState(phone, 'pay-rates', 'Current');
+  await openAdmin(phone);
+  await captureScreen(phone, 'admin-pay-rates', 'Current', () => phone.tap(/Pay rates/));
   await phone.tap(/\$44\.50/);
-  await captureState(phone, 'pay-rate-form', 'Edit pay rate');
+  await captureScreen(phone, 'admin-pay-rate-form', 'Edit pay rate');
   await phone.tap('Back');
   await phone.tap('Back');
   await phone.tap('Back');

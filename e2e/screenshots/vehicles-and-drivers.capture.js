@@ -1,35 +1,28 @@
-const { captureState, test } = require('./capture');
+const { closeSheet, openFromMore, scrollToText } = require('../support/officeSteps');
+const { captureScreen, captureState, test } = require('./capture');
 
-async function openFromMore(phone, name) {
-  await phone.openTab('More');
-  await phone.tap(name);
-}
-
-async function openVehicle(phone, rego) {
+async function searchVehicles(phone, rego) {
+  const searchResponse = phone.page.waitForResponse((response) => response.url().includes(rego));
   await phone.getControl('Search rego, make or model', 'searchbox').fill(rego);
-  await phone.tap(new RegExp(rego));
-}
-
-function scrollTo(phone, text) {
-  return phone.getText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await searchResponse;
 }
 
 test('vehicle records', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
-  await openFromMore(phone, /Vehicles/);
-  await captureState(phone, 'manager-vehicles', 'Service due');
-  await openVehicle(phone, 'XB18RD');
-  await captureState(phone, 'manager-vehicle', 'To next service');
-  await scrollTo(phone, 'History');
+  await phone.openTab('More');
+  await captureScreen(phone, 'manager-vehicles', 'Service due', () => phone.tap(/Vehicles/));
+  await searchVehicles(phone, 'XB18RD');
+  await captureScreen(phone, 'manager-vehicle', 'To next service', () => phone.tap(/XB18RD/));
+  await scrollToText(phone, 'History');
   await captureState(phone, 'manager-vehicle-history', 'Pre-trip');
   await phone.tap('Services');
   await phone.tap(/A service/);
   await captureState(phone, 'manager-service-record', 'Was due');
-  await phone.page.mouse.click(100, 20);
+  await closeSheet(phone);
   await phone.tap('Add service record');
-  await captureState(phone, 'manager-service-form', 'Work done');
-  await scrollTo(phone, 'Provider');
-  await captureState(phone, 'manager-service-form-next', 'Next service by');
+  await captureScreen(phone, 'manager-service-form', 'Work done');
+  await phone.tap('Save service record');
+  await captureState(phone, 'manager-service-form-errors', 'Work done');
   await phone.tap('Back');
   await phone.tap(/Update odometer/);
   await phone.fill('Odometer', '201000');
@@ -49,11 +42,14 @@ test('the vehicle form', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('admin');
   await openFromMore(phone, /Vehicles/);
   await phone.tap('Add');
-  await captureState(phone, 'admin-vehicle-add', 'Add a vehicle');
+  await captureScreen(phone, 'admin-vehicle-form', 'Add a vehicle');
+  await phone.tap('Save vehicle');
+  await captureState(phone, 'admin-vehicle-form-errors', 'Add a vehicle');
   await phone.tap('Back');
-  await openVehicle(phone, 'XQ72LM');
+  await searchVehicles(phone, 'XQ72LM');
+  await phone.tap(/XQ72LM/);
   await phone.tap('Edit vehicle');
-  await scrollTo(phone, 'Size and mass');
+  await scrollToText(phone, 'Size and mass');
   await captureState(phone, 'admin-vehicle-edit', 'Archive vehicle');
   await phone.tap(/Archive vehicle/);
   await captureState(phone, 'admin-vehicle-archive', 'Archive XQ72LM?');
@@ -61,13 +57,9 @@ test('the vehicle form', async ({ openDemoPhone }) => {
 
 test('drivers', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('admin');
-  await openFromMore(phone, /Drivers/);
-  await captureState(phone, 'manager-drivers', 'Licence: valid');
-  await phone.getControl('Search name or licence', 'searchbox').fill('mia');
-  await phone.tap(/Mia Nguyen/);
-  await captureState(phone, 'manager-driver', 'Next shift');
-  await scrollTo(phone, 'Recent shifts');
-  await captureState(phone, 'manager-driver-activity', 'Recent shifts');
+  await phone.openTab('More');
+  await captureScreen(phone, 'manager-drivers', 'Licence: valid', () => phone.tap(/Drivers/));
+  await captureScreen(phone, 'manager-driver', 'Next shift', () => phone.tap(/Ben Tuala/));
 });
 
 test('the pickers', async ({ openDemoPhone }) => {
@@ -75,7 +67,7 @@ test('the pickers', async ({ openDemoPhone }) => {
   await openFromMore(phone, /Inspections/);
   await phone.tap(/^Vehicle/);
   await captureState(phone, 'manager-vehicle-picker', 'Scania P360');
-  await phone.page.mouse.click(100, 8);
+  await closeSheet(phone);
   await phone.tap(/^Driver/);
   await captureState(phone, 'manager-driver-picker', 'Choose a driver');
 });
