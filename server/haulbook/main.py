@@ -58,6 +58,8 @@ MAX_JSON_BYTES = 2 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 ROUTERS = [
+    # Paths are matched in this order, so the busiest route comes first.
+    tracking_router,
     alerts_router,
     audit_router,
     auth_router,
@@ -89,7 +91,6 @@ ROUTERS = [
     sync_router,
     telematics_router,
     today_router,
-    tracking_router,
     uploads_router,
     users_router,
     vehicles_router,

@@ -1,9 +1,10 @@
 import secrets
-from datetime import timedelta
+from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from limits import RateLimitItemPerMinute
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Connection, bindparam, delete, select
 from sqlalchemy.orm import joinedload
 
 from haulbook.auth.models import PasswordReset, SignIn
@@ -23,13 +24,35 @@ FAILURES_PER_ACCOUNT = RateLimitItemPerMinute(10, 15)
 FAILURES_PER_ADDRESS = RateLimitItemPerMinute(100, 15)
 
 # Built once, because every request runs one of them and building costs as much as running.
+IS_UNEXPIRED = SignIn.expires_at > bindparam("now")
 UNEXPIRED_SIGN_INS = (
-    select(SignIn)
-    .where(SignIn.expires_at > bindparam("now"))
-    .options(joinedload(SignIn.user).joinedload(User.operator))
+    select(SignIn).where(IS_UNEXPIRED).options(joinedload(SignIn.user).joinedload(User.operator))
 )
 SIGN_IN_BY_ID = UNEXPIRED_SIGN_INS.where(SignIn.id == bindparam("id"))
 SIGN_IN_BY_TOKEN_HASH = UNEXPIRED_SIGN_INS.where(SignIn.refresh_token_hash == bindparam("hash"))
+USER_ACCESS_BY_SIGN_IN_ID = (
+    select(
+        User.id,
+        User.operator_id,
+        User.role,
+        User.active,
+        User.deleted_at,
+        User.one_time_password_expires_at.is_not(None),
+    )
+    .join_from(SignIn, SignIn.user)
+    .where(IS_UNEXPIRED, SignIn.id == bindparam("id"))
+)
+
+
+class UserAccess(NamedTuple):
+    """The attributes of `User` that decide access."""
+
+    id: UUID
+    operator_id: UUID
+    role: Role
+    active: bool
+    deleted_at: datetime | None
+    must_change_password: bool
 
 
 def verify_credentials(
@@ -147,18 +170,32 @@ def get_valid_sign_in(transaction: Transaction, sign_in_id: UUID) -> SignIn:
     return sign_in
 
 
-def require_permanent_password(user: User) -> None:
+def authorize_sign_in(
+    connection: Connection, sign_in_id: UUID, *, roles: frozenset[Role], now: datetime
+) -> UserAccess:
+    """Apply the checks of `authorize_request` without the cost of a session and ORM objects."""
+    row = connection.execute(USER_ACCESS_BY_SIGN_IN_ID, {"id": sign_in_id, "now": now}).first()
+    if row is None:
+        raise UnauthorizedError("token_invalid", "Access token was revoked")
+    user = UserAccess(*row)
+    _require_active(user)
+    require_permanent_password(user)
+    require_role(user, roles)
+    return user
+
+
+def require_permanent_password(user: User | UserAccess) -> None:
     if user.must_change_password:
         raise ForbiddenError("password_change_required", "Replace the one-time password first")
 
 
-def require_role(user: User, roles: frozenset[Role]) -> None:
+def require_role(user: User | UserAccess, roles: frozenset[Role]) -> None:
     if user.role not in roles:
         expected = " or ".join(sorted(roles))
         raise ForbiddenError("forbidden", f"role must be {expected}, got {user.role}")
 
 
-def _require_active(user: User) -> None:
+def _require_active(user: User | UserAccess) -> None:
     if user.deleted_at:
         raise UnauthorizedError("account_deleted", f"User {user.id} is deleted")
     if not user.active:

@@ -1,5 +1,6 @@
 import pytest
 
+from haulbook.auth.service import SIGN_IN_LIFETIME
 from haulbook.core.context import open_operator_context
 from haulbook.tracking.models import PingSource
 from haulbook.tracking.schemas import Ping
@@ -126,6 +127,30 @@ def test_deactivated_driver_is_refused_on_the_next_ping(driver_client, fleet):
     response = driver_client.post("/pings", json={"pings": []})
 
     assert get_error(response) == (403, "account_disabled")
+
+
+def test_signed_out_phone_is_refused_on_the_next_ping(client, driver_client):
+    client.post("/auth/logout", json={"refreshToken": driver_client.refresh_token})
+
+    response = driver_client.post("/pings", json={"pings": []})
+
+    assert get_error(response) == (401, "token_invalid")
+
+
+def test_expired_sign_in_is_refused(driver_client, clock):
+    clock.now += SIGN_IN_LIFETIME
+
+    response = driver_client.post("/pings", json={"pings": []})
+
+    assert get_error(response) == (401, "token_invalid")
+
+
+def test_ping_leaves_its_pooled_connection_transactional(driver_client, fleet, resources):
+    resources.engine.dispose()
+    send_pings(driver_client, build_ping(fleet.rigid))
+
+    with resources.engine.connect() as connection:
+        assert not connection.connection.dbapi_connection.autocommit
 
 
 def test_telematics_ping_needs_no_shift(manager_client, fleet, resources):
