@@ -18,16 +18,20 @@ _deferred_operator_ids: set[UUID] = set()
 
 
 def announce_positions(resources: Resources, operator_id: UUID) -> None:
-    """Publish a committed change now, or an interval later if the operator had a recent event."""
+    """Publish a committed change now, or when the interval of the operator's last event ends.
+
+    If this process exits first, the next ping or the Live Map's own polling shows the change.
+    """
     if operator_id in _deferred_operator_ids:
         return
-    if _claim_interval(resources, operator_id):
+    delay_seconds = _claim_interval(resources, operator_id)
+    if delay_seconds is None:
         event = ResourceChanged(operator_id, "positions", "managers")
         namespace = resources.settings.redis_namespace
         publish_events(resources.redis, namespace=namespace, events={event})
         return
     _deferred_operator_ids.add(operator_id)
-    timer = Timer(ANNOUNCEMENT_INTERVAL_SECONDS, _announce_deferred, [resources, operator_id])
+    timer = Timer(delay_seconds, _announce_deferred, [resources, operator_id])
     timer.daemon = True
     timer.start()
 
@@ -37,11 +41,15 @@ def _announce_deferred(resources: Resources, operator_id: UUID) -> None:
     announce_positions(resources, operator_id)
 
 
-def _claim_interval(resources: Resources, operator_id: UUID) -> bool:
-    """Return True to one caller per interval, across all processes."""
+def _claim_interval(resources: Resources, operator_id: UUID) -> float | None:
+    """Return None to one caller per interval, across all processes, and else the seconds left."""
     key = f"{resources.settings.redis_namespace}:positions-announced:{operator_id}"
+    pipeline = resources.redis.pipeline()
+    pipeline.set(key, 1, nx=True, ex=ANNOUNCEMENT_INTERVAL_SECONDS)
+    pipeline.pttl(key)
     try:
-        return bool(resources.redis.set(key, 1, nx=True, ex=ANNOUNCEMENT_INTERVAL_SECONDS))
+        is_claimed, remaining_ms = pipeline.execute()
     except RedisError as error:
         logger.warning("Position update deferred: Redis (REDIS_URL) is unavailable: %s", error)
-        return False
+        return ANNOUNCEMENT_INTERVAL_SECONDS
+    return None if is_claimed else remaining_ms / 1000

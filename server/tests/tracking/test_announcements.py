@@ -66,6 +66,31 @@ def test_last_change_is_announced_after_the_interval(resources, published_events
     assert len(published_events) == 2
 
 
+def test_change_waits_only_for_the_rest_of_a_shared_interval(resources, monkeypatch):
+    operator_id = uuid4()
+    announce_positions(resources, operator_id)
+    [key] = resources.redis.keys(f"*:{operator_id}")
+    resources.redis.expire(key, announcements.ANNOUNCEMENT_INTERVAL_SECONDS - 5)
+    create_timer = Mock()
+    monkeypatch.setattr(announcements, "Timer", create_timer)
+
+    announce_positions(resources, operator_id)
+
+    assert create_timer.call_args.args[0] <= announcements.ANNOUNCEMENT_INTERVAL_SECONDS - 5
+
+
+def test_deferred_change_waits_again_when_another_process_announced_first(
+    resources, published_events, timer_callbacks
+):
+    operator_id = uuid4()
+    for _ in range(2):
+        announce_positions(resources, operator_id)
+
+    timer_callbacks[0]()
+
+    assert (len(published_events), len(timer_callbacks)) == (1, 2)
+
+
 def test_change_is_deferred_while_redis_is_down(resources_without_redis, timer_callbacks):
     announce_positions(resources_without_redis, uuid4())
 
