@@ -7,11 +7,12 @@ from haulbook.core.context import Context
 from haulbook.core.models import RECORD_RETENTION
 from haulbook.core.signatures import Signature
 from haulbook.defects.models import Defect, DefectEvent, DefectEventKind
-from haulbook.events.service import queue_all_drivers_change, queue_change
+from haulbook.events.service import queue_change
 from haulbook.integrations.models import EventType
 from haulbook.integrations.outbound_events import queue_outbound_event
 from haulbook.uploads.schemas import PhotoReference
 from haulbook.uploads.service import declare_photos
+from haulbook.vehicles.drivers import queue_vehicle_drivers_change
 
 
 @dataclass(frozen=True)
@@ -56,4 +57,4 @@ def append_event(
 def queue_defect_change(context: Context, defect: Defect) -> None:
     queue_outbound_event(context, EventType.DEFECT_UPDATED, defect.id)
     queue_change(context, "defects", "today")
-    queue_all_drivers_change(context, "driverOverview")
+    queue_vehicle_drivers_change(context, defect.vehicle.id)

@@ -14,12 +14,11 @@ from haulbook.core.errors import DomainError
 from haulbook.core.resources import Resources
 from haulbook.core.schemas import RequestSchema
 from haulbook.events.hub import EventHub
-from haulbook.events.messages import AccessChanged
+from haulbook.events.messages import AccessChanged, ResourceChanged
 from haulbook.events.subscribers import (
     Subscriber,
     authenticate_subscriber,
     check_subscriber_access,
-    get_changed_resources,
 )
 
 AUTHENTICATION_TIMEOUT_SECONDS = 5
@@ -80,12 +79,12 @@ async def _forward_events(
         )
 
     hub: EventHub = websocket.app.state.event_hub
-    async with hub.subscribe(subscriber.operator_id) as queue:
+    async with hub.subscribe(subscriber.operator_id, subscriber.audiences) as queue:
         # Access may have ended between authentication and subscription.
         await check_access()
         await websocket.send_json({"type": "ready"})
         while (events := await queue.get()) is not None:
             if AccessChanged(subscriber.operator_id, subscriber.user_id) in events:
                 await check_access()
-            if changed_resources := get_changed_resources(subscriber, events):
-                await websocket.send_json({"type": "changed", "resources": changed_resources})
+            if names := {each.resource for each in events if isinstance(each, ResourceChanged)}:
+                await websocket.send_json({"type": "changed", "resources": sorted(names)})

@@ -1,12 +1,15 @@
 from dataclasses import dataclass
+from typing import Literal
 from uuid import UUID
 
 from haulbook.auth.service import authenticate_token, get_valid_sign_in, require_permanent_password
 from haulbook.core.context import open_transaction
 from haulbook.core.errors import UnauthorizedError
 from haulbook.core.resources import Resources
-from haulbook.events.messages import Event, ResourceChanged, ResourceName
 from haulbook.users.models import Role
+
+# A user's id, or a whole group.
+Audience = UUID | Literal["managers", "drivers"]
 
 
 @dataclass(frozen=True)
@@ -17,6 +20,10 @@ class Subscriber:
     operator_id: UUID
     user_id: UUID
     role: Role
+
+    @property
+    def audiences(self) -> list[Audience]:
+        return [self.user_id, "drivers" if self.role is Role.DRIVER else "managers"]
 
 
 def authenticate_subscriber(resources: Resources, token: str) -> Subscriber:
@@ -31,14 +38,3 @@ def check_subscriber_access(resources: Resources, subscriber: Subscriber) -> Non
         role = get_valid_sign_in(transaction, subscriber.sign_in_id).user.role
     if role is not subscriber.role:
         raise UnauthorizedError("token_invalid", f"role changed from {subscriber.role} to {role}")
-
-
-def get_changed_resources(subscriber: Subscriber, events: list[Event]) -> list[ResourceName]:
-    group = "drivers" if subscriber.role is Role.DRIVER else "managers"
-    return sorted(
-        {
-            event.resource
-            for event in events
-            if isinstance(event, ResourceChanged) and event.audience in (group, subscriber.user_id)
-        }
-    )

@@ -1,6 +1,7 @@
 import logging
 
 from pydantic import ValidationError
+from sqlalchemy import select
 
 from haulbook.core.context import Context
 from haulbook.core.errors import DomainError, InvalidInputError
@@ -10,7 +11,8 @@ from haulbook.sync.receipts import apply_once, find_receipt, lock_user_writes
 from haulbook.sync.rejections import record_rejection
 from haulbook.sync.schemas import SyncItem, SyncPayload, SyncResult, VehicleState
 from haulbook.sync.tables import SYNC_TABLES
-from haulbook.vehicles.models import Vehicle
+from haulbook.vehicles.drivers import select_vehicle_drivers
+from haulbook.vehicles.models import Vehicle, VehicleStatus
 
 logger = logging.getLogger(__name__)
 
@@ -40,10 +42,13 @@ def record_sync_time(context: Context) -> None:
 
 
 def list_vehicle_states(context: Context) -> list[VehicleState]:
-    """Cover the whole fleet, because a driver can pick any vehicle once offline again."""
+    """Cover the driver's vehicles, and the out-of-service ones, which they could pick offline."""
+    links = select_vehicle_drivers(context)
+    own_vehicle_ids = select(links.c.vehicle_id).where(links.c.driver_id == context.user.id)
     rows = context.session.execute(
         select_visible(context, Vehicle)
         .where(Vehicle.archived_at.is_(None))
+        .where(Vehicle.id.in_(own_vehicle_ids) | (Vehicle.status == VehicleStatus.OUT_OF_SERVICE))
         .with_only_columns(Vehicle.id, Vehicle.status)
     )
     return [VehicleState.model_validate(row) for row in rows]

@@ -11,10 +11,11 @@ from haulbook.core.errors import ConflictError, NotFoundError
 from haulbook.core.pagination import fetch_page
 from haulbook.core.scoping import select_visible
 from haulbook.defects.models import Defect
-from haulbook.events.service import queue_all_drivers_change, queue_change
+from haulbook.events.service import queue_change
 from haulbook.integrations.models import EventType
 from haulbook.integrations.outbound_events import queue_outbound_event
 from haulbook.shifts.models import VehicleUse
+from haulbook.vehicles.drivers import queue_vehicle_drivers_change
 from haulbook.vehicles.models import Vehicle, VehicleStatus
 from haulbook.vehicles.schemas import OdometerUpdate, VehicleQuery, normalize_rego
 
@@ -79,7 +80,7 @@ def refresh_vehicle_status(context: Context, vehicle: Vehicle) -> None:
     if status is not vehicle.status:
         queue_change(context, "vehicles", "today")
         if VehicleStatus.OUT_OF_SERVICE in (status, vehicle.status):
-            queue_all_drivers_change(context, "driverOverview")
+            queue_vehicle_drivers_change(context, vehicle.id)
     vehicle.status = status
     vehicle.out_of_service_since = out_of_service_since
 
@@ -110,7 +111,7 @@ def save_odometer(context: Context, vehicle_id: UUID, update: OdometerUpdate) ->
         details = {"fromKm": vehicle.odometer_km, "toKm": update.odometer_km}
         record_audit_entry(context, "vehicle.odometer_saved", vehicle, details=details)
         _set_odometer(context, vehicle, update.odometer_km)
-    queue_all_drivers_change(context, "driverOverview")
+    queue_vehicle_drivers_change(context, vehicle.id)
     return vehicle
 
 

@@ -4,7 +4,7 @@ import pytest
 from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
 
-from haulbook.events import router
+from haulbook.events import hub, router
 from haulbook.events.service import (
     queue_access_check,
     queue_all_drivers_change,
@@ -57,6 +57,21 @@ def test_driver_receives_only_own_events(fleet, client, driver_client):
             queue_driver_change(context, fleet.driver.id, "shifts")
 
         assert socket.receive_json()["resources"] == ["shifts"]
+
+
+def test_event_for_all_drivers_reaches_one_socket_per_interval(
+    fleet, client, driver_client, other_driver_client, monkeypatch
+):
+    monkeypatch.setattr(hub, "BROADCAST_INTERVAL_SECONDS", 3_600)
+    with open_socket(client, driver_client) as one, open_socket(client, other_driver_client) as two:
+        publish_marker(fleet)
+        with fleet.open_context(fleet.manager) as context:
+            queue_driver_change(context, fleet.driver.id, "shifts")
+            queue_driver_change(context, fleet.other_driver.id, "shifts")
+
+        first_resources = [socket.receive_json()["resources"] for socket in (one, two)]
+
+    assert sorted(first_resources) == [["checklists"], ["shifts"]]
 
 
 def test_another_operators_events_are_not_delivered(
