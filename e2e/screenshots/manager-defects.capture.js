@@ -1,17 +1,19 @@
 const { randomUUID } = require('node:crypto');
 const { startShift } = require('../support/inspectionSteps');
-const { captureState, test } = require('./capture');
+const { captureScreen, captureState, test } = require('./capture');
 
 test('today and a major defect', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
-  await captureState(phone, 'manager-today', 'To act on');
-  await phone.tap('Review: XK90PS out of service');
-  await captureState(phone, 'manager-defect', 'Waiting for repair');
-  await phone.tap('Open inspection');
-  await captureState(phone, 'manager-inspection', 'Open defect');
+  await captureScreen(phone, 'manager-today', 'To act on', () => phone.restart());
+  await captureScreen(phone, 'manager-defect', 'Waiting for repair', () =>
+    phone.tap('Review: XK90PS out of service'),
+  );
+  await captureScreen(phone, 'manager-inspection', 'Open defect', () =>
+    phone.tap('Open inspection'),
+  );
   await phone.tap('Back');
   await phone.tap(/^No repair needed/);
-  await captureState(phone, 'manager-no-repair-needed', 'Why is no repair needed?');
+  await captureScreen(phone, 'manager-no-repair-needed', 'Why is no repair needed?');
   await phone.tap('Back');
   await phone.tap(/^Tomorrow/);
   await captureState(phone, 'manager-shift-planned', 'No pre-trip yet');
@@ -20,13 +22,12 @@ test('today and a major defect', async ({ openDemoPhone }) => {
   await phone.fill('Repaired by', 'Eastern Creek workshop');
   await phone.fill('Work done', 'Replaced the brake hose and tested for leaks');
   await phone.fill('Cost (optional)', '385.00');
-  await captureState(phone, 'manager-record-repair', 'Work done');
+  await captureScreen(phone, 'manager-record-repair', 'Work done');
 });
 
 test('alerts', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
-  await phone.openTab('Alerts');
-  await captureState(phone, 'manager-alerts', 'Acknowledge');
+  await captureScreen(phone, 'manager-alerts', 'Acknowledge', () => phone.openTab('Alerts'));
   await phone.tap('Resolve');
   await captureState(phone, 'manager-resolve-alert', 'Resolve this alert?');
   await phone.tap('Cancel');
@@ -36,8 +37,7 @@ test('alerts', async ({ openDemoPhone }) => {
 
 test('inspections', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
-  await phone.tap('See all');
-  await captureState(phone, 'manager-inspections', /Pre-trip · /);
+  await captureScreen(phone, 'manager-inspections', /Pre-trip · /, () => phone.tap('See all'));
   await phone.tap('Dates');
   await captureState(phone, 'manager-inspection-dates', 'Last 7 days');
 });
@@ -45,13 +45,13 @@ test('inspections', async ({ openDemoPhone }) => {
 test('defects', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
   await phone.openTab('More');
-  await phone.tap('Defects');
-  await captureState(phone, 'manager-defects', 'Needs repair');
+  await captureScreen(phone, 'manager-more', 'Audit readiness');
+  await captureScreen(phone, 'manager-defects', 'Needs repair', () => phone.tap('Defects'));
   await phone.tap(/^XV19RD/);
   await phone.getText('Sealed the lens').scrollIntoViewIfNeeded();
   await captureState(phone, 'manager-defect-history', 'Sealed the lens');
   await phone.tap(/^Defer the repair/);
-  await captureState(phone, 'manager-defer-defect', 'Why can it wait?');
+  await captureScreen(phone, 'manager-defer-defect', 'Why can it wait?');
   await phone.tap('Back');
   await phone.tap('Back');
   await phone.tap('Raise a defect');
@@ -59,11 +59,11 @@ test('defects', async ({ openDemoPhone }) => {
   await phone.tap('Tyres');
   await phone.tap(/^Major/, 'radio');
   await phone.fill('What is wrong?', 'Tyre fitter found a cut in the sidewall');
-  await captureState(phone, 'manager-raise-defect', 'Which part?');
+  await captureScreen(phone, 'manager-raise-defect', 'Which part?');
   await phone.goOffline();
   await phone.drawSignature();
   await phone.tap('Sign and report');
-  await captureState(phone, 'manager-defect-raised', 'Defect raised');
+  await captureScreen(phone, 'manager-defect-raised', 'Defect raised');
 });
 
 test('a rejected record and an active shift', async ({ server, openDemoPhone }) => {
@@ -88,12 +88,14 @@ test('a rejected record and an active shift', async ({ server, openDemoPhone }) 
   const phone = await openDemoPhone();
   await phone.signIn(users.manager);
   await phone.openTab('Alerts');
-  await phone.tap(/was not accepted/);
-  await captureState(phone, 'manager-rejected-record', 'What was sent');
+  await captureScreen(phone, 'manager-rejected-record', 'What was sent', () =>
+    phone.tap(/was not accepted/),
+  );
   await phone.tap('Back');
 
-  await phone.tap(/^(Stop using XB18RD|XB18RD used)/);
-  await captureState(phone, 'manager-shift', 'Actual');
+  await captureScreen(phone, 'manager-shift', 'Actual', () =>
+    phone.tap(/^(Stop using XB18RD|XB18RD used)/),
+  );
   await phone.tap('Close shift');
   await captureState(phone, 'manager-close-shift', 'Close this shift?');
 });

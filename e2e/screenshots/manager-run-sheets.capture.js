@@ -1,5 +1,5 @@
 const { openShift } = require('../support/scheduleSteps');
-const { captureState, captureDocument, test } = require('./capture');
+const { captureDocument, captureScreen, captureState, test } = require('./capture');
 
 const DELIVERIES_CARD = /\d+ run-sheets/;
 
@@ -17,7 +17,7 @@ test('the day’s run-sheets', async ({ openDemoPhone }) => {
   await scrollToText(phone, 'Deliveries');
   await captureState(phone, 'manager-today-deliveries', DELIVERIES_CARD);
   await phone.tap(DELIVERIES_CARD);
-  await captureState(phone, 'manager-run-sheets', /failed at/);
+  await captureScreen(phone, 'manager-run-sheets', /failed at/);
   await phone.tap(/Aisha Rahman.* delivered/);
   await phone.tap(/Refused by the receiver/);
   await captureState(phone, 'manager-stop-failed', /Could not deliver/);
@@ -25,14 +25,17 @@ test('the day’s run-sheets', async ({ openDemoPhone }) => {
 
 test('a run-sheet and a proof of delivery', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
-  await openRunSheet(phone, 'Tom Walker');
-  await captureState(phone, 'manager-run-sheet', 'Stops');
+  await phone.tap(DELIVERIES_CARD);
+  await captureScreen(phone, 'manager-run-sheet', /^Stops$/, () =>
+    phone.tap(/Tom Walker.* delivered/),
+  );
   await scrollToText(phone, /km planned/);
   await captureState(phone, 'manager-run-sheet-totals', /total load/);
   await phone.tap(/^.?Coastal Grocers/);
   await captureState(phone, 'manager-stop-delivered', /Load sheet/);
-  await phone.tap(/Proof of delivery/);
-  await captureState(phone, 'proof-of-delivery', 'Photos');
+  await captureScreen(phone, 'manager-proof-of-delivery', 'Photos', () =>
+    phone.tap(/Proof of delivery/),
+  );
   const documentPage = await phone.openDocument(() => phone.tap('Share PDF'));
   await captureDocument(documentPage, 'proof-of-delivery-pdf');
 });
@@ -64,7 +67,7 @@ test('the stop form', async ({ openDemoPhone }) => {
   await phone.tap('Back');
   await phone.tap('Discard');
   await phone.tap('Add stop');
-  await captureState(phone, 'manager-stop-form', 'Find this address');
+  await captureScreen(phone, 'manager-stop-form', 'Find this address');
   await phone.tap(/Choose a saved site/);
   await captureState(phone, 'manager-saved-sites', 'Botany Freight Store');
 });

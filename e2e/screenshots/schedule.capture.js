@@ -1,10 +1,9 @@
 const { chooseOption, fillShiftForm, openShift } = require('../support/scheduleSteps');
-const { captureState, test } = require('./capture');
+const { captureScreen, captureState, test } = require('./capture');
 
 test('the day’s schedule', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('manager');
-  await phone.openTab('Schedule');
-  await captureState(phone, 'manager-schedule', /\d of \d stops/);
+  await captureScreen(phone, 'manager-schedule', /\d of \d stops/, () => phone.openTab('Schedule'));
   await phone.tap('Tuesday 2 March 2027');
   await phone.tap('Vehicles');
   await captureState(phone, 'manager-schedule-vehicles', 'Needs a truck');
@@ -29,7 +28,7 @@ test('a shift with a refusal and a fatigue warning', async ({ openDemoPhone, ser
   await phone.signIn(users.manager);
   await phone.openTab('Schedule');
   await phone.tap('New shift');
-  await captureState(phone, 'manager-shift-form', 'Choose a truck');
+  await captureScreen(phone, 'manager-shift-form', 'Choose a truck');
   await phone.tap('Choose a truck');
   await captureState(phone, 'manager-choose-truck', /XB18RD is with/);
   await chooseOption(phone, 'XB18RD');
