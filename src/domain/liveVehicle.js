@@ -1,6 +1,7 @@
 import { MINUTE_MS, toEpochMs } from '../utils/time';
 import { getMinutesUntil } from './fatigue/driverFatigue';
 import { WARNING_MINUTES } from './fatigue/rules';
+import { includesSearch } from './search';
 import { isOutOfService } from './vehicle';
 
 const STALE_PING_AGE_MS = 10 * MINUTE_MS;
@@ -35,17 +36,10 @@ export function deriveLiveState(item, now) {
   return { ...item, id: vehicle.id, pingAgeMs, isStale, minutesUntilRest, fatigueSeverity, status };
 }
 
-/** Filters by rego, trailer rego or driver's name, ignoring case, spaces and hyphens. */
+/** Filters by rego, trailer rego or driver's name. */
 export function searchLiveVehicles(liveVehicles, search) {
-  const term = normalizeSearchText(search);
-  if (!term) return liveVehicles;
+  if (!search) return liveVehicles;
   return liveVehicles.filter(({ vehicle, trailerRegos, driver }) =>
-    [vehicle.rego, ...trailerRegos, driver?.name ?? ''].some((text) =>
-      normalizeSearchText(text).includes(term),
-    ),
+    includesSearch([vehicle.rego, ...trailerRegos, driver?.name], search),
   );
-}
-
-function normalizeSearchText(text) {
-  return text.toLowerCase().replace(/[\s-]/g, '');
 }

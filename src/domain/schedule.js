@@ -1,4 +1,5 @@
 import { addDaysToKey, getInstant, toEpochMs } from '../utils/time';
+import { includesSearch } from './search';
 
 export const WEEK_DAY_COUNT = 7;
 
@@ -73,5 +74,5 @@ export function buildScheduleRows(schedule, view) {
 
 /** Whether a driver or a vehicle matches search. */
 export function matchesSearch({ name, rego, make, model }, search = '') {
-  return [name, rego, make, model].join(' ').toLowerCase().includes(search.toLowerCase());
+  return includesSearch([name, rego, [make, model].join(' ')], search);
 }

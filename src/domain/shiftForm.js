@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { formatInteger } from '../utils/format';
 import {
   addDaysToKey,
   DAY_MS,
@@ -8,19 +7,12 @@ import {
   toEpochMs,
   toIsoString,
 } from '../utils/time';
-import { buildOptionalSchema } from './validation';
+import { buildMassSchema, buildMetresSchema } from './validation';
 import { isPowered } from './vehicle';
 
 const MAX_SHIFT_DAY_COUNT = 7;
 const DEFAULT_START_TIME = '06:00';
 const DEFAULT_END_TIME = '15:00';
-
-function buildRangeSchema({ numberSchema, parseText, min, max, unit }) {
-  const message = `Enter ${min} to ${formatInteger(max)} ${unit}`;
-  return buildOptionalSchema(
-    z.string().transform(parseText).pipe(numberSchema(message).min(min, message).max(max, message)),
-  );
-}
 
 /** Until a finish date is chosen, the shift ends the next time that the clock shows endTime. */
 export function getEndDayKey({ dayKey, endDayKey, endTime, startTime }) {
@@ -52,20 +44,8 @@ export function buildShiftSchema(timeZone) {
       startTime: z.string(),
       endDayKey: z.string().nullable(),
       endTime: z.string(),
-      lengthM: buildRangeSchema({
-        numberSchema: z.number,
-        parseText: (text) => Number(text.replace(',', '.')),
-        min: 2,
-        max: 60,
-        unit: 'm',
-      }),
-      grossMassKg: buildRangeSchema({
-        numberSchema: z.int,
-        parseText: (text) => Number(text.replace(/[, ]/g, '')),
-        min: 500,
-        max: 200_000,
-        unit: 'kg',
-      }),
+      lengthM: buildMetresSchema(2, 60),
+      grossMassKg: buildMassSchema(500, 200_000),
     })
     .superRefine((values, context) => {
       const message = findPeriodError(getPlannedPeriod(values, timeZone));

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatInteger } from '../utils/format';
 import { MAX_PHOTO_COUNT } from './photo';
 import { isSignatureValid } from './signature';
 import { MAX_ODOMETER_KM } from './vehicle';
@@ -39,6 +40,28 @@ export function buildOptionalSchema(schema) {
     .string()
     .transform((text) => text.trim() || null)
     .pipe(schema.nullable());
+}
+
+/** Parses typed metres. The decimal keypad has a comma instead of a point in some regions. */
+export function buildMetresSchema(min, max) {
+  const message = `Enter ${min} to ${max} m`;
+  return buildOptionalSchema(
+    z
+      .string()
+      .transform((text) => Number(text.replace(',', '.')))
+      .pipe(z.number(message).min(min, message).max(max, message)),
+  );
+}
+
+/** Parses typed whole kilograms, with or without thousands separators. */
+export function buildMassSchema(min, max) {
+  const message = `Enter ${formatInteger(min)} to ${formatInteger(max)} kg`;
+  return buildOptionalSchema(
+    z
+      .string()
+      .transform((text) => Number(text.replace(/[, ]/g, '')))
+      .pipe(z.int(message).min(min, message).max(max, message)),
+  );
 }
 
 export function buildNoteSchema(requiredMessage) {

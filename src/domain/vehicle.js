@@ -1,3 +1,5 @@
+import { includesSearch } from './search';
+
 export const MAX_TRAILER_COUNT = 3;
 export const MAX_ODOMETER_KM = 9_999_999;
 const MAX_PLAUSIBLE_ADVANCE_KM = 2000;
@@ -28,10 +30,8 @@ export function toggleVehicle(combination, vehicle) {
 
 /** Filters by rego, make or model, ignoring case and spaces, and lists available vehicles first. */
 export function searchVehicles(vehicles, search) {
-  const normalize = (text) => text.toLowerCase().replace(/[\s-]/g, '');
-  const term = normalize(search);
   const matches = vehicles.filter(({ rego, make, model }) =>
-    normalize([rego, make, model].join('')).includes(term),
+    includesSearch([rego, `${make} ${model}`], search),
   );
   const isAvailable = (vehicle) => vehicle.status === 'available';
   return [...matches.filter(isAvailable), ...matches.filter((vehicle) => !isAvailable(vehicle))];

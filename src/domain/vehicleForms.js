@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { buildNoteSchema, buildOptionalSchema, moneySchema, odometerSchema } from './validation';
+import {
+  buildMassSchema,
+  buildMetresSchema,
+  buildNoteSchema,
+  buildOptionalSchema,
+  moneySchema,
+  odometerSchema,
+} from './validation';
 import { isPowered } from './vehicle';
 
 export const REGO_STATES = ['ACT', 'NSW', 'NT', 'QLD', 'SA', 'TAS', 'VIC', 'WA'];
@@ -14,22 +21,6 @@ function buildShortTextSchema(requiredMessage) {
     .min(1, requiredMessage)
     .max(MAX_SHORT_TEXT_LENGTH, 'Keep it under 200 characters');
 }
-
-function buildMetresSchema(min, max) {
-  const message = `Enter ${min} to ${max} m`;
-  return buildOptionalSchema(
-    z
-      .string()
-      .transform((text) => Number(text.replace(',', '.')))
-      .pipe(z.number(message).min(min, message).max(max, message)),
-  );
-}
-
-const GROSS_MASS_MESSAGE = 'Enter 500 to 100,000 kg';
-const grossMassSchema = z
-  .string()
-  .transform((text) => Number(text.replace(/[, ]/g, '')))
-  .pipe(z.int(GROSS_MASS_MESSAGE).min(500, GROSS_MASS_MESSAGE).max(100_000, GROSS_MASS_MESSAGE));
 
 export const vehicleSchema = z.object({
   rego: z
@@ -50,7 +41,7 @@ export const vehicleSchema = z.object({
   heightM: buildMetresSchema(1, 5),
   widthM: buildMetresSchema(1, 3.5),
   lengthM: buildMetresSchema(2, 30),
-  grossMassKg: buildOptionalSchema(grossMassSchema),
+  grossMassKg: buildMassSchema(500, 100_000),
   nextServiceKm: optionalKmSchema,
   nextServiceDate: z.string().nullable(),
   telematicsId: buildOptionalSchema(buildShortTextSchema()),

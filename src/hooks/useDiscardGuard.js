@@ -16,6 +16,14 @@ export function useConfirmDiscard() {
     });
 }
 
+/** Returns a Sheet's onClose, which asks first while isDirty. */
+export function useGuardedClose(isDirty, onClose) {
+  const confirmDiscard = useConfirmDiscard();
+  return async function requestClose() {
+    if (!isDirty || (await confirmDiscard())) await onClose();
+  };
+}
+
 /** Asks before leaving a screen while isDirty. Call the returned function after saving, then navigate. */
 export function useDiscardGuard(isDirty) {
   const navigation = useNavigation();

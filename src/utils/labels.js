@@ -48,6 +48,18 @@ export const DEFECT_SEVERITY_BADGES = {
   major: { label: 'Major', tone: 'danger' },
 };
 
+const DEFECT_STATUS_BADGES = {
+  deferred: { label: 'Deferred', tone: 'neutral' },
+  repaired: { label: 'Repaired', tone: 'primary' },
+  no_repair_needed: { label: 'No repair', tone: 'primary' },
+  confirmed: { label: 'Confirmed', tone: 'success', icon: 'check' },
+};
+
+/** An open defect shows its severity, and any other its status. */
+export function getDefectBadge({ severity, status }) {
+  return DEFECT_STATUS_BADGES[status] ?? DEFECT_SEVERITY_BADGES[severity];
+}
+
 export function getItemResultBadge({ result, severity }) {
   if (result === 'defect') return DEFECT_SEVERITY_BADGES[severity];
   return result === 'pass'

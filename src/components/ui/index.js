@@ -7,6 +7,7 @@ export { Card } from './Card';
 export { Chip } from './Chip';
 export { ChipGroup } from './ChipGroup';
 export { ChipRow } from './ChipRow';
+export { ChipScroller } from './ChipScroller';
 export { DateField } from './DateField';
 export { DetailRow } from './DetailRow';
 export { Divider } from './Divider';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ChipRow, EmptyState, Header, ListScreen, Stack } from '../../../components/ui';
+import { ChipRow, EmptyState, Header, ListScreen } from '../../../components/ui';
 import { useAuditActors, useAuditEntries } from '../../../hooks/useAuditLog';
 import { AuditEntryRow } from './AuditEntryRow';
 import { SUBJECT_OPTIONS } from './auditWording';
@@ -23,7 +23,7 @@ export function AuditLogScreen({ navigation }) {
       items={items}
       renderItem={renderEntry}
       listHeader={
-        <Stack gap="sm">
+        <>
           <ChipRow
             options={SUBJECT_OPTIONS}
             value={filters.subjectTable}
@@ -34,7 +34,7 @@ export function AuditLogScreen({ navigation }) {
             value={filters.actorId}
             onChange={(actorId) => setFilters({ ...filters, actorId })}
           />
-        </Stack>
+        </>
       }
       empty={
         filters.subjectTable || filters.actorId ? (

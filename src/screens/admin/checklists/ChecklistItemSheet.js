@@ -7,12 +7,11 @@ import {
   MAX_GUIDANCE_LENGTH,
   MAX_LABEL_LENGTH,
 } from '../../../domain/checklist';
-import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useGuardedClose } from '../../../hooks/useDiscardGuard';
 
 /** onRemove is omitted for an item that is new or that the regulator requires. */
 export function ChecklistItemSheet({ item, otherLabels, isRequired, onSave, onRemove, onClose }) {
   const confirm = useConfirm();
-  const confirmDiscard = useConfirmDiscard();
   const {
     control,
     handleSubmit,
@@ -22,9 +21,7 @@ export function ChecklistItemSheet({ item, otherLabels, isRequired, onSave, onRe
     defaultValues: { ...item, commonFaults: item.commonFaults.join('\n') },
   });
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(isDirty, onClose);
 
   async function handleRemove() {
     const isConfirmed = await confirm({
@@ -40,7 +37,7 @@ export function ChecklistItemSheet({ item, otherLabels, isRequired, onSave, onRe
   return (
     <Sheet
       isOpen
-      onClose={handleClose}
+      onClose={requestClose}
       title={item.label || 'New item'}
       subtitle={isRequired ? 'In the regulator’s daily check, so it cannot be removed' : null}
       trailing={

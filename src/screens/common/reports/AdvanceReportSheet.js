@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { Banner, Button, FormTextField, Sheet } from '../../../components/ui';
 import { MAX_NOTE_LENGTH } from '../../../domain/validation';
-import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useGuardedClose } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useAdvanceReport } from '../../../hooks/useReports';
 
@@ -25,16 +25,13 @@ export const NEXT_STEPS = {
 
 export function AdvanceReportSheet({ reportId, step, onClose }) {
   const advanceReport = useAdvanceReport();
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm({ defaultValues: { note: '' } });
   const { submit, errorMessage } = useFormSubmit(form, async ({ note }) => {
     await advanceReport(reportId, { status: step.status, note: note.trim() || null });
     onClose();
   });
 
-  async function requestClose() {
-    if (!form.getValues('note').trim() || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(form.formState.isDirty, onClose);
 
   return (
     <Sheet

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { buildFilterOptions, FilterBar, OptionFilter } from '../../../components/FilterBar';
-import { Button, EmptyState, Header, ListScreen } from '../../../components/ui';
+import { buildFilterOptions, OptionFilter } from '../../../components/Filters';
+import { Button, ChipScroller, EmptyState, Header, ListScreen } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useReportDraft, useReportHistory, useReportList } from '../../../hooks/useReports';
 import { REPORT_STATUS_BADGES, REPORT_TYPES } from '../../../utils/reportLabels';
@@ -51,7 +51,7 @@ function FleetReports({ navigation, route }) {
         />
       }
       listHeader={
-        <FilterBar>
+        <ChipScroller>
           <OptionFilter
             label="Status"
             options={buildFilterOptions(REPORT_STATUS_BADGES)}
@@ -70,7 +70,7 @@ function FleetReports({ navigation, route }) {
             knownDrivers={list.items.map(({ driver }) => driver)}
             onChange={buildSetter('driverId')}
           />
-        </FilterBar>
+        </ChipScroller>
       }
       renderItem={renderReport}
       empty={

@@ -2,13 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Banner, Button, Sheet, Text } from '../../../components/ui';
-import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useGuardedClose } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { SuggestedTextField } from './SuggestedTextField';
 
 /** Asks for one text about an entry: a note, or the reason for removing it. */
 export function EntryTextSheet({ message, schema, field, button, onSave, onClose, ...sheetProps }) {
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm({
     resolver: zodResolver(z.object({ text: schema })),
     defaultValues: { text: '' },
@@ -18,14 +17,12 @@ export function EntryTextSheet({ message, schema, field, button, onSave, onClose
     onClose();
   });
 
-  async function handleClose() {
-    if (!form.getValues('text') || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(form.formState.isDirty, onClose);
 
   return (
     <Sheet
       isOpen
-      onClose={handleClose}
+      onClose={requestClose}
       footer={<Button {...button} onPress={submit} />}
       {...sheetProps}
     >

@@ -4,7 +4,7 @@ import { DefectFields } from '../../../components/DefectFields';
 import { Banner, Button, Plate, Row, Sheet, TextField } from '../../../components/ui';
 import { setAnswer, setRepairReview } from '../../../domain/inspectionDraft';
 import { buildNoteSchema, defectSchema, MAX_NOTE_LENGTH } from '../../../domain/validation';
-import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useGuardedClose } from '../../../hooks/useDiscardGuard';
 import { useDraftValidation } from '../../../hooks/useDraftValidation';
 import { OPEN_FAULT_NAME, useInspectionDraft } from '../../../hooks/useInspectionDraft';
 import { useLocalValue } from '../../../hooks/useLocalValue';
@@ -12,21 +12,17 @@ import { useLocalValue } from '../../../hooks/useLocalValue';
 const disputeSchema = z.object({ note: buildNoteSchema('Say what is still wrong') });
 
 function EditorSheet({ title, rego, saveLabel, isEdited, onSave, onClose, children }) {
-  const confirmDiscard = useConfirmDiscard();
-
-  async function handleCancel() {
-    if (!isEdited || (await confirmDiscard())) await onClose();
-  }
+  const requestClose = useGuardedClose(isEdited, onClose);
 
   return (
     <Sheet
       isOpen
-      onClose={handleCancel}
+      onClose={requestClose}
       title={title}
       trailing={<Plate rego={rego} />}
       footer={
         <Row gap="sm">
-          <Button label="Cancel" variant="secondary" onPress={handleCancel} />
+          <Button label="Cancel" variant="secondary" onPress={requestClose} />
           <Button label={saveLabel} style={styles.saveButton} onPress={onSave} />
         </Row>
       }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { buildFilterOptions, FilterBar, OptionFilter } from '../../../components/FilterBar';
-import { EmptyState, Header, ListScreen, Pill } from '../../../components/ui';
+import { buildFilterOptions, OptionFilter } from '../../../components/Filters';
+import { ChipScroller, EmptyState, Header, ListScreen, Pill } from '../../../components/ui';
 import { useAlertCounts, useAlertList } from '../../../hooks/useAlerts';
 import { ALERT_KINDS, ALERT_SEVERITY_BADGES } from '../../../utils/labels';
 import { AlertCard } from './AlertCard';
@@ -40,7 +40,7 @@ export function AlertsScreen() {
         />
       }
       listHeader={
-        <FilterBar>
+        <ChipScroller>
           {FILTERS.map(({ name, label, options }) => (
             <OptionFilter
               key={name}
@@ -50,7 +50,7 @@ export function AlertsScreen() {
               onChange={(value) => setFilters({ ...filters, [name]: value })}
             />
           ))}
-        </FilterBar>
+        </ChipScroller>
       }
       renderItem={({ item }) => <AlertCard alert={item} />}
       empty={

@@ -4,15 +4,8 @@ import { Pill, Plate, Row, Stack, Text, Touchable } from '../../../components/ui
 import { useNow } from '../../../hooks/useClock';
 import { spacing } from '../../../theme/tokens';
 import { formatAge, formatDate, joinDetails } from '../../../utils/format';
-import { DEFECT_SEVERITY_BADGES } from '../../../utils/labels';
+import { DEFECT_SEVERITY_BADGES, getDefectBadge } from '../../../utils/labels';
 import { toEpochMs } from '../../../utils/time';
-
-const STATUS_BADGES = {
-  deferred: { label: 'Deferred', tone: 'neutral' },
-  repaired: { label: 'Repaired', tone: 'primary' },
-  no_repair_needed: { label: 'No repair', tone: 'primary' },
-  confirmed: { label: 'Confirmed', tone: 'success', icon: 'check' },
-};
 
 function describeProgress({ deferredUntil, severity, status }) {
   if (status === 'open') return severity === 'major' ? 'Out of service' : 'Needs repair';
@@ -34,7 +27,7 @@ export function DefectRow({ defect }) {
           <Text variant="bodyStrong" style={styles.title}>
             {defect.itemLabel}
           </Text>
-          <Pill {...(STATUS_BADGES[defect.status] ?? DEFECT_SEVERITY_BADGES[defect.severity])} />
+          <Pill {...getDefectBadge(defect)} />
         </Row>
         <Text numberOfLines={2}>{defect.note}</Text>
         <Text variant="meta" color="secondary">

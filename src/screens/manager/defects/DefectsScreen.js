@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { buildFilterOptions, FilterBar, OptionFilter } from '../../../components/FilterBar';
+import { buildFilterOptions, OptionFilter } from '../../../components/Filters';
 import { VehiclePicker } from '../../../components/pickers/VehiclePicker';
-import { Button, EmptyState, Header, ListScreen } from '../../../components/ui';
+import { Button, ChipScroller, EmptyState, Header, ListScreen } from '../../../components/ui';
 import { useDefectList } from '../../../hooks/useDefects';
 import { DEFECT_SEVERITY_BADGES } from '../../../utils/labels';
 import { VehicleFilter } from '../inspections/RecordFilters';
@@ -42,7 +42,7 @@ export function DefectsScreen({ navigation, route }) {
         />
       }
       listHeader={
-        <FilterBar>
+        <ChipScroller>
           <VehicleFilter
             vehicleId={vehicleId}
             onChange={(id) => updateFilters({ vehicleId: id })}
@@ -59,7 +59,7 @@ export function DefectsScreen({ navigation, route }) {
             value={severity}
             onChange={(value) => updateFilters({ severity: value })}
           />
-        </FilterBar>
+        </ChipScroller>
       }
       renderItem={({ item }) => <DefectRow defect={item} />}
       empty={

@@ -9,7 +9,6 @@ import {
   ListScreen,
   Pill,
   SearchField,
-  Stack,
   Text,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
@@ -67,10 +66,10 @@ export function DriversScreen({ navigation }) {
     <ListScreen
       header={<Header title="Drivers" onBack={navigation.goBack} />}
       listHeader={
-        <Stack gap="sm">
+        <>
           <SearchField placeholder="Search name or licence" {...searchFieldProps} />
           <ChipRow options={SHIFT_OPTIONS} value={isOnShift} onChange={setIsOnShift} />
-        </Stack>
+        </>
       }
       query={query}
       items={items}

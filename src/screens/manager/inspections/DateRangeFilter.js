@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ClearableFilter } from '../../../components/FilterBar';
+import { ClearableFilter } from '../../../components/Filters';
 import { Button, Chip, ChipGroup, DateField, Sheet } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useNow } from '../../../hooks/useClock';

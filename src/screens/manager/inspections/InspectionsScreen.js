@@ -1,7 +1,14 @@
 import { useState } from 'react';
-import { FilterBar, OptionFilter } from '../../../components/FilterBar';
+import { OptionFilter } from '../../../components/Filters';
 import { InspectionRow } from '../../../components/InspectionRow';
-import { ChipRow, EmptyState, Header, ListScreen, SearchField } from '../../../components/ui';
+import {
+  ChipRow,
+  ChipScroller,
+  EmptyState,
+  Header,
+  ListScreen,
+  SearchField,
+} from '../../../components/ui';
 import { useInspectionList } from '../../../hooks/useInspections';
 import { useSearch } from '../../../hooks/useSearch';
 import { INSPECTION_KIND_LABELS } from '../../../utils/labels';
@@ -53,7 +60,7 @@ export function InspectionsScreen({ navigation, route }) {
             value={filters.outcome}
             onChange={(outcome) => updateFilters({ outcome })}
           />
-          <FilterBar>
+          <ChipScroller>
             <VehicleFilter
               vehicleId={filters.vehicleId}
               onChange={(vehicleId) => updateFilters({ vehicleId })}
@@ -70,7 +77,7 @@ export function InspectionsScreen({ navigation, route }) {
               value={filters.kind}
               onChange={(kind) => updateFilters({ kind })}
             />
-          </FilterBar>
+          </ChipScroller>
         </>
       }
       renderItem={({ item }) => <InspectionRow inspection={item} />}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ClearableFilter } from '../../../components/FilterBar';
+import { ClearableFilter } from '../../../components/Filters';
 import { DriverPicker } from '../../../components/pickers/DriverPicker';
 import { VehiclePicker } from '../../../components/pickers/VehiclePicker';
 import { useVehicle } from '../../../hooks/useVehicles';

@@ -3,14 +3,13 @@ import { useForm } from 'react-hook-form';
 import { Banner, Button, FormTextField, Sheet } from '../../../components/ui';
 import { payDistanceSchema } from '../../../domain/pay';
 import { MAX_NOTE_LENGTH } from '../../../domain/validation';
-import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useGuardedClose } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { usePayActions } from '../../../hooks/usePay';
 import { formatWeekday, joinDetails } from '../../../utils/format';
 
 export function DistanceSheet({ driver, dayKey, onClose }) {
   const { enterDistance } = usePayActions();
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm({
     resolver: zodResolver(payDistanceSchema),
     defaultValues: { actualKm: '', note: '' },
@@ -21,9 +20,7 @@ export function DistanceSheet({ driver, dayKey, onClose }) {
     onClose();
   });
 
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(isDirty, onClose);
 
   return (
     <Sheet

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { Banner, Button, FormTextField, Sheet, Text } from '../../../components/ui';
 import { useDevice } from '../../../context/DeviceContext';
 import { plannedDistanceSchema } from '../../../domain/planningForms';
-import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useGuardedClose } from '../../../hooks/useDiscardGuard';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useRunSheetActions } from '../../../hooks/useManagerRunSheets';
@@ -11,7 +11,6 @@ import { useRunSheetActions } from '../../../hooks/useManagerRunSheets';
 export function PlannedDistanceSheet({ runSheet, onClose }) {
   const { toast } = useDevice();
   const { calculatePlannedKm, savePlannedKm } = useRunSheetActions();
-  const confirmDiscard = useConfirmDiscard();
   const runWithErrorDialog = useRunWithErrorDialog();
   const form = useForm({
     resolver: zodResolver(plannedDistanceSchema),
@@ -35,9 +34,7 @@ export function PlannedDistanceSheet({ runSheet, onClose }) {
     onClose();
   }
 
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(isDirty, onClose);
 
   return (
     <Sheet

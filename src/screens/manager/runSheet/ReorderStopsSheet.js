@@ -3,14 +3,13 @@ import { ReorderRow } from '../../../components/ReorderRow';
 import { Button, ListCard, Sheet } from '../../../components/ui';
 import { useDevice } from '../../../context/DeviceContext';
 import { orderStops } from '../../../domain/dispatch';
-import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useGuardedClose } from '../../../hooks/useDiscardGuard';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { useRunSheetActions } from '../../../hooks/useManagerRunSheets';
 
 export function ReorderStopsSheet({ runSheet, onClose }) {
   const { toast } = useDevice();
   const { reorderStops } = useRunSheetActions();
-  const confirmDiscard = useConfirmDiscard();
   const runWithErrorDialog = useRunWithErrorDialog();
   const [draftStopIds, setDraftStopIds] = useState([]);
   const stops = orderStops(runSheet.stops, draftStopIds);
@@ -32,9 +31,7 @@ export function ReorderStopsSheet({ runSheet, onClose }) {
     onClose();
   }
 
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(isDirty, onClose);
 
   return (
     <Sheet

@@ -6,7 +6,7 @@ import { useDevice } from '../../../context/DeviceContext';
 import { odometerSchema } from '../../../domain/validation';
 import { buildOdometerUpdateSchema } from '../../../domain/vehicleForms';
 import { useConfirmOdometer } from '../../../hooks/useConfirmOdometer';
-import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useGuardedClose } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useVehicleActions } from '../../../hooks/useVehicles';
 
@@ -14,7 +14,6 @@ export function OdometerSheet({ vehicle, onClose }) {
   const { toast } = useDevice();
   const { saveOdometer } = useVehicleActions();
   const confirmOdometer = useConfirmOdometer();
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm({
     resolver: zodResolver(buildOdometerUpdateSchema(vehicle)),
     defaultValues: { odometerKm: '', reason: '' },
@@ -33,9 +32,7 @@ export function OdometerSheet({ vehicle, onClose }) {
     onClose();
   }
 
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(isDirty, onClose);
 
   const { submit, errorMessage } = useFormSubmit(form, save, {
     odometer_reason_required: 'reason',

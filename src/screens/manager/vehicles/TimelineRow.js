@@ -14,6 +14,7 @@ import {
   DEFECT_SEVERITY_BADGES,
   getChecklistItemIcon,
   INSPECTION_KIND_LABELS,
+  getDefectBadge,
   INSPECTION_RESULT_BADGES,
 } from '../../../utils/labels';
 import { getDayKey } from '../../../utils/time';
@@ -30,13 +31,6 @@ export const TIMELINE_FILTER_OPTIONS = [
 ];
 
 const MAX_EXCERPT_LENGTH = 80;
-
-const DEFECT_OUTCOME_BADGES = {
-  deferred: { label: 'Deferred', tone: 'neutral' },
-  repaired: { label: 'Repaired', tone: 'primary' },
-  no_repair_needed: { label: 'No repair', tone: 'primary' },
-  confirmed: { label: 'Confirmed', tone: 'success', icon: 'check' },
-};
 
 function getExcerpt(text) {
   const characters = [...text.replace(/\s+/g, ' ')];
@@ -55,7 +49,7 @@ export function DefectRow({ defect }) {
       tone={severityBadge.tone}
       title={`${defect.itemLabel} defect`}
       subtitle={`${getExcerpt(defect.note)}\n${day}`}
-      trailing={<Pill {...(DEFECT_OUTCOME_BADGES[defect.status] ?? severityBadge)} />}
+      trailing={<Pill {...getDefectBadge(defect)} />}
       onPress={() => navigation.push('Defect', { defectId: defect.id })}
     />
   );

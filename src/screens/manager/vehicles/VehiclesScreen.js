@@ -6,7 +6,6 @@ import {
   Header,
   ListScreen,
   SearchField,
-  Stack,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useSearch } from '../../../hooks/useSearch';
@@ -49,7 +48,7 @@ export function VehiclesScreen({ navigation }) {
         />
       }
       listHeader={
-        <Stack gap="sm">
+        <>
           <SearchField placeholder="Search rego, make or model" {...searchFieldProps} />
           <ChipRow
             options={isAdmin ? [...STATUS_OPTIONS, ARCHIVED_OPTION] : STATUS_OPTIONS}
@@ -57,7 +56,7 @@ export function VehiclesScreen({ navigation }) {
             onChange={setStatus}
           />
           <ChipRow options={TYPE_OPTIONS} value={type} onChange={setType} />
-        </Stack>
+        </>
       }
       query={query}
       items={items}

@@ -1,22 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '../theme/tokens';
 import { Chip, RadioCard, Sheet, Stack } from './ui';
-
-/** One line of filter chips, which scrolls to the edges of the screen. */
-export function FilterBar({ children }) {
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
-      style={styles.bar}
-    >
-      {children}
-    </ScrollView>
-  );
-}
 
 /** A chip that opens a chooser while selectedLabel is empty, and otherwise clears the filter. */
 export function ClearableFilter({ label, selectedLabel, onOpen, onClear }) {
@@ -62,8 +45,3 @@ export function OptionFilter({ label, options, value, onChange }) {
 export function buildFilterOptions(badgesByValue) {
   return Object.entries(badgesByValue).map(([value, badge]) => ({ ...badge, value }));
 }
-
-const styles = StyleSheet.create({
-  bar: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});
