@@ -4,6 +4,7 @@ from haulbook.audit.labels import get_subject_label
 from haulbook.audit.models import AuditEntry
 from haulbook.core.context import Context
 from haulbook.core.models import RECORD_RETENTION, JsonObject, Model
+from haulbook.events.service import queue_change
 
 
 def record_audit_entry(
@@ -27,3 +28,4 @@ def record_audit_entry(
             retain_until=context.now + RECORD_RETENTION,
         )
     )
+    queue_change(context, "audit")

@@ -13,6 +13,7 @@ logger = logging.getLogger(__name__)
 # Each name is the root of a query key in the app.
 ResourceName = Literal[
     "alerts",
+    "audit",
     "checklists",
     "defects",
     "diary",

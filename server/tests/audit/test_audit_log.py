@@ -103,3 +103,10 @@ def test_unchanged_settings_add_no_entry(admin_client):
     admin_client.put("/operator", json=get_json(admin_client, "/operator"))
 
     assert list_entries(admin_client) == []
+
+
+def test_entry_notifies_managers(fleet):
+    with fleet.open_context(fleet.admin) as context:
+        record_audit_entry(context, "record.updated", fleet.rigid)
+
+    assert {(event.resource, event.audience) for event in context.events} == {("audit", "managers")}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildAuditEntry, renderAdminScreen } from '../../../../dev/testing/adminSettingsBuilders';
 import { buildPage } from '../../../../dev/testing/builders';
 import { press } from '../../../../dev/testing/renderApp';
@@ -39,12 +39,13 @@ test('offers to clear filters that match nothing', async () => {
   expect(await screen.findByText(/changed Tom Walker’s role/)).toBeOnTheScreen();
 });
 
-test('shows a change made since the last visit', async () => {
-  const { api } = await renderAuditLog();
-  await press('Back');
+test('shows a change made while the log is open', async () => {
+  const { api, device } = await renderAuditLog();
+  await screen.findByText(/changed Tom Walker’s role/);
   api.on('GET /audit/entries', buildPage([buildAuditEntry({ action: 'user.deactivated' })]));
 
-  await press(/Audit log/);
+  const data = JSON.stringify({ type: 'changed', resources: ['audit'] });
+  await act(() => device.network.sockets.at(-1).onmessage({ data }));
 
   expect(await screen.findByText('Grace Kelleher deactivated Tom Walker')).toBeOnTheScreen();
 });
