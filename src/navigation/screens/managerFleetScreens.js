@@ -1,4 +1,3 @@
-import { VehicleFormScreen } from '../../screens/admin/vehicles/VehicleFormScreen';
 import { DriverScreen } from '../../screens/manager/drivers/DriverScreen';
 import { DriversScreen } from '../../screens/manager/drivers/DriversScreen';
 import { CameraEventScreen } from '../../screens/manager/vehicles/CameraEventScreen';
@@ -11,7 +10,6 @@ export const managerFleetScreens = (
   <Stack.Group>
     <Stack.Screen name="Vehicles" component={VehiclesScreen} />
     <Stack.Screen name="Vehicle" component={VehicleScreen} />
-    <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
     <Stack.Screen name="ServiceRecordForm" component={ServiceRecordFormScreen} />
     <Stack.Screen name="CameraEvent" component={CameraEventScreen} />
     <Stack.Screen name="Drivers" component={DriversScreen} />
