@@ -5,6 +5,7 @@ const path = require('node:path');
 const { PYTHON_PATH, ROOT_DIRECTORY } = require('./paths');
 
 const resolvePath = (relativePath) => path.join(ROOT_DIRECTORY, relativePath);
+const readText = (relativePath) => readFileSync(resolvePath(relativePath), 'utf8');
 
 async function generateFiles() {
   const { default: generateTypes, astToString } = await import('openapi-typescript');
@@ -15,10 +16,8 @@ async function generateFiles() {
   return {
     'server/openapi.json': openApi,
     'src/services/schema.d.ts': astToString(await generateTypes(JSON.parse(openApi))),
-    'src/domain/fatigue/rules.json': readFileSync(
-      resolvePath('server/haulbook/fatigue/rules.json'),
-      'utf8',
-    ),
+    'src/domain/fatigue/rules.json': readText('server/haulbook/fatigue/rules.json'),
+    'src/domain/complianceThresholds.json': readText('server/haulbook/compliance/thresholds.json'),
   };
 }
 
@@ -27,7 +26,7 @@ async function main() {
   for (const [relativePath, content] of Object.entries(await generateFiles())) {
     if (!isCheck) {
       writeFileSync(resolvePath(relativePath), content);
-    } else if (readFileSync(resolvePath(relativePath), 'utf8') !== content) {
+    } else if (readText(relativePath) !== content) {
       console.error(`${relativePath} is stale. Run: npm run generate:api`);
       process.exitCode = 1;
     }

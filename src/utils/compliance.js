@@ -1,18 +1,15 @@
+import thresholds from '../domain/complianceThresholds.json';
 import { formatCount, formatDate, formatKm } from './format';
 import { countDaysBetween } from './time';
 
-// The thresholds at which server/haulbook/compliance/rules.py raises its alerts.
-const EXPIRY_NOTICE_DAYS = 30;
-const SERVICE_DUE_DISTANCE_KM = 1000;
-const SERVICE_DUE_DAYS = 14;
-
-/** Describes a licence or rego. needsAction is true from 30 days before it expires. */
+/** Describes a licence or rego. needsAction is true from the first expiry alert. */
 export function getExpiryStatus(expiryKey, todayKey) {
   if (!expiryKey) return { label: 'Not recorded', tone: 'neutral', needsAction: false };
   const daysLeft = countDaysBetween(todayKey, expiryKey);
   if (daysLeft < 0) return { label: 'Expired', tone: 'danger', needsAction: true };
   if (daysLeft === 0) return { label: 'Expires today', tone: 'danger', needsAction: true };
-  if (daysLeft > EXPIRY_NOTICE_DAYS) return { label: 'Valid', tone: 'success', needsAction: false };
+  if (daysLeft > thresholds.firstExpiryNoticeDays)
+    return { label: 'Valid', tone: 'success', needsAction: false };
   return { label: `${formatCount(daysLeft, 'day')} left`, tone: 'warning', needsAction: true };
 }
 
@@ -23,7 +20,7 @@ export function getServiceStatus({ odometerKm, nextServiceKm, nextServiceDate },
   const kmLeft = nextServiceKm === null ? Infinity : nextServiceKm - odometerKm;
   const daysLeft = nextServiceDate ? countDaysBetween(todayKey, nextServiceDate) : Infinity;
   if (kmLeft < 0 || daysLeft < 0) return { label: 'Overdue', tone: 'danger', needsAction: true };
-  return kmLeft <= SERVICE_DUE_DISTANCE_KM || daysLeft <= SERVICE_DUE_DAYS
+  return kmLeft <= thresholds.serviceDueDistanceKm || daysLeft <= thresholds.serviceDueDays
     ? { label: 'Due', tone: 'warning', needsAction: true }
     : { label: 'On track', tone: 'success', needsAction: false };
 }

@@ -14,6 +14,7 @@ from haulbook.compliance.rules import (
 )
 from haulbook.core.clock import get_day_end, get_local_date
 from haulbook.core.context import Context
+from haulbook.core.wording import format_date
 from haulbook.users.models import Role, User
 from haulbook.vehicles.models import Vehicle
 
@@ -40,7 +41,7 @@ def refresh_licence_alert(context: Context, user: User) -> None:
         user.id,
         severity=EXPIRY_SEVERITIES[stage],
         title=f"Licence {_describe_expiry(expiry, today)}",
-        message=f"{user.name}, expiry {_format_date(expiry)}. "
+        message=f"{user.name}, expiry {format_date(expiry)}. "
         "Once it is renewed, the office needs the new date.",
         fingerprint=f"{stage}:{expiry}",
         due_at=get_day_end(expiry, user.time_zone),
@@ -67,7 +68,7 @@ def refresh_rego_alert(context: Context, vehicle: Vehicle) -> None:
         vehicle.id,
         severity=EXPIRY_SEVERITIES[stage],
         title=f"{vehicle.rego} rego {_describe_expiry(expiry, today)}",
-        message=f"Expiry {_format_date(expiry)}. Renew it, then enter the new date.",
+        message=f"Expiry {format_date(expiry)}. Renew it, then enter the new date.",
         fingerprint=f"{stage}:{expiry}",
         due_at=get_day_end(expiry, time_zone),
     )
@@ -104,7 +105,7 @@ def _list_service_reasons(vehicle: Vehicle, *, today: date) -> list[tuple[Servic
     if (due_date := vehicle.next_service_date) is not None:
         days_left = (due_date - today).days
         if stage := get_service_stage(days_left, due_within=SERVICE_DUE_DAYS):
-            reasons.append((stage, f"Due by {_format_date(due_date)}."))
+            reasons.append((stage, f"Due by {format_date(due_date)}."))
     return reasons
 
 
@@ -115,7 +116,3 @@ def _describe_expiry(expiry: date, today: date) -> str:
     return {0: "expires today", 1: "expires tomorrow"}.get(
         days_left, f"expires in {days_left} days"
     )
-
-
-def _format_date(day: date) -> str:
-    return f"{day.day} {day:%b %Y}"

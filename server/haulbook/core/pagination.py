@@ -54,7 +54,12 @@ def fetch_page(
     if len(rows) <= query.limit:
         return rows, None
     last_key = [getattr(rows[query.limit - 1], column.key) for column in sort_key]
-    return rows[: query.limit], base64.urlsafe_b64encode(to_json(last_key)).decode()
+    return rows[: query.limit], encode_cursor(last_key)
+
+
+def encode_cursor(last_key: Sequence[object]) -> str:
+    """Return the cursor of the page that follows the row with the sort key `last_key`."""
+    return base64.urlsafe_b64encode(to_json(last_key)).decode()
 
 
 def _decode_cursor(cursor: str, sort_key: SortKey) -> tuple[Any, ...]:

@@ -4,6 +4,7 @@ from uuid import UUID
 from haulbook.alerts.models import AlertKind, AlertSeverity, AlertSubjectType
 from haulbook.alerts.service import AlertCondition, raise_alert
 from haulbook.core.context import Context
+from haulbook.core.wording import format_date
 from haulbook.defects.models import Defect, DefectSeverity
 from haulbook.users.models import Role
 
@@ -27,12 +28,11 @@ def raise_defect_alert(context: Context, defect: Defect, *, inspection_id: UUID 
 
 
 def raise_overdue_alert(context: Context, defect: Defect, *, due_on: date) -> None:
-    due_date = f"{due_on.day} {due_on:%b %Y}"
     raise_alert(
         context,
         DEFECT_OPEN,
         defect.id,
         severity=AlertSeverity.WARN,
         title=f"{defect.vehicle.rego} has an overdue repair",
-        message=f"{defect.item_label} was deferred until {due_date}: {defect.note}",
+        message=f"{defect.item_label} was deferred until {format_date(due_on)}: {defect.note}",
     )

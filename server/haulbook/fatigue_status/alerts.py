@@ -8,6 +8,7 @@ from haulbook.alerts.service import AlertCondition, raise_alert, resolve_alert
 from haulbook.core.context import Context
 from haulbook.core.durations import format_minutes
 from haulbook.core.scoping import select_operator_rows
+from haulbook.core.wording import format_time
 from haulbook.fatigue.rules import RULES_BY_ID, UNCHANGED_DIARY_MINUTES
 from haulbook.fatigue_status.breaches import BreachChanges
 from haulbook.fatigue_status.models import FatigueBreach
@@ -134,5 +135,4 @@ def _describe_breach(breach: FatigueBreach) -> str:
 def _format_instant(instant: datetime, driver: User) -> str:
     """Return, for example, "1:55 pm on 11 Jan" in the driver's base time zone."""
     local = instant.astimezone(ZoneInfo(driver.time_zone))
-    suffix = "am" if local.hour < 12 else "pm"
-    return f"{local.hour % 12 or 12}:{local:%M} {suffix} on {local.day} {local:%b}"
+    return f"{format_time(local)} on {local.day} {local:%b}"

@@ -51,6 +51,11 @@ def normalize_name(text: str) -> str:
     return re.sub(r"[\W_]", "", _fold_text(text))
 
 
+def normalize_address(text: str) -> str:
+    """Ignore case, commas and spacing, but keep "1/23 Main St" apart from "123 Main St"."""
+    return " ".join(re.sub(r"[,.]", " ", _fold_text(text)).split())
+
+
 def parse_text(text: str) -> str:
     return " ".join(text.split())
 
@@ -84,10 +89,6 @@ def parse_date(text: str) -> date:
     if text.isdigit():
         raise CellError("is a number, not a date. Format the column as Date, like 25/03/2027.")
     raise CellError("is not a date with the day first. Write it like 25/03/2027.")
-
-
-def format_date(day: date) -> str:
-    return f"{day.day} {day:%b %Y}"
 
 
 def parse_time(text: str) -> time:

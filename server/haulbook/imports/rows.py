@@ -4,6 +4,7 @@ import re
 from collections.abc import Callable, Hashable, Mapping
 from dataclasses import dataclass, field
 from typing import Any, TypeVar
+from uuid import UUID
 
 from pydantic import BaseModel, ValidationError
 from pydantic.alias_generators import to_snake
@@ -51,6 +52,7 @@ class Row:
     summary: str = ""
     is_existing: bool = False
     note: str | None = None
+    unlocated_shift_id: UUID | None = None
 
     def parse_cells(self) -> None:
         for name, cell in self.cells.items():
@@ -103,6 +105,7 @@ class Row:
             title=shorten_text(self.title),
             summary=self.summary,
             note=self.note,
+            unlocated_shift_id=self.unlocated_shift_id,
             errors=self.errors,
         )
 

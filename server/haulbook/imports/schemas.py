@@ -1,4 +1,5 @@
 from enum import StrEnum
+from uuid import UUID
 
 from pydantic import Field
 
@@ -22,6 +23,9 @@ class RowReport(Schema):
     title: str
     summary: str
     note: str | None = Field(description="How an existing record differs from the row.")
+    unlocated_shift_id: UUID | None = Field(
+        default=None, description="The shift of a new stop that has no map position."
+    )
     errors: list[RowError]
 
 

@@ -2,14 +2,12 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
-from sqlalchemy import select
-
 from haulbook.core.context import Context
 from haulbook.core.csv_export import build_csv
 from haulbook.imports.rows import Column, Row
 from haulbook.imports.schemas import ImportReport
 from haulbook.imports.table import FileError, read_table
-from haulbook.operators.models import Operator
+from haulbook.operators.locks import lock_operator
 
 EntryT = TypeVar("EntryT")
 
@@ -35,11 +33,7 @@ def preview_file(context: Context, importer: Importer[EntryT], content: bytes) -
 def import_file(context: Context, importer: Importer[EntryT], content: bytes) -> ImportReport:
     """Create every new row, or none if the file has any error."""
     # Serialises imports, so that a retry sees the rows of a request that is still running.
-    context.session.execute(
-        select(Operator.id)
-        .where(Operator.id == context.operator.id)
-        .with_for_update(key_share=True)
-    )
+    lock_operator(context)
     report, entries = _check_file(context, importer, content)
     if report.file_error is None and not any(row.errors for row in report.rows):
         importer.save_entries(context, entries)

@@ -9,7 +9,8 @@ from sqlalchemy import Date, cast, func
 
 from haulbook.core.clock import get_day_end, get_day_start, get_local_date
 from haulbook.core.context import Context
-from haulbook.imports.cells import format_date, normalize_name
+from haulbook.core.wording import format_date
+from haulbook.imports.cells import normalize_name
 from haulbook.imports.rows import Row
 from haulbook.runsheets.models import SHIFT_START
 from haulbook.shifts.models import Shift, ShiftStatus

@@ -4,10 +4,12 @@ from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from haulbook.core.context import Context
+from haulbook.core.wording import format_date, format_time
 from haulbook.imports import cells
 from haulbook.imports.rows import Column, Row, find_earlier_row
 from haulbook.imports.service import Importer
 from haulbook.imports.shift_selection import ShiftIndex
+from haulbook.imports.site_positions import SiteIndex
 from haulbook.imports.vehicles import REGO_SYNONYMS
 from haulbook.runsheets.models import Stop
 from haulbook.runsheets.planning import add_stops
@@ -54,6 +56,7 @@ def check_rows(context: Context, rows: Sequence[Row]) -> list[StopEntry]:
         for stop in stops:
             unmatched_stops[_build_stop_key(shift_id, stop)].append(stop)
 
+    site_index = SiteIndex(context)
     numbers_by_content: dict[Hashable, int] = {}
     entries = []
     for row in rows:
@@ -71,6 +74,7 @@ def check_rows(context: Context, rows: Sequence[Row]) -> list[StopEntry]:
             row.reject(f"A run-sheet holds up to {MAX_STOPS_PER_RUN_SHEET} stops.")
         else:
             stop_counts[shift.id] += 1
+            _locate_entry(row, entry, site_index)
             entries.append(entry)
     return entries
 
@@ -102,15 +106,25 @@ def _build_entry(row: Row, index: ShiftIndex) -> StopEntry | None:
     return StopEntry(shift, details)
 
 
+def _locate_entry(row: Row, entry: StopEntry, site_index: SiteIndex) -> None:
+    details = entry.details
+    if details.lat is not None:
+        return
+    if site := site_index.find_site(site_name=details.site_name, address=details.address):
+        details.lat, details.lng = site.lat, site.lng
+    else:
+        row.unlocated_shift_id = entry.shift.id
+
+
 def _build_stop_key(shift_id: UUID, stop: Stop | StopCreate) -> Hashable:
     texts = (stop.site_name, stop.address, stop.consignment_no or "")
     return (shift_id, *map(cells.normalize_name, texts))
 
 
 def _summarize_stop(row: Row, shift: Shift) -> str:
-    parts = [cells.format_date(row.values["date"]), shift.driver.name]
+    parts = [format_date(row.values["date"]), shift.driver.name]
     window = [
-        f"{preposition} {row.values[name]:%I:%M %p}".replace(" 0", " ").lower()
+        f"{preposition} {format_time(row.values[name])}"
         for name, preposition in (("window_start", "from"), ("window_end", "until"))
         if name in row.values
     ]

@@ -4,6 +4,7 @@ from functools import partial
 from sqlalchemy import select
 
 from haulbook.core.context import Context
+from haulbook.core.wording import format_date
 from haulbook.imports import cells
 from haulbook.imports.rows import Column, Row, find_earlier_row
 from haulbook.imports.service import Importer
@@ -88,7 +89,7 @@ def save_entries(context: Context, entries: Sequence[UserCreate]) -> None:
 def _summarize_user(details: UserCreate) -> str:
     parts = [details.role.capitalize(), details.email]
     if details.licence_expiry:
-        parts.append(f"Licence to {cells.format_date(details.licence_expiry)}")
+        parts.append(f"Licence to {format_date(details.licence_expiry)}")
     return " · ".join(parts)
 
 

@@ -4,6 +4,7 @@ from typing import get_args
 
 from haulbook.core.context import Context
 from haulbook.core.scoping import select_visible
+from haulbook.core.wording import format_date
 from haulbook.imports import cells
 from haulbook.imports.rows import Column, Row, find_earlier_row
 from haulbook.imports.service import Importer
@@ -109,7 +110,7 @@ def _summarize_vehicle(details: VehicleCreate) -> str:
     if details.odometer_km:
         parts.append(f"{details.odometer_km:,} km")
     if details.rego_expiry:
-        parts.append(f"Rego to {cells.format_date(details.rego_expiry)}")
+        parts.append(f"Rego to {format_date(details.rego_expiry)}")
     return " · ".join(parts)
 
 

@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from haulbook.alerts.models import Alert
 from haulbook.auth.codes import derive_one_time_password, derive_reset_code
 from haulbook.core.context import Transaction
+from haulbook.core.wording import format_date, format_time
 from haulbook.mail.models import MailKind, PendingMail
 from haulbook.mail.sender import Message
 from haulbook.users.models import MANAGER_ROLES, User
@@ -48,7 +49,7 @@ def build_message(transaction: Transaction, mail: PendingMail) -> Message | None
     if not user.active:
         return None
     secret_key = transaction.resources.settings.secret_key
-    expiry = _format_time(mail.expires_at, user)
+    expiry = _format_instant(mail.expires_at, user)
 
     if mail.kind is MailKind.INVITATION and mail.code_seed:
         password = derive_one_time_password(mail.code_seed, secret_key)
@@ -63,13 +64,12 @@ def build_message(transaction: Transaction, mail: PendingMail) -> Message | None
     alert = transaction.session.get(Alert, mail.alert_id)
     if alert is None or user.role not in MANAGER_ROLES:
         return None
-    raised_at = _format_time(alert.raised_at, user)
+    raised_at = _format_instant(alert.raised_at, user)
     body = CRITICAL_ALERT_BODY.format(user=user, alert=alert, raised_at=raised_at)
     return Message(user.email, f"Critical: {alert.title}", body)
 
 
-def _format_time(instant: datetime, user: User) -> str:
+def _format_instant(instant: datetime, user: User) -> str:
     """Return the form "8 Mar 2027, 6:00 am AEDT"."""
     local = instant.astimezone(ZoneInfo(user.time_zone))
-    period = "am" if local.hour < 12 else "pm"
-    return f"{local.day} {local:%b %Y}, {local.hour % 12 or 12}:{local:%M} {period} {local:%Z}"
+    return f"{format_date(local)}, {format_time(local)} {local:%Z}"

@@ -5,6 +5,7 @@ from datetime import date, datetime, timedelta
 
 from haulbook.core.clock import get_local_date
 from haulbook.core.errors import ConflictError
+from haulbook.core.wording import format_date
 from haulbook.shifts.schemas import Problem, ProblemCode
 from haulbook.users.models import Role, User
 from haulbook.vehicles.models import Vehicle, VehicleStatus
@@ -24,7 +25,7 @@ def find_driver_problem(driver: User, *, planned_end: datetime) -> Problem | Non
         code, message = "not_a_driver", f"{driver.name} is not a driver."
     elif expiry and expiry < get_last_day(planned_end, driver.time_zone):
         code = "licence_expired"
-        message = f"{driver.name}’s licence is only valid until {_format_date(expiry)}."
+        message = f"{driver.name}’s licence is only valid until {format_date(expiry)}."
     else:
         return None
     return Problem(code=code, message=message, vehicle_id=None)
@@ -39,7 +40,7 @@ def find_vehicle_problem(vehicle: Vehicle, *, last_day: date) -> Problem | None:
         code, message = "vehicle_out_of_service", f"{vehicle.rego} is out of service."
     elif expiry and expiry < last_day:
         code = "rego_expired"
-        message = f"{vehicle.rego}’s rego is only valid until {_format_date(expiry)}."
+        message = f"{vehicle.rego}’s rego is only valid until {format_date(expiry)}."
     else:
         return None
     return Problem(code=code, message=message, vehicle_id=vehicle.id)
@@ -59,7 +60,3 @@ def list_eligibility_problems(
 def raise_first_problem(problems: Sequence[Problem]) -> None:
     if problems:
         raise ConflictError(problems[0].code, problems[0].message)
-
-
-def _format_date(day: date) -> str:
-    return f"{day.day} {day:%b %Y}"

@@ -18,7 +18,7 @@ from haulbook.core.scoping import get_visible, select_operator_rows
 from haulbook.events.service import queue_access_check, queue_change, queue_driver_change
 from haulbook.mail.models import MailKind
 from haulbook.mail.service import cancel_mail, queue_mail
-from haulbook.operators.models import Operator
+from haulbook.operators.locks import lock_operator
 from haulbook.shifts.models import Shift, ShiftStatus
 from haulbook.users.models import Role, User, UserStatus
 from haulbook.users.schemas import UserCreate, UserUpdate
@@ -164,11 +164,7 @@ def _has_active_shift(context: Context, user: User) -> bool:
 
 def _lock_user(context: Context, user_id: UUID) -> User:
     """Lock the operator first, so that two admins cannot each remove the other."""
-    context.session.execute(
-        select(Operator.id)
-        .where(Operator.id == context.operator.id)
-        .with_for_update(key_share=True)
-    )
+    lock_operator(context)
     user = get_visible(context, User, user_id)
     context.session.refresh(user, with_for_update={"key_share": True, "of": User})
     if user.deleted_at:

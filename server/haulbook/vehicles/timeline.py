@@ -3,7 +3,6 @@
 A new type of record needs a `TimelineType`, an entry schema and a line in `SOURCES`.
 """
 
-import base64
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
@@ -12,12 +11,11 @@ from typing import Any, Literal
 from uuid import UUID
 
 from pydantic import Field
-from pydantic_core import to_json
 from sqlalchemy import Select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from haulbook.core.context import Context
-from haulbook.core.pagination import Page, PageQuery, fetch_page
+from haulbook.core.pagination import Page, PageQuery, encode_cursor, fetch_page
 from haulbook.core.schemas import Schema
 from haulbook.core.scoping import get_visible, select_visible
 from haulbook.defects.models import Defect
@@ -146,7 +144,7 @@ def list_timeline(context: Context, vehicle_id: UUID, query: TimelineQuery) -> V
     items = entries[: query.limit]
     cursor = None
     if has_unread_rows or len(entries) > len(items):
-        cursor = base64.urlsafe_b64encode(to_json(_get_sort_key(items[-1]))).decode()
+        cursor = encode_cursor(_get_sort_key(items[-1]))
     return VehicleTimelinePage.model_validate({"items": items, "next_cursor": cursor})
 
 

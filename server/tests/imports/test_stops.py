@@ -1,8 +1,9 @@
 import pytest
 
 from haulbook.runsheets.schemas import MAX_STOPS_PER_RUN_SHEET
-from tests.builders.api import get_json
+from tests.builders.api import get_json, post_json
 from tests.builders.imports import list_errors, list_statuses, post_file
+from tests.builders.runsheets import build_site
 from tests.builders.shifts import plan_shift
 from tests.builders.time import format_time
 
@@ -107,3 +108,48 @@ def test_rows_beyond_a_full_run_sheet_are_errors(manager_client, fleet, shift_id
     )
 
     assert list_errors(report) == [(202, None, "A run-sheet holds up to 200 stops.")]
+
+
+def save_site(client, *, name="Coles", address="1 Main St", lat=-33.8):
+    post_json(client, "/sites", build_site(siteName=name, address=address, lat=lat, lng=151.0))
+
+
+def import_latitude(client, fleet, shift_id):
+    import_rows(client, build_row(rego=fleet.rigid.rego))
+    return list_stops(client, shift_id)[0]["lat"]
+
+
+def test_stop_takes_the_position_of_a_site_at_its_address(manager_client, fleet, shift_id):
+    save_site(manager_client, name="Coles dock", address="1, MAIN  St.")
+
+    assert import_latitude(manager_client, fleet, shift_id) == -33.8
+
+
+def test_name_selects_among_the_sites_at_one_address(manager_client, fleet, shift_id):
+    save_site(manager_client, name="Aldi", lat=-33.7)
+    save_site(manager_client, name="Coles", lat=-33.9)
+
+    assert import_latitude(manager_client, fleet, shift_id) == -33.9
+
+
+def test_unit_number_is_not_read_as_a_street_number(manager_client, fleet, shift_id):
+    save_site(manager_client, address="123 Main St")
+
+    import_rows(manager_client, f"10/3/2026,{fleet.rigid.rego},,Coles,1/23 Main St,,")
+
+    assert list_stops(manager_client, shift_id)[0]["lat"] is None
+
+
+def test_position_in_the_file_outranks_a_saved_site(manager_client, fleet, shift_id):
+    save_site(manager_client)
+    row = f"{build_row(rego=fleet.rigid.rego)},-34.5,150.5"
+
+    post_file(manager_client, "stops", f"{HEADER},Latitude,Longitude", row)
+
+    assert list_stops(manager_client, shift_id)[0]["lat"] == -34.5
+
+
+def test_report_names_the_shift_of_an_unlocated_stop(manager_client, fleet, shift_id):
+    report = import_rows(manager_client, build_row(rego=fleet.rigid.rego))
+
+    assert report["rows"][0]["unlocatedShiftId"] == str(shift_id)
