@@ -5516,6 +5516,11 @@ export interface components {
              * @description How an existing record differs from the row.
              */
             note: string | null;
+            /**
+             * Unlocatedshiftid
+             * @description The shift of a new stop that has no map position.
+             */
+            unlocatedShiftId?: string | null;
             /** Errors */
             errors: components["schemas"]["RowError"][];
         };
