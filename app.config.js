@@ -1,9 +1,15 @@
-const { withGradleProperties } = require('expo/config-plugins');
+const {
+  withEntitlementsPlist,
+  withGradleProperties,
+  withInfoPlist,
+} = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const BRAND_COLOR = '#213EA7';
 const APPLICATION_ID = 'au.com.haulbook.app';
 const ASYNC_STORAGE_SIZE_MB = 64;
+// Google Maps crashes the app when the manifest has no key. With an invalid one the map is blank.
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY || 'not-set';
 const BACKGROUND_LOCATION_PURPOSE =
   'Haulbook shows your office where the truck is during a shift, even when the app is closed. It stops when the shift ends.';
 
@@ -19,7 +25,24 @@ function withAsyncStorageSize(config) {
   });
 }
 
-module.exports = withAsyncStorageSize({
+// expo-notifications adds the push entitlement, but every notification here is local.
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+}
+
+// expo-task-manager adds the fetch mode, and App Review refuses a mode that the app does not use.
+function withoutBackgroundFetch(config) {
+  return withInfoPlist(config, (plistConfig) => {
+    const { modResults } = plistConfig;
+    modResults.UIBackgroundModes = modResults.UIBackgroundModes.filter((mode) => mode !== 'fetch');
+    return plistConfig;
+  });
+}
+
+const appConfig = {
   name: 'Haulbook',
   slug: 'haulbook',
   scheme: 'haulbook',
@@ -40,6 +63,8 @@ module.exports = withAsyncStorageSize({
     // A restored backup would hold signed records and photos without the keychain that sends them.
     allowBackup: false,
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Expo's template asks to draw over other apps, which only the debug build does.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
   },
   plugins: [
@@ -71,7 +96,8 @@ module.exports = withAsyncStorageSize({
           'Haulbook notes where you sign records, guides you to stops and shows your office where the truck is during a shift.',
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_PURPOSE,
         locationAlwaysPermission: BACKGROUND_LOCATION_PURPOSE,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, so App Store Connect refuses a build without this text.
+        motionUsagePermission: 'Haulbook does not read your motion or fitness activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -79,6 +105,9 @@ module.exports = withAsyncStorageSize({
       },
     ],
     // iOS uses Apple Maps, which needs no key.
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
   ],
-});
+};
+
+// Mods run in reverse order of registration, so these see what the libraries' plugins have added.
+module.exports = withAsyncStorageSize(withoutPushEntitlement(withoutBackgroundFetch(appConfig)));
