@@ -1,6 +1,9 @@
 import * as ImagePicker from 'expo-image-picker';
-import { camera } from './camera';
+import { camera, storePendingPhoto } from './camera';
 
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 jest.mock('expo-image-picker');
 
 const URI = 'file:///cache/photo.jpg';
@@ -31,3 +34,22 @@ test.each([null, { code: 'ERR_FAILED_TO_READ', message: 'Unreadable' }])(
     expect(await camera.recoverPhoto()).toBeNull();
   },
 );
+
+describe('a photo stored before a reload', () => {
+  beforeEach(async () => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue({ assets: [{ uri: URI }] });
+    await storePendingPhoto();
+    ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+  });
+
+  test('is recovered once', async () => {
+    expect(await camera.recoverPhoto()).toEqual({ uri: URI });
+    expect(await camera.recoverPhoto()).toBeNull();
+  });
+
+  test('is removed when the camera opens again', async () => {
+    await camera.takePhoto();
+
+    expect(await camera.recoverPhoto()).toBeNull();
+  });
+});
