@@ -6,7 +6,7 @@ test('a fetched route still guides offline after a restart', async ({ server, op
   const phone = await openPhone(users.mia);
   await phone.openTab('Run-sheet');
   await phone.tap('Navigate');
-  await phone.tap('Allow location');
+  await phone.tap('Continue');
   await expect(phone.getText('3.8 m high · 9.8 m · 22.5 t')).toBeVisible();
   await expect(phone.getText('Turn left onto Sample Highway')).toBeVisible();
 

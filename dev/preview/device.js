@@ -22,6 +22,7 @@ const doNothing = () => {};
 /** Creates browser stand-ins for the adapters in src/device/. */
 export function createPreviewDevice({ apiUrl }) {
   return {
+    appearance: { setPreference: doNothing },
     backgroundLocation,
     camera,
     DateTimePicker,
@@ -39,6 +40,7 @@ export function createPreviewDevice({ apiUrl }) {
     notifications,
     permissions,
     photoFiles,
+    screenReader: { announce: doNothing, focus: doNothing },
     secureStore: {
       getItem: async (key) => localStorage.getItem(`keychain/${key}`),
       setItem: async (key, value) => localStorage.setItem(`keychain/${key}`, value),

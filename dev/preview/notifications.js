@@ -13,8 +13,8 @@ function deliver({ title, body }) {
 
 /** Delivers while the page is open, as a toast and to localStorage for end-to-end tests. */
 export const notifications = {
-  needsExactAlarmSetting: false,
-  openExactAlarmSettings: async () => toast.show('On a phone, this opens Settings'),
+  showNavigationNotice: async (notice) => deliver(notice),
+  dismissNavigationNotice: async () => {},
 
   async replaceSchedule(schedule) {
     timers.forEach(clearTimeout);

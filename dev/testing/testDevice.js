@@ -81,6 +81,7 @@ function createTestBackgroundLocation() {
 /** Creates in-memory adapters. Reuse one device across two runtimes to simulate a restart. */
 export function createTestDevice(api = {}) {
   return {
+    appearance: { setPreference: jest.fn() },
     backgroundLocation: createTestBackgroundLocation(),
     camera: {
       takePhoto: jest.fn(async () => ({ uri: 'file:///cache/camera.jpg' })),
@@ -105,9 +106,9 @@ export function createTestDevice(api = {}) {
     },
     network: createTestNetwork(api),
     notifications: {
-      needsExactAlarmSetting: false,
-      openExactAlarmSettings: jest.fn(async () => {}),
       replaceSchedule: jest.fn(async () => {}),
+      showNavigationNotice: jest.fn(async () => {}),
+      dismissNavigationNotice: jest.fn(async () => {}),
     },
     permissions: {
       getStatus: jest.fn(async () => 'granted'),
@@ -115,6 +116,7 @@ export function createTestDevice(api = {}) {
       openSettings: jest.fn(async () => {}),
     },
     photoFiles: createMemoryPhotoFiles(),
+    screenReader: { announce: jest.fn(), focus: jest.fn() },
     secureStore: createMemoryStorage(),
     splashScreen: { hide: jest.fn() },
     storage: createMemoryStorage(),

@@ -11,7 +11,7 @@ test('a drive to the current stop', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('tom');
   await phone.tap('Navigate');
   await captureState(phone, 'driver-navigation-permission', 'Navigation needs your location');
-  await phone.tap('Allow location');
+  await phone.tap('Continue');
   await captureState(phone, 'driver-navigation-start', 'Turn left onto Old Wallgrove Road');
   await phone.tap('Steps');
   await captureState(phone, 'driver-navigation-steps', 'Merge onto Hume Motorway');
@@ -30,7 +30,7 @@ test('no route', async ({ openDemoPhone, server }) => {
   await phone.tap('Navigate');
   const detail = 'XB18RD has no heightM';
   await refuseNextRoute(phone, server, 422, { code: 'route_dimensions_missing', detail });
-  await phone.tap('Allow location');
+  await phone.tap('Continue');
   await captureState(phone, 'driver-navigation-dimensions', 'Truck size needed');
   await refuseNextRoute(phone, server, 422, { code: 'route_not_found', detail: 'No path' });
   await phone.tap('Try again');

@@ -14,7 +14,7 @@ const styleCaches = new Map([
 ]);
 
 export function ThemeProvider({ children }) {
-  const { storage } = useDevice();
+  const { appearance, storage } = useDevice();
   const systemScheme = useColorScheme();
   const [preference, setPreference] = useState('system');
 
@@ -23,6 +23,10 @@ export function ThemeProvider({ children }) {
       if (storedPreference) setPreference(storedPreference);
     }, console.warn);
   }, [storage]);
+
+  useEffect(() => {
+    appearance.setPreference(preference);
+  }, [appearance, preference]);
 
   const theme = useMemo(() => {
     const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';

@@ -22,3 +22,11 @@ test('restores the chosen theme on the next launch', async () => {
 
   expect(screen.getByRole('button', { name: 'Dark' })).toBeVisible();
 });
+
+test('applies the stored theme to the phone’s own controls', async () => {
+  const storage = { getItem: async () => 'dark' };
+
+  const { device } = await renderComponent(<ThemeToggle />, { storage });
+
+  expect(device.appearance.setPreference).toHaveBeenLastCalledWith('dark');
+});

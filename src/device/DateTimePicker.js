@@ -35,7 +35,7 @@ function IosPicker({ value, timeZone, onChange, onDismiss, ...pickerProps }) {
   const [selectedDate, setSelectedDate] = useState(value);
   return (
     <Modal transparent animationType="slide" onRequestClose={onDismiss}>
-      <Pressable aria-label="Close" style={styles.backdrop} onPress={onDismiss} />
+      <Pressable role="button" aria-label="Close" style={styles.backdrop} onPress={onDismiss} />
       <View style={[styles.sheet, { backgroundColor: PlatformColor('secondarySystemBackground') }]}>
         <View style={styles.toolbar}>
           <Button title="Cancel" onPress={onDismiss} />

@@ -17,16 +17,22 @@ function fromNativeRegion({ latitude, longitude, latitudeDelta, longitudeDelta }
 
 function FleetMarker({ marker, onPress }) {
   const { lat, lng, label, view, viewKey, zIndex } = marker;
+  const markerRef = useRef(null);
   const [drawnViewKey, setDrawnViewKey] = useState(null);
 
   // Google Maps keeps redrawing a tracked view into a bitmap, so it is tracked only after a change.
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnViewKey(viewKey), VIEW_TRACKING_MS);
+    const timer = setTimeout(() => {
+      setDrawnViewKey(viewKey);
+      // Tracking detects a change of layout or position, but not one of colour alone.
+      markerRef.current?.redraw();
+    }, VIEW_TRACKING_MS);
     return () => clearTimeout(timer);
   }, [viewKey]);
 
   return (
     <Marker
+      ref={markerRef}
       coordinate={{ latitude: lat, longitude: lng }}
       anchor={CENTRE_ANCHOR}
       zIndex={zIndex}

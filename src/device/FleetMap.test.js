@@ -4,6 +4,7 @@ import MapView, { Marker } from 'react-native-maps';
 import { FleetMap } from './FleetMap';
 
 const mockAnimateToRegion = jest.fn();
+const mockRedraw = jest.fn();
 
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = require('react');
@@ -11,7 +12,11 @@ jest.mock('react-native-maps', () => {
     useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
     return children;
   }
-  return { __esModule: true, default: MockMapView, Marker: () => null };
+  function MockMarker({ ref }) {
+    useImperativeHandle(ref, () => ({ redraw: mockRedraw }));
+    return null;
+  }
+  return { __esModule: true, default: MockMapView, Marker: MockMarker };
 });
 
 const REGION = { lat: -33.8, lng: 150.9, latDelta: 2, lngDelta: 1 };
@@ -109,4 +114,14 @@ test('tracks the view again when viewKey changes', () => {
   screen.rerender(buildMap({ markers: [{ ...MARKER, viewKey: 'stale' }] }));
 
   expect(getMarker().props.tracksViewChanges).toBe(true);
+});
+
+test('redraws the marker after viewKey changes', () => {
+  renderDrawnMarker();
+  mockRedraw.mockClear();
+
+  screen.rerender(buildMap({ markers: [{ ...MARKER, viewKey: 'overdue' }] }));
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(mockRedraw).toHaveBeenCalledTimes(1);
 });

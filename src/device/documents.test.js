@@ -38,3 +38,9 @@ test('replaces an earlier PDF of the same name', async () => {
 
   expect(await readSharedFile()).toBe('Second');
 });
+
+test('prints at the document’s own text size', async () => {
+  await documents.sharePdf({ html: 'Record', fileName: 'Pre-trip.pdf' });
+
+  expect(printToFileAsync.mock.lastCall[0].textZoom).toBe(100);
+});

@@ -1,5 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import Toast from 'react-native-simple-toast';
+import { screenReader } from './screenReader';
 
 // Feedback is optional: a phone with no vibrator rejects these calls, and the action still runs.
 function ignoreFailure(promise) {
@@ -13,5 +14,8 @@ export const haptics = {
 };
 
 export const toast = {
-  show: (message) => Toast.show(message, Toast.LONG),
+  show(message) {
+    Toast.show(message, Toast.LONG);
+    screenReader.announce(message);
+  },
 };

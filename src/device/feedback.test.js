@@ -1,7 +1,9 @@
 import * as Haptics from 'expo-haptics';
 import Toast from 'react-native-simple-toast';
 import { haptics, toast } from './feedback';
+import { screenReader } from './screenReader';
 
+jest.mock('./screenReader');
 jest.mock('expo-haptics');
 jest.mock('react-native-simple-toast', () => ({ LONG: 3.5, show: jest.fn() }));
 
@@ -31,4 +33,10 @@ test('shows a toast for the long duration', () => {
   toast.show('Saved');
 
   expect(Toast.show).toHaveBeenCalledWith('Saved', Toast.LONG);
+});
+
+test('announces a toast to the screen reader', () => {
+  toast.show('Sent');
+
+  expect(screenReader.announce).toHaveBeenLastCalledWith('Sent');
 });

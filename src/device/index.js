@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { appearance } from './appearance';
 import { backgroundLocation } from './backgroundLocation';
 import { camera } from './camera';
 import { DateTimePicker } from './DateTimePicker';
@@ -14,6 +15,7 @@ import { createNotifications } from './notifications';
 import { permissions } from './permissions';
 import { photoFiles } from './photoFiles';
 import { positionWatcher } from './positionWatcher';
+import { screenReader } from './screenReader';
 import { secureStore } from './secureStore';
 import { speech } from './speech';
 import { createSplashScreen } from './splashScreen';
@@ -23,6 +25,7 @@ import { wakeLock } from './wakeLock';
 /** Creates the phone's adapters. The rest of the app reaches the device only through them. */
 export function createDevice() {
   return {
+    appearance,
     backgroundLocation,
     camera,
     DateTimePicker,
@@ -40,6 +43,7 @@ export function createDevice() {
     notifications: createNotifications(),
     permissions,
     photoFiles,
+    screenReader,
     secureStore,
     splashScreen: createSplashScreen(),
     storage: AsyncStorage,

@@ -5,10 +5,11 @@ const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
 const MAX_POSITION_ERROR_M = 200;
 
 function toCoordinates(position) {
-  return position && { lat: position.coords.latitude, lng: position.coords.longitude };
+  if (!position || position.coords.accuracy > MAX_POSITION_ERROR_M) return null;
+  return { lat: position.coords.latitude, lng: position.coords.longitude };
 }
 
-/** Both methods resolve to null without permission or with location services off. */
+/** Both methods resolve to null without permission, location services or an accurate fix. */
 export const location = {
   /** Returns the phone's cached fix at once, if it is recent and accurate. */
   getRecentPosition() {

@@ -15,6 +15,12 @@ describe.each([
     expect(await location[methodName]()).toEqual({ lat: -33.8, lng: 150.85 });
   });
 
+  test('returns null for an approximate fix', async () => {
+    locationFunction.mockResolvedValue({ coords: { ...POSITION.coords, accuracy: 2000 } });
+
+    expect(await location[methodName]()).toBeNull();
+  });
+
   test('returns null without permission', async () => {
     locationFunction.mockRejectedValue(new Error('Not authorized'));
 

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export function createNetwork({ apiUrl, isRelease }) {
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the address of the server');
@@ -8,6 +9,10 @@ export function createNetwork({ apiUrl, isRelease }) {
 
   // NetInfo's reachability test calls a Google address; only the link state is needed here.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  // iOS reports no change of the link that happened while the app was suspended.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') NetInfo.refresh();
+  });
 
   return {
     apiUrl: apiUrl.replace(/\/$/, ''),

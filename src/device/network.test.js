@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { leaveAndReturn } from '../../dev/testing/appState';
 import { createNetwork } from './network';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -36,4 +37,13 @@ test.each([
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('reads the link state again when the app returns to the foreground', async () => {
+  jest.clearAllMocks();
+  createNetwork(OPTIONS);
+
+  await leaveAndReturn();
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -1,10 +1,9 @@
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 const CHANNEL_ID = 'fatigue-alerts';
-// Android 14 and later deny exact alarms until the user allows them. Inexact ones can be late.
-const EXACT_ALARM_DENIED_API_LEVEL = 34;
-const EXACT_ALARM_SETTINGS_ACTION = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
+const NAVIGATION_CHANNEL_ID = 'navigation';
+const NAVIGATION_NOTICE_ID = 'navigation-notice';
 
 /** Resolves to the channel as the user has configured it, or to null on iOS. */
 async function ensureChannel() {
@@ -45,6 +44,14 @@ function scheduleNotification({ id, title, body, fireAt }) {
   });
 }
 
+async function dismissDeliveredAlerts() {
+  const delivered = await Notifications.getPresentedNotificationsAsync();
+  const alertIds = delivered
+    .map(({ request }) => request.identifier)
+    .filter((identifier) => identifier !== NAVIGATION_NOTICE_ID);
+  await Promise.all(alertIds.map((id) => Notifications.dismissNotificationAsync(id)));
+}
+
 // A reused identifier replaces its notification, so a suspension part-way never leaves none.
 async function applySchedule(notifications) {
   await ensureChannel();
@@ -56,7 +63,22 @@ async function applySchedule(notifications) {
     ...notifications.map(scheduleNotification),
     ...obsoleteIds.map((id) => Notifications.cancelScheduledNotificationAsync(id)),
   ]);
-  if (notifications.length === 0) await Notifications.dismissAllNotificationsAsync();
+  if (notifications.length === 0) await dismissDeliveredAlerts();
+}
+
+async function presentNavigationNotice({ title, body }) {
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(NAVIGATION_CHANNEL_ID, {
+      name: 'Navigation',
+      description: 'Sounds when directions pause.',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+  await Notifications.scheduleNotificationAsync({
+    identifier: NAVIGATION_NOTICE_ID,
+    content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
+    trigger: { channelId: NAVIGATION_CHANNEL_ID },
+  });
 }
 
 /** Creates the adapter for local notifications. Nothing registers for push. */
@@ -72,23 +94,24 @@ export function createNotifications() {
   });
   let lastUpdate = Promise.resolve();
 
+  function enqueueUpdate(update) {
+    lastUpdate = lastUpdate.then(update, update);
+    return lastUpdate;
+  }
+
   return {
-    /** expo-notifications cannot report whether the user has allowed exact alarms. */
-    needsExactAlarmSetting:
-      Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_DENIED_API_LEVEL,
-
-    openExactAlarmSettings: () => Linking.sendIntent(EXACT_ALARM_SETTINGS_ACTION),
-
     /**
      * Replaces every scheduled notification. An empty list also dismisses the delivered ones.
      *
      * @param {{id: string, title: string, body: string, fireAt: number}[]} notifications
      *   fireAt is in epoch milliseconds by the phone's own clock.
      */
-    replaceSchedule(notifications) {
-      const apply = () => applySchedule(notifications);
-      lastUpdate = lastUpdate.then(apply, apply);
-      return lastUpdate;
-    },
+    replaceSchedule: (notifications) => enqueueUpdate(() => applySchedule(notifications)),
+
+    /** @param {{title: string, body: string}} notice */
+    showNavigationNotice: (notice) => enqueueUpdate(() => presentNavigationNotice(notice)),
+
+    dismissNavigationNotice: () =>
+      enqueueUpdate(() => Notifications.dismissNotificationAsync(NAVIGATION_NOTICE_ID)),
   };
 }

@@ -7,9 +7,10 @@ jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
   cancelScheduledNotificationAsync: jest.fn(),
-  dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(async () => []),
   getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
+  getPresentedNotificationsAsync: jest.fn(async () => []),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: false })),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -44,10 +45,34 @@ test('cancels only the notifications that the new schedule lacks', async () => {
   expect(Notifications.cancelScheduledNotificationAsync.mock.calls).toEqual([['critical']]);
 });
 
-test('an empty schedule dismisses delivered notifications', async () => {
+test('an empty schedule dismisses delivered alerts, but not the navigation notice', async () => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValueOnce([
+    { request: { identifier: 'warn' } },
+    { request: { identifier: 'navigation-notice' } },
+  ]);
+
   await createNotifications().replaceSchedule([]);
 
-  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+  expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['warn']]);
+});
+
+test('shows the navigation notice at once', async () => {
+  await createNotifications().showNavigationNotice({ title: 'Paused', body: 'Open Haulbook' });
+
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+    content: { title: 'Paused', sound: true },
+    trigger: { channelId: 'navigation' },
+  });
+});
+
+test('dismisses the navigation notice that it showed', async () => {
+  const notifications = createNotifications();
+  notifications.showNavigationNotice({ title: 'Paused', body: 'Open Haulbook' });
+
+  await notifications.dismissNavigationNotice();
+
+  const [{ identifier }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(identifier);
 });
 
 test('a failed update does not stop the next', async () => {

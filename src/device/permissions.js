@@ -1,15 +1,26 @@
 import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
+import { getExactAlarmPermission, requestExactAlarmPermission } from './exactAlarms';
 import { getNotificationPermission, requestNotificationPermission } from './notifications';
 
-/** @typedef {'granted' | 'askable' | 'blocked'} PermissionStatus */
+/**
+ * approximate means that location is allowed with precise location off, which is kilometres out.
+ *
+ * @typedef {'granted' | 'approximate' | 'askable' | 'blocked'} PermissionStatus
+ */
+
+/** @returns {PermissionStatus} */
+function toStatus({ granted, canAskAgain, android, ios }) {
+  if (!granted) return canAskAgain ? 'askable' : 'blocked';
+  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
+}
 
 /** Both platforms offer background location only after foreground location is granted. */
 function requireForegroundLocation(callForegroundApi, callBackgroundApi) {
   return async () => {
     const foregroundResponse = await callForegroundApi();
-    return foregroundResponse.granted ? callBackgroundApi() : foregroundResponse;
+    return toStatus(foregroundResponse) === 'granted' ? callBackgroundApi() : foregroundResponse;
   };
 }
 
@@ -28,18 +39,13 @@ const PERMISSION_APIS = {
     get: ImagePicker.getCameraPermissionsAsync,
     request: ImagePicker.requestCameraPermissionsAsync,
   },
+  exactAlarms: { get: getExactAlarmPermission, request: requestExactAlarmPermission },
   location: {
     get: Location.getForegroundPermissionsAsync,
     request: Location.requestForegroundPermissionsAsync,
   },
   notifications: { get: getNotificationPermission, request: requestNotificationPermission },
 };
-
-/** @returns {PermissionStatus} */
-function toStatus({ granted, canAskAgain }) {
-  if (granted) return 'granted';
-  return canAskAgain ? 'askable' : 'blocked';
-}
 
 export const permissions = {
   getStatus: async (name) => toStatus(await PERMISSION_APIS[name].get()),

@@ -56,3 +56,14 @@ test('reports background location as blocked when foreground location is', async
 
   expect(await permissions.getStatus('backgroundLocation')).toBe('blocked');
 });
+
+describe.each([{ android: { accuracy: 'coarse' } }, { ios: { accuracy: 'reduced' } }])(
+  'with precise location off (%j)',
+  (details) => {
+    test.each(['location', 'backgroundLocation'])('%s is approximate', async (name) => {
+      Location.getForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true, ...details });
+
+      expect(await permissions.getStatus(name)).toBe('approximate');
+    });
+  },
+);

@@ -30,15 +30,28 @@ export const positionWatcher = {
     let subscription;
     let retryTimer;
 
+    function reportLocation(location) {
+      if (isActive) listener(toPosition(location));
+    }
+
+    // With location services off, iOS rejects a new watch and ends a running one with an error.
+    function scheduleRetry() {
+      clearTimeout(retryTimer);
+      if (isActive) retryTimer = setTimeout(startWatching, RETRY_DELAY_MS);
+    }
+
     async function startWatching() {
+      subscription?.remove();
+      subscription = null;
       try {
-        subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (location) => {
-          if (isActive) listener(toPosition(location));
-        });
+        subscription = await Location.watchPositionAsync(
+          WATCH_OPTIONS,
+          reportLocation,
+          scheduleRetry,
+        );
         if (!isActive) subscription.remove();
       } catch {
-        // It rejects while location services are off, and the driver can turn them on.
-        if (isActive) retryTimer = setTimeout(startWatching, RETRY_DELAY_MS);
+        scheduleRetry();
       }
     }
 

@@ -53,3 +53,15 @@ test('retries while location services are off', async () => {
 
   expect(Location.watchPositionAsync).toHaveBeenCalledTimes(2);
 });
+
+test('replaces a watch that ends with an error', async () => {
+  positionWatcher.subscribe(jest.fn());
+  await jest.advanceTimersByTimeAsync(0);
+  const [, , reportError] = Location.watchPositionAsync.mock.lastCall;
+
+  reportError('Location is unavailable');
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(remove).toHaveBeenCalledTimes(1);
+  expect(Location.watchPositionAsync).toHaveBeenCalledTimes(2);
+});

@@ -20,7 +20,7 @@ export function useAddressLookup() {
       await permissions.openSettings();
       return false;
     }
-    return (await permissions.request('location')) === 'granted';
+    return ['granted', 'approximate'].includes(await permissions.request('location'));
   }
 
   return { locateAddress, requestPermission };

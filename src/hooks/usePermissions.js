@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { useConfirm } from '../components/ui';
 import { useDevice } from '../context/DeviceContext';
 
@@ -39,7 +40,13 @@ export const PERMISSION_DETAILS = {
   },
 };
 
-/** Returns 'granted', 'askable', 'blocked', or undefined until known. Rechecks on foregrounding. */
+export const APPROXIMATE_LOCATION_NOTICE = {
+  title: 'Precise location is off',
+  message:
+    'Your phone gives Haulbook only a rough position, which can be kilometres out. In Haulbook’s location settings, turn on precise location.',
+};
+
+/** Returns the adapter's PermissionStatus, or undefined until known. Rechecks on foregrounding. */
 export function usePermissionStatus(name) {
   const { permissions } = useDevice();
   return useQuery({
@@ -58,24 +65,44 @@ export function useRequestPermission() {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
 
+  async function explainPrompt(name) {
+    const { icon, explainer, explainerTitle } = PERMISSION_DETAILS[name];
+    // App Review refuses an explainer that can be left without seeing the prompt. Google Play
+    // requires one that can be declined.
+    const canDecline = Platform.OS !== 'ios';
+    const isAccepted = await confirm({
+      icon,
+      title: explainerTitle,
+      message: explainer,
+      confirmLabel: 'Continue',
+      cancelLabel: canDecline ? 'Not now' : null,
+    });
+    return isAccepted || !canDecline;
+  }
+
+  async function offerSettings(name, status) {
+    const { icon, blockedTitle, explainer } = PERMISSION_DETAILS[name];
+    const blockedNotice = {
+      title: blockedTitle,
+      message: `${explainer} You can turn it on in your phone’s settings.`,
+    };
+    const isAccepted = await confirm({
+      icon,
+      ...(status === 'approximate' ? APPROXIMATE_LOCATION_NOTICE : blockedNotice),
+      confirmLabel: 'Open settings',
+      cancelLabel: 'Not now',
+    });
+    if (isAccepted) await permissions.openSettings();
+  }
+
   return async (name) => {
     const status = await permissions.getStatus(name);
     if (status === 'granted') return true;
-
-    const { icon, blockedTitle, explainer, explainerTitle } = PERMISSION_DETAILS[name];
-    const isBlocked = status === 'blocked';
-    const isAccepted = await confirm({
-      icon,
-      title: isBlocked ? blockedTitle : explainerTitle,
-      message: isBlocked ? `${explainer} You can turn it on in your phone’s settings.` : explainer,
-      confirmLabel: isBlocked ? 'Open settings' : 'Continue',
-      cancelLabel: 'Not now',
-    });
-    if (!isAccepted) return false;
-    if (isBlocked) {
-      await permissions.openSettings();
+    if (status !== 'askable') {
+      await offerSettings(name, status);
       return false;
     }
+    if (!(await explainPrompt(name))) return false;
 
     const newStatus = await permissions.request(name);
     queryClient.setQueryData(['permissions', name], newStatus);

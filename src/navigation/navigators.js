@@ -6,6 +6,3 @@ export const Tabs = createBottomTabNavigator();
 
 /** Every screen draws the kit's own Header. */
 export const SCREEN_OPTIONS = { headerShown: false };
-
-/** For screens with a signature pad, where a stroke must not trigger the iOS swipe-back gesture. */
-export const SIGNING_OPTIONS = { gestureEnabled: false };

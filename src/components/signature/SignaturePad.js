@@ -7,6 +7,7 @@ import { extendStroke, startStroke } from '../../domain/signature';
 import { spacing } from '../../theme/tokens';
 import { Button, Card, FieldError, Icon, Row, Text } from '../ui';
 import { SignatureInk } from './SignatureInk';
+import { useDisableSwipeBack } from './useDisableSwipeBack';
 
 const PAD_HEIGHT = 160;
 const UNMEASURED_PAD_WIDTH = 320;
@@ -19,6 +20,7 @@ export function SignaturePad({ value, onChange, title = 'Your signature', captio
   // Several touch events can arrive between two renders, so they accumulate in a ref.
   const draftRef = useRef(null);
   const signature = draft ?? value;
+  useDisableSwipeBack();
 
   function updateDraft(nextDraft) {
     draftRef.current = nextDraft;

@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { renderComponent } from '../../../dev/testing/renderComponent';
@@ -43,4 +44,16 @@ test('Clear removes the signature', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Clear signature' }));
 
   expect(onChange).toHaveBeenCalledWith(null);
+});
+
+test('turns off the swipe-back gesture of its screen', async () => {
+  const navigation = { setOptions: jest.fn() };
+
+  await renderComponent(
+    <NavigationContext value={navigation}>
+      <SignaturePad value={null} onChange={jest.fn()} />
+    </NavigationContext>,
+  );
+
+  expect(navigation.setOptions).toHaveBeenCalledWith({ gestureEnabled: false });
 });

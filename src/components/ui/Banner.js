@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONE_ICONS } from './toneIcons';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 import { usePressAction } from './usePressAction';
 
 export function Banner({ tone = 'primary', icon = TONE_ICONS[tone], message, action }) {
@@ -12,6 +13,7 @@ export function Banner({ tone = 'primary', icon = TONE_ICONS[tone], message, act
   const { handlePress } = usePressAction(action?.onPress);
   const { fill, outline } = colors.tones[tone];
   const isAlert = tone === 'danger' || tone === 'warning';
+  useAnnouncement(isAlert ? message : null);
 
   return (
     <View style={[styles.banner, { backgroundColor: fill, borderColor: outline }]}>

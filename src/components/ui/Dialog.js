@@ -1,5 +1,7 @@
+import { useEffect, useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useDevice } from '../../context/DeviceContext';
 import { useStyles } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
 import { Button } from './Button';
@@ -25,6 +27,13 @@ export function Dialog({
   const cancel = () => onAnswer(false);
   useOverlayFocus(cancel);
 
+  const { screenReader } = useDevice();
+  const titleRef = useRef(null);
+  // A queued dialog reuses this component, so the focus follows the title.
+  useEffect(() => {
+    screenReader.focus(titleRef.current);
+  }, [screenReader, title]);
+
   return (
     <Animated.View
       style={[StyleSheet.absoluteFill, styles.scrim, !isMotionReduced && FADE_IN_ANIMATION]}
@@ -40,7 +49,7 @@ export function Dialog({
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Stack gap="sm" align="center">
             <IconTile icon={icon} tone={tone} size={56} />
-            <Text variant="title" align="center" style={styles.title}>
+            <Text ref={titleRef} variant="title" align="center" style={styles.title}>
               {title}
             </Text>
             {message ? (

@@ -1,10 +1,18 @@
-import { Component } from 'react';
+import { Component, useEffect } from 'react';
 import { View } from 'react-native';
+import { useDevice } from '../../context/DeviceContext';
 import { useStyles } from '../../context/ThemeContext';
 import { EmptyState } from './EmptyState';
 
 function CrashScreen({ onRetry }) {
   const styles = useStyles(createStyles);
+  const { splashScreen } = useDevice();
+
+  // After an error at launch, the native splash screen would otherwise stay over this screen.
+  useEffect(() => {
+    splashScreen.hide();
+  }, [splashScreen]);
+
   return (
     <View style={styles.page}>
       <EmptyState

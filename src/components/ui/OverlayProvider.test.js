@@ -1,5 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { renderComponent } from '../../../dev/testing/renderComponent';
 import { Button, Sheet, TextField, useConfirm } from '.';
 
@@ -29,8 +31,9 @@ function NoteEditor() {
 const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 async function renderOpenSheet() {
-  await renderComponent(<NoteEditor />);
+  const { device } = await renderComponent(<NoteEditor />);
   await pressButton('Open');
+  return device;
 }
 
 test('mounts no sheet content while the sheet is closed', async () => {
@@ -70,3 +73,35 @@ test('cancelling a dialog above a sheet resolves to false', async () => {
 
   expect(screen.getByLabelText('Odometer')).toBeVisible();
 });
+
+const getFocusedText = (device) => device.screenReader.focus.mock.lastCall[0].props.children;
+
+test('moves the screen reader to the title of a sheet that has slid in', async () => {
+  const device = await renderOpenSheet();
+
+  fireEvent(screen.UNSAFE_getByType(BottomSheet), 'change', 0);
+
+  expect(getFocusedText(device)).toBe('Reading');
+});
+
+test('moves the screen reader to the title of a dialog', async () => {
+  const device = await renderOpenSheet();
+
+  await pressButton('Close');
+
+  expect(getFocusedText(device)).toBe('Discard?');
+});
+
+if (Platform.OS === 'android') {
+  test('the back button cancels a dialog and leaves the sheet under it open', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderOpenSheet();
+    await pressButton('Close');
+    const [, newestListener] = addEventListener.mock.lastCall;
+
+    await act(async () => newestListener());
+
+    expect(screen.queryByText('Discard?')).toBeNull();
+    expect(screen.getByLabelText('Odometer')).toBeVisible();
+  });
+}

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDevice } from '../../context/DeviceContext';
 import { useStyles } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
 import { FormScrollView } from './FormScrollView';
@@ -38,7 +39,9 @@ export function SheetPanel({ onClose, title, subtitle, trailing, footer, childre
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
+  const { screenReader } = useDevice();
   const sheetRef = useRef(null);
+  const titleRef = useRef(null);
   const [containerHeight, setContainerHeight] = useState(window.height);
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
@@ -46,6 +49,11 @@ export function SheetPanel({ onClose, title, subtitle, trailing, footer, childre
 
   const slideOut = () => sheetRef.current?.close();
   useOverlayFocus(slideOut);
+
+  // A screen reader cannot focus a view that is off screen, so this waits for the slide-in.
+  function handleIndexChange(index) {
+    if (index === 0 && titleRef.current) screenReader.focus(titleRef.current);
+  }
 
   async function handleClosed() {
     await onClose();
@@ -87,6 +95,7 @@ export function SheetPanel({ onClose, title, subtitle, trailing, footer, childre
             enableContentPanningGesture={false}
             handleComponent={SheetHandle}
             backgroundComponent={SheetBackground}
+            onChange={handleIndexChange}
             onClose={handleClosed}
           >
             <BottomSheetView>
@@ -99,7 +108,9 @@ export function SheetPanel({ onClose, title, subtitle, trailing, footer, childre
                 {title ? (
                   <Row style={styles.titleRow}>
                     <View style={layoutStyles.fill}>
-                      <Text variant="title">{title}</Text>
+                      <Text ref={titleRef} variant="title">
+                        {title}
+                      </Text>
                       {subtitle ? (
                         <Text variant="meta" color="secondary">
                           {subtitle}

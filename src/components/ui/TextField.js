@@ -6,6 +6,8 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const PASSWORD_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false };
+// iOS keypads have no return key. Given a returnKeyType, React Native adds one above them.
+const KEYPAD_INPUT_MODES = ['decimal', 'numeric', 'tel'];
 
 /** style applies to the whole field and inputStyle to its TextInput. */
 export function TextField({
@@ -48,6 +50,7 @@ export function TextField({
         aria-invalid={Boolean(error)}
         multiline={multiline}
         secureTextEntry={isPassword && !isRevealed}
+        returnKeyType={KEYPAD_INPUT_MODES.includes(inputProps.inputMode) ? 'done' : undefined}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[multiline && styles.multiline, inputStyle]}

@@ -10,7 +10,8 @@ export const commonScreens = (
     <Stack.Screen
       name="PhotoViewer"
       component={PhotoViewerScreen}
-      options={{ animation: 'fade' }}
+      // On iOS 26, panning a zoomed photo to the right would otherwise go back.
+      options={{ animation: 'fade', fullScreenGestureEnabled: false }}
     />
   </Stack.Group>
 );

@@ -1,10 +1,10 @@
 import { ConfirmDayScreen } from '../../screens/driver/diary/ConfirmDayScreen';
 import { EntryFormScreen } from '../../screens/driver/diary/EntryFormScreen';
-import { SIGNING_OPTIONS, Stack } from '../navigators';
+import { Stack } from '../navigators';
 
 export const driverDiaryScreens = (
   <Stack.Group>
     <Stack.Screen name="DiaryEntryForm" component={EntryFormScreen} />
-    <Stack.Screen name="ConfirmDiaryDay" component={ConfirmDayScreen} options={SIGNING_OPTIONS} />
+    <Stack.Screen name="ConfirmDiaryDay" component={ConfirmDayScreen} />
   </Stack.Group>
 );

@@ -7,19 +7,15 @@ import { WalkAroundScreen } from '../../screens/driver/inspection/WalkAroundScre
 import { ChooseVehiclesScreen } from '../../screens/driver/shift/ChooseVehiclesScreen';
 import { EndShiftScreen } from '../../screens/driver/shift/EndShiftScreen';
 import { RosterScreen } from '../../screens/driver/shift/RosterScreen';
-import { SIGNING_OPTIONS, Stack } from '../navigators';
+import { Stack } from '../navigators';
 
 export const driverInspectionScreens = (
   <Stack.Group>
     <Stack.Screen name="InspectionSetup" component={InspectionSetupScreen} />
     <Stack.Screen name="WalkAround" component={WalkAroundScreen} />
-    <Stack.Screen
-      name="InspectionReview"
-      component={InspectionReviewScreen}
-      options={SIGNING_OPTIONS}
-    />
+    <Stack.Screen name="InspectionReview" component={InspectionReviewScreen} />
     <Stack.Screen name="InspectionResult" component={InspectionResultScreen} />
-    <Stack.Screen name="ReportDefect" component={ReportDefectScreen} options={SIGNING_OPTIONS} />
+    <Stack.Screen name="ReportDefect" component={ReportDefectScreen} />
     <Stack.Screen name="DefectReportResult" component={DefectReportResultScreen} />
     <Stack.Screen name="ChooseVehicles" component={ChooseVehiclesScreen} />
     <Stack.Screen name="EndShift" component={EndShiftScreen} />

@@ -9,6 +9,7 @@ import {
 const STATUS_BADGES = {
   granted: { label: 'On', tone: 'success', icon: 'check' },
   askable: { label: 'Turn on', tone: 'primary' },
+  approximate: { label: 'Not precise', tone: 'warning', icon: 'cog-outline' },
   blocked: { label: 'Off', tone: 'warning', icon: 'cog-outline' },
 };
 

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text } from '../../../components/ui';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { useUser } from '../../../context/AccountContext';
 import { useDevice } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
@@ -17,6 +18,8 @@ function AlertBar({ fatigue, topInset, onLayout }) {
   const isOverdue = fatigue.alertSeverity === 'critical';
   const tone = isOverdue ? 'danger' : 'warning';
   const { fill, dot } = colors.tones[tone];
+  const title = isOverdue ? REST_NOW_TITLE : formatRestDueTitle(fatigue.effectiveMinutesRemaining);
+  useAnnouncement(title);
 
   useEffect(() => {
     haptics.warning();
@@ -36,7 +39,7 @@ function AlertBar({ fatigue, topInset, onLayout }) {
       <Icon name={isOverdue ? 'alert-octagon' : 'timer-alert-outline'} size={28} color={tone} />
       <View style={styles.fill}>
         <Text variant="heading" color={tone} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-          {isOverdue ? REST_NOW_TITLE : formatRestDueTitle(fatigue.effectiveMinutesRemaining)}
+          {title}
         </Text>
         <Text variant="meta" color={tone} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
           {describeRestDue(fatigue, { isOverdue, timeZone })}

@@ -1,15 +1,14 @@
 import { Banner, useConfirm } from '../../../components/ui';
 import { useDevice } from '../../../context/DeviceContext';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
-import { useLocalValue } from '../../../hooks/useLocalValue';
 import { usePermissionStatus, useRequestPermission } from '../../../hooks/usePermissions';
 
 function ExactAlarmNotice() {
-  const { notifications } = useDevice();
+  const { permissions } = useDevice();
   const confirm = useConfirm();
   const runWithErrorDialog = useRunWithErrorDialog();
-  const [hasOpenedSettings, setHasOpenedSettings] = useLocalValue('exact-alarm-settings-opened');
-  if (!notifications.needsExactAlarmSetting || hasOpenedSettings) return null;
+  const status = usePermissionStatus('exactAlarms');
+  if (status !== 'blocked') return null;
 
   async function openSettings() {
     const isAccepted = await confirm({
@@ -20,10 +19,7 @@ function ExactAlarmNotice() {
       cancelLabel: 'Not now',
     });
     if (!isAccepted) return;
-    await runWithErrorDialog('Settings did not open', async () => {
-      await notifications.openExactAlarmSettings();
-      await setHasOpenedSettings(true);
-    });
+    await runWithErrorDialog('Settings did not open', () => permissions.request('exactAlarms'));
   }
 
   return (

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { leaveAndReturn } from '../../../../dev/testing/appState';
 import { NOW } from '../../../../dev/testing/builders';
 import { buildDiaryOfChanges, renderDriverOnShift } from '../../../../dev/testing/fatigueBuilders';
 import { buildRefusal } from '../../../../dev/testing/fakeApi';
@@ -128,15 +129,32 @@ describe('notices', () => {
     await waitFor(() => expect(device.permissions.request).toHaveBeenCalledWith('notifications'));
   });
 
-  test('leads to the exact alarm setting where Android needs it', async () => {
-    const { device, restart } = await renderDriverApp();
-    device.notifications.needsExactAlarmSetting = true;
-    await restart();
-
+  async function openExactAlarmSetting() {
+    const app = await renderDriverApp();
+    const { getStatus, request } = app.device.permissions;
+    getStatus.mockImplementation(async (name) => (name === 'exactAlarms' ? 'blocked' : 'granted'));
+    await app.restart();
     await press('Allow');
     await press('Open settings');
+    await waitFor(() => expect(request).toHaveBeenCalledWith('exactAlarms'));
+    return app;
+  }
 
-    await waitFor(() => expect(device.notifications.openExactAlarmSettings).toHaveBeenCalled());
+  test('keeps the exact alarm notice when the setting stays off', async () => {
+    await openExactAlarmSetting();
+
+    await leaveAndReturn();
+
+    expect(screen.getByText(/^Rest alerts can be late/)).toBeOnTheScreen();
+  });
+
+  test('removes the exact alarm notice when the setting is turned on', async () => {
+    const { device } = await openExactAlarmSetting();
+    device.permissions.getStatus.mockResolvedValue('granted');
+
+    await leaveAndReturn();
+
+    await waitFor(() => expect(screen.queryByText(/^Rest alerts can be late/)).toBeNull());
   });
 });
 

@@ -12,6 +12,7 @@ import { formatCombination } from './routeLabels';
 import { RouteWarning } from './RouteWarning';
 import { StepsSheet } from './StepsSheet';
 import { TripPanel } from './TripPanel';
+import { usePausedNotice } from './usePausedNotice';
 import { useSpokenGuidance } from './useSpokenGuidance';
 
 function useProgress(path, position) {
@@ -29,6 +30,7 @@ export function Guidance({ stop, truckRoute, position, hasGps }) {
   const voice = useSpokenGuidance(path, progress);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   useRepeatedCall(recalculate, progress.status === 'off_route');
+  usePausedNotice(progress.status !== 'arrived');
 
   return (
     <ScreenFrame>

@@ -4,11 +4,19 @@ import { useCallback } from 'react';
 import { useDevice } from '../../../context/DeviceContext';
 import { useDriverRunSheets, useDriverStop } from '../../../hooks/useDriverRunSheets';
 import { useLivePosition } from '../../../hooks/useLivePosition';
-import { usePermissionStatus } from '../../../hooks/usePermissions';
+import { APPROXIMATE_LOCATION_NOTICE, usePermissionStatus } from '../../../hooks/usePermissions';
 import { useTrip, useTruckRoute } from '../../../hooks/useTruckRoute';
 import { Guidance } from './Guidance';
 import { NavigationNotice } from './NavigationNotice';
 import { describeRouteError } from './routeLabels';
+
+const LOCATION_PURPOSE =
+  'Haulbook uses it to find a truck route from where you are, and to call each turn.';
+const PERMISSION_NOTICES = {
+  askable: { title: 'Navigation needs your location', message: LOCATION_PURPOSE },
+  blocked: { title: 'Location is turned off', message: LOCATION_PURPOSE },
+  approximate: APPROXIMATE_LOCATION_NOTICE,
+};
 
 function useWakeLock() {
   const { wakeLock } = useDevice();
@@ -22,7 +30,7 @@ function useWakeLock() {
   );
 }
 
-function PermissionNotice({ stop, isBlocked }) {
+function PermissionNotice({ stop, status }) {
   const { permissions } = useDevice();
   const queryClient = useQueryClient();
 
@@ -34,12 +42,11 @@ function PermissionNotice({ stop, isBlocked }) {
   return (
     <NavigationNotice
       stop={stop}
-      title={isBlocked ? 'Location is turned off' : 'Navigation needs your location'}
-      message="Haulbook uses it to find a truck route from where you are, and to call each turn."
+      {...PERMISSION_NOTICES[status]}
       action={
-        isBlocked
-          ? { label: 'Open settings', onPress: permissions.openSettings }
-          : { label: 'Allow location', onPress: requestPermission }
+        status === 'askable'
+          ? { label: 'Continue', onPress: requestPermission }
+          : { label: 'Open settings', onPress: permissions.openSettings }
       }
     />
   );
@@ -84,7 +91,14 @@ function TripNavigation({ trip, vehicles }) {
       />
     );
   }
-  return <NavigationNotice stop={stop} title="Finding a truck route" isBusy />;
+  return (
+    <NavigationNotice
+      stop={stop}
+      title="Finding a truck route"
+      message="Keep Haulbook open. Directions pause while the phone is locked."
+      isBusy
+    />
+  );
 }
 
 function StopNavigation({ stop, runSheet }) {
@@ -103,7 +117,7 @@ function StopNavigation({ stop, runSheet }) {
   }
   if (!permissionStatus) return <NavigationNotice stop={stop} title="Waiting for GPS" isBusy />;
   if (permissionStatus !== 'granted') {
-    return <PermissionNotice stop={stop} isBlocked={permissionStatus === 'blocked'} />;
+    return <PermissionNotice stop={stop} status={permissionStatus} />;
   }
   return <TripNavigation key={trip.key} trip={trip} vehicles={runSheet.vehicles} />;
 }

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { leaveAndReturn, setAppState } from '../../../../dev/testing/appState';
 import { buildOverview, buildShift, buildVehicleSummary } from '../../../../dev/testing/builders';
 import { buildDiaryOfChanges, getTimeFromNow } from '../../../../dev/testing/fatigueBuilders';
 import {
@@ -268,5 +269,45 @@ describe('without a route', () => {
     await replaceStops([{ ...stop, lat: null, lng: null }]);
 
     expect(await screen.findByText('This stop is not on the map')).toBeOnTheScreen();
+  });
+});
+
+test('asks for precise location when location is approximate', async () => {
+  const { device } = await renderTrip();
+  device.permissions.getStatus.mockResolvedValue('approximate');
+
+  await press('Navigate');
+
+  expect(await screen.findByText('Precise location is off')).toBeOnTheScreen();
+});
+
+describe('in the background', () => {
+  afterEach(() => setAppState('active'));
+
+  test('notifies the driver that directions are paused', async () => {
+    const { device } = await renderNavigation();
+
+    await setAppState('background');
+
+    expect(device.notifications.showNavigationNotice).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Directions are paused' }),
+    );
+  });
+
+  test('dismisses the notice on return', async () => {
+    const { device } = await renderNavigation();
+
+    await leaveAndReturn();
+
+    expect(device.notifications.dismissNavigationNotice).toHaveBeenCalledTimes(1);
+  });
+
+  test('shows no notice after arrival', async () => {
+    const { device, drive } = await renderNavigation();
+    await drive(buildDrive(ROUTE_CORNERS, 35));
+
+    await setAppState('background');
+
+    expect(device.notifications.showNavigationNotice).not.toHaveBeenCalled();
   });
 });

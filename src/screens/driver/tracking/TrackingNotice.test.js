@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { buildShift, buildVehicleSummary, NOW } from '../../../../dev/testing/builders';
 import { press } from '../../../../dev/testing/renderApp';
 import { renderDriverApp } from '../../../../dev/testing/renderDriverApp';
@@ -51,6 +52,24 @@ test('explains before the phone’s prompt', async () => {
 
   expect(await screen.findByText('Share your location on shift?')).toBeVisible();
   expect(device.permissions.request).not.toHaveBeenCalled();
+});
+
+test('the explainer can be declined on Android, but not on iOS', async () => {
+  await renderWithPermission('askable');
+
+  await press('Fix it');
+
+  await screen.findByText('Share your location on shift?');
+  const declineButtons = screen.queryAllByRole('button', { name: 'Not now' });
+  expect(declineButtons).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('the notice leads to precise location when location is approximate', async () => {
+  await renderWithPermission('approximate');
+
+  await press('Fix it');
+
+  expect(await screen.findByText('Precise location is off')).toBeVisible();
 });
 
 test('starts tracking when permission is granted later', async () => {
