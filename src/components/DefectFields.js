@@ -1,7 +1,6 @@
-import { hasFault, toggleFault } from '../domain/defect';
-import { MAX_NOTE_LENGTH } from '../domain/validation';
 import { PhotoField } from './photos';
-import { Chip, ChipGroup, FieldError, RadioCard, Stack, Text, TextField } from './ui';
+import { PhraseField } from './PhraseField';
+import { FieldError, RadioCard, Stack } from './ui';
 
 /**
  * The grade, note and photos of a defect.
@@ -37,28 +36,14 @@ export function DefectFields({
         />
       </Stack>
       <FieldError message={errors.severity} />
-      <Stack gap="xs">
-        <Text variant="bodyStrong">What is wrong?</Text>
-        <ChipGroup>
-          {commonFaults.map((fault) => (
-            <Chip
-              key={fault}
-              label={fault}
-              isSelected={hasFault(defect.note, fault)}
-              onPress={() => onChange(({ note }) => ({ note: toggleFault(note, fault) }))}
-            />
-          ))}
-        </ChipGroup>
-        <TextField
-          aria-label="What is wrong?"
-          placeholder="Say what you found and where"
-          multiline
-          maxLength={MAX_NOTE_LENGTH}
-          value={defect.note}
-          onChangeText={(note) => onChange(() => ({ note }))}
-          error={errors.note}
-        />
-      </Stack>
+      <PhraseField
+        label="What is wrong?"
+        phrases={commonFaults}
+        placeholder="Say what you found and where"
+        value={defect.note}
+        onChange={(note) => onChange(() => ({ note }))}
+        error={errors.note}
+      />
       <PhotoField
         fieldId={fieldId}
         hint={photoHint}

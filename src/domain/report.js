@@ -9,6 +9,10 @@ const shortTextSchema = buildOptionalSchema(
   z.string().max(MAX_REPORT_FIELD_LENGTH, 'Keep it under 200 characters'),
 );
 
+function getOccurredAtMs({ dayKey, timeOfDay, isSecondOccurrence }, timeZone) {
+  return getInstant(dayKey, timeOfDay, timeZone, { isSecondOccurrence });
+}
+
 /** Validates a draft, with its vehicle in place of vehicleId. Only an infringement has a notice. */
 export function buildReportSchema({ type, now, timeZone }) {
   const emptySchema = z.unknown().transform(() => null);
@@ -22,22 +26,24 @@ export function buildReportSchema({ type, now, timeZone }) {
       vehicle: z.custom(Boolean, 'Choose the vehicle'),
       dayKey: z.string(),
       timeOfDay: z.string(),
+      isSecondOccurrence: z.boolean().optional(),
       location: shortTextSchema,
       position: z.object({ lat: z.number(), lng: z.number() }).nullable(),
       photos: z.array(z.unknown()).max(MAX_PHOTO_COUNT),
     })
-    .refine(({ dayKey, timeOfDay }) => getInstant(dayKey, timeOfDay, timeZone) <= now, {
+    .refine((values) => getOccurredAtMs(values, timeZone) <= now, {
       path: ['timeOfDay'],
       message: 'This time has not come yet',
     });
 }
 
 /** Returns the body of the reports sync table, from the values that buildReportSchema parsed. */
-export function buildReportPayload({ vehicle, dayKey, timeOfDay, position, ...fields }, timeZone) {
+export function buildReportPayload(values, timeZone) {
+  const { vehicle, dayKey, timeOfDay, isSecondOccurrence, position, ...fields } = values;
   return {
     ...fields,
     vehicleId: vehicle.id,
-    occurredAt: toIsoString(getInstant(dayKey, timeOfDay, timeZone)),
+    occurredAt: toIsoString(getOccurredAtMs({ dayKey, timeOfDay, isSecondOccurrence }, timeZone)),
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,
   };

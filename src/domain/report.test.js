@@ -1,5 +1,5 @@
 import { NOW, TIME_ZONE } from '../../dev/testing/builders';
-import { buildReportSchema, mergeLocalReports } from './report';
+import { buildReportPayload, buildReportSchema, mergeLocalReports } from './report';
 import { validateDraft } from './validation';
 
 function validateReport(overrides) {
@@ -42,6 +42,18 @@ test('drops a typed notice when the type is not infringement', () => {
   const { data } = validateReport({ noticeNo: '7204418836', amount: 'lots' });
 
   expect(data).toMatchObject({ noticeNo: null, amount: null });
+});
+
+test('dates a report in the second occurrence of a repeated hour', () => {
+  const { data } = validateReport({
+    dayKey: '2026-04-05',
+    timeOfDay: '02:30',
+    isSecondOccurrence: true,
+  });
+
+  const { occurredAt } = buildReportPayload(data, TIME_ZONE);
+
+  expect(Date.parse(occurredAt)).toBe(Date.parse('2026-04-05T02:30:00+10:00'));
 });
 
 test('lists a report once when the server has it too', () => {

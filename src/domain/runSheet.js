@@ -49,7 +49,11 @@ function applyFailure(stop, { payload }) {
 }
 
 function applyLoadSheet(stop, { payload }) {
-  const { id, capturedAt, consignmentNo, items, weightKg, photos } = payload;
+  const { id, capturedAt, consignmentNo, items, weightKg } = payload;
+  // The server's copy of a kept photo says whether it can be downloaded.
+  const photos = payload.photos.map(
+    (photo) => stop.loadSheet?.photos.find((kept) => kept.id === photo.id) ?? photo,
+  );
   return { ...stop, loadSheet: { id, capturedAt, consignmentNo, items, weightKg, photos } };
 }
 

@@ -1,10 +1,11 @@
 import { getDayKey, HOUR_MS, toEpochMs } from '../utils/time';
+import { hasWorkDayEnded } from './diary/workDay';
 import { isOutOfService } from './vehicle';
 
 const EARLY_START_WINDOW_MS = 2 * HOUR_MS;
 const POST_TRIP_VALIDITY_MS = 3 * HOUR_MS;
-// Longer than a night shift, so that passing midnight alone does not ask for another pre-trip.
-const PRE_TRIP_CARRY_OVER_MS = 14 * HOUR_MS;
+const SELECTION_VALIDITY_MS = 14 * HOUR_MS;
+const CLOSED_SHIFT_DISPLAY_MS = 14 * HOUR_MS;
 
 /**
  * The vehicles that a driver picked for an unrostered start, a replacement or a swap.
@@ -45,7 +46,7 @@ function isDue(shift, now, timeZone) {
 }
 
 function isSelectionCurrent({ selection, shift, overview, now, timeZone }) {
-  if (!selection || now - selection.selectedAt > PRE_TRIP_CARRY_OVER_MS) return false;
+  if (!selection || now - selection.selectedAt > SELECTION_VALIDITY_MS) return false;
   if (!shift) {
     const isToday = getDayKey(selection.selectedAt, timeZone) === getDayKey(now, timeZone);
     return isToday && !overview.shifts.some(({ id }) => id === selection.shiftId);
@@ -88,7 +89,7 @@ export function getAssignment({ overview, selection, now, timeZone }) {
     ),
     lastClosedShift: findLatest(
       withStatus('closed').filter(
-        ({ closedAt }) => now - toEpochMs(closedAt) < PRE_TRIP_CARRY_OVER_MS,
+        ({ closedAt }) => now - toEpochMs(closedAt) < CLOSED_SHIFT_DISPLAY_MS,
       ),
       'closedAt',
     ),
@@ -132,13 +133,10 @@ export function getStartOdometerKm({ assignment, preTrip }) {
 }
 
 /** Returns whether a shift has run into a new work day that has no pre-trip yet. */
-export function isDailyPreTripDue({ overview, shift, now, timeZone }) {
+export function isDailyPreTripDue({ overview, shift, effectiveEntries, now }) {
   const preTrip = findLatestInspection(overview, { vehicleId: shift.vehicleId, kind: 'pre' });
-  const checkedAt = preTrip?.signedAt ?? shift.startedAt;
-  return (
-    getDayKey(checkedAt, timeZone) !== getDayKey(now, timeZone) &&
-    now - toEpochMs(checkedAt) > PRE_TRIP_CARRY_OVER_MS
-  );
+  const sinceMs = Math.max(toEpochMs(shift.startedAt), toEpochMs(preTrip?.signedAt ?? 0));
+  return hasWorkDayEnded({ effectiveEntries, sinceMs, now });
 }
 
 /** Returns the post-trip that lets a shift close now, or null. */

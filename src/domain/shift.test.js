@@ -6,6 +6,9 @@ import {
   NOW,
   TIME_ZONE,
 } from '../../dev/testing/builders';
+import { buildDiaryEntry } from '../../dev/testing/diaryBuilders';
+import { HOUR_MS, toIsoString } from '../utils/time';
+import { getEffectiveEntries } from './diary';
 import { checkPreTripGate, getAssignment, isDailyPreTripDue } from './shift';
 
 const truck = buildVehicleSummary();
@@ -107,17 +110,62 @@ describe('the assignment', () => {
 });
 
 describe('the daily pre-trip of a long shift', () => {
-  function isDueAfter(signedAt) {
-    const shift = buildShift({ vehicle: truck, status: 'active', startedAt: signedAt });
-    const overview = buildOverview({ inspections: [{ ...truckPreTrip, signedAt }] });
-    return isDailyPreTripDue({ overview, shift, now: NOW, timeZone: TIME_ZONE });
+  const getTime = (hoursAgo) => NOW - hoursAgo * HOUR_MS;
+
+  /** Each change is [activity, hours before NOW]. The first one starts the shift. */
+  function isDueAfter(changes, { signedHoursAgo = changes[0][1] } = {}) {
+    const entries = changes.map(([activity, hoursAgo]) =>
+      buildDiaryEntry({ activity, start: getTime(hoursAgo) }),
+    );
+    const signedAt = toIsoString(getTime(signedHoursAgo));
+    return isDailyPreTripDue({
+      overview: buildOverview({ inspections: [{ ...truckPreTrip, signedAt }] }),
+      shift: buildShift({ vehicle: truck, status: 'active', startedAt: entries[0].start }),
+      effectiveEntries: getEffectiveEntries(entries),
+      now: NOW,
+    });
   }
 
-  test('is due on the second morning', () => {
-    expect(isDueAfter('2027-02-28T06:00:00+11:00')).toBe(true);
+  test('is due once a rest reaches 7 hours', () => {
+    expect(
+      isDueAfter([
+        ['drive', 11],
+        ['rest', 7],
+      ]),
+    ).toBe(true);
   });
 
-  test('is not due during a night shift', () => {
-    expect(isDueAfter('2027-02-28T21:00:00+11:00')).toBe(false);
+  test('stays due when the driver starts work without it', () => {
+    expect(
+      isDueAfter([
+        ['drive', 20],
+        ['rest', 9],
+        ['drive', 1],
+      ]),
+    ).toBe(true);
+  });
+
+  test('is not due after a shorter rest, however long the shift', () => {
+    expect(
+      isDueAfter([
+        ['drive', 16],
+        ['rest', 10],
+        ['drive', 3.5],
+      ]),
+    ).toBe(false);
+  });
+
+  test('is not due once it is signed', () => {
+    const changes = [
+      ['drive', 20],
+      ['rest', 9],
+      ['work', 1],
+    ];
+
+    expect(isDueAfter(changes, { signedHoursAgo: 0.5 })).toBe(false);
+  });
+
+  test('is not due for a rest between the pre-trip and the start of the shift', () => {
+    expect(isDueAfter([['drive', 1]], { signedHoursAgo: 9 })).toBe(false);
   });
 });

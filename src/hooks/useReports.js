@@ -3,7 +3,7 @@ import { useAccount, useUser } from '../context/AccountContext';
 import { buildLocalReport, buildReportPayload, mergeLocalReports } from '../domain/report';
 import { advanceReport, getReport, listReports } from '../services/reports';
 import { REPORT_TYPES } from '../utils/reportLabels';
-import { getWallClock } from '../utils/time';
+import { getWallClock, isSecondOccurrenceOfTime } from '../utils/time';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 import { useNow } from './useClock';
@@ -54,8 +54,13 @@ export function useAdvanceReport() {
 
 /** The draft's dayKey and timeOfDay follow the clock until its first change, then stay. */
 export function useReportDraft() {
-  const wallClock = getWallClock(useNow(), useUser().timeZone);
-  return useRecordDraft('report-draft', { ...EMPTY_DRAFT, ...wallClock });
+  const now = useNow();
+  const { timeZone } = useUser();
+  return useRecordDraft('report-draft', {
+    ...EMPTY_DRAFT,
+    ...getWallClock(now, timeZone),
+    isSecondOccurrence: isSecondOccurrenceOfTime(now, timeZone),
+  });
 }
 
 /** Returns a function that queues a report: the values that buildReportSchema parsed, and an id. */

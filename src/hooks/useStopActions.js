@@ -4,6 +4,8 @@ import { createId } from '../utils/ids';
 import { toIsoString } from '../utils/time';
 import { useClock } from './useClock';
 
+const toPhotoReference = ({ id, sha256, source }) => ({ id, sha256, source });
+
 /** Returns functions that queue a driver's records at a stop. Each rejects if storage refuses it. */
 export function useStopActions() {
   const clock = useClock();
@@ -13,17 +15,23 @@ export function useStopActions() {
 
   const getTimestamp = () => toIsoString(clock.now());
 
-  /** An updated load sheet repeats photos that its earlier version uploads. */
+  /** An updated load sheet repeats photos that an earlier version uploads, from any phone. */
   function listNewPhotoIds(photos = []) {
     const queuedIds = outbox.getState().items.flatMap((item) => item.photos.map(({ id }) => id));
-    return photos.map(({ id }) => id).filter((id) => !queuedIds.includes(id));
+    return photos
+      .filter(({ id, isDeclared }) => !isDeclared && !queuedIds.includes(id))
+      .map(({ id }) => id);
   }
 
-  function submitRecord(stop, { table, title, icon, payload }) {
+  function submitRecord(stop, { table, title, icon, payload, photos }) {
     return submit({
       table,
-      payload: { ...payload, stopId: stop.id },
-      photoIds: listNewPhotoIds(payload.photos),
+      payload: {
+        ...payload,
+        stopId: stop.id,
+        ...(photos && { photos: photos.map(toPhotoReference) }),
+      },
+      photoIds: listNewPhotoIds(photos),
       // The copy of the stop keeps the record readable if the office removes the stop.
       localData: { stop, driverName: user.name },
       summary: { title, subtitle: stop.siteName, icon },
@@ -52,7 +60,8 @@ export function useStopActions() {
         table: 'load_sheets',
         title: 'Load sheet',
         icon: 'package-variant-closed',
-        payload: { id, consignmentNo, items, weightKg, photos, capturedAt: getTimestamp() },
+        payload: { id, consignmentNo, items, weightKg, capturedAt: getTimestamp() },
+        photos,
       }),
 
     async submitPod(stop, proof) {
@@ -70,10 +79,10 @@ export function useStopActions() {
           receiverName,
           signature,
           unavailableReason,
-          photos,
           lat: position?.lat ?? null,
           lng: position?.lng ?? null,
         },
+        photos,
       });
     },
   };

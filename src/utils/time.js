@@ -82,15 +82,28 @@ export function listDayKeys(fromDayKey, toDayKey) {
 }
 
 /**
- * Returns the epoch milliseconds at which a wall clock in timeZone shows dayKey and HH:mm. A time
- * that daylight saving repeats is its first occurrence; one that it skips moves forward.
+ * Returns the epoch milliseconds at which a wall clock in timeZone shows dayKey and HH:mm, in order.
+ * A time that daylight saving repeats has two; one that it skips moves forward.
  */
-export function getInstant(dayKey, timeOfDay, timeZone) {
+export function listInstants(dayKey, timeOfDay, timeZone) {
   const wallClockMs = Date.parse(`${dayKey}T${timeOfDay}:00Z`);
   const [offsetBeforeMs, offsetAfterMs] = [-DAY_MS, DAY_MS].map((shiftMs) =>
     getOffsetMs(wallClockMs + shiftMs, timeZone),
   );
-  if (offsetBeforeMs === offsetAfterMs) return wallClockMs - offsetBeforeMs;
-  const isInEffect = (offsetMs) => getOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs;
-  return wallClockMs - ([offsetBeforeMs, offsetAfterMs].find(isInEffect) ?? offsetBeforeMs);
+  if (offsetBeforeMs === offsetAfterMs) return [wallClockMs - offsetBeforeMs];
+  const instants = [offsetBeforeMs, offsetAfterMs]
+    .filter((offsetMs) => getOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs)
+    .map((offsetMs) => wallClockMs - offsetMs);
+  return instants.length > 0 ? instants : [wallClockMs - offsetBeforeMs];
+}
+
+/** Returns one of listInstants. isSecondOccurrence matters only for a repeated time. */
+export function getInstant(dayKey, timeOfDay, timeZone, { isSecondOccurrence = false } = {}) {
+  return listInstants(dayKey, timeOfDay, timeZone).at(isSecondOccurrence ? -1 : 0);
+}
+
+/** Returns whether the wall clock had shown the time of an instant before it went back. */
+export function isSecondOccurrenceOfTime(instant, timeZone) {
+  const { dayKey, timeOfDay } = getWallClock(instant, timeZone);
+  return toEpochMs(instant) - getInstant(dayKey, timeOfDay, timeZone) >= MINUTE_MS;
 }

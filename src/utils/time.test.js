@@ -1,4 +1,4 @@
-import { getInstant, getWallClock } from './time';
+import { getInstant, getWallClock, isSecondOccurrenceOfTime } from './time';
 
 test.each([
   ['Australia/Sydney', '2027-03-01', '00:30'],
@@ -15,4 +15,23 @@ test.each([
   ['a time that daylight saving skips', '2027-10-03', '02:30', '2027-10-03T03:30:00+11:00'],
 ])('finds the instant of %s', (_description, dayKey, timeOfDay, expected) => {
   expect(getInstant(dayKey, timeOfDay, 'Australia/Sydney')).toBe(Date.parse(expected));
+});
+
+test.each([
+  ['a repeated time', '02:30', '2027-04-04T02:30:00+10:00'],
+  ['a time that occurs once', '01:30', '2027-04-04T01:30:00+11:00'],
+])('finds the second occurrence of %s', (_, timeOfDay, expected) => {
+  const options = { isSecondOccurrence: true };
+
+  expect(getInstant('2027-04-04', timeOfDay, 'Australia/Sydney', options)).toBe(
+    Date.parse(expected),
+  );
+});
+
+test.each([
+  ['2027-04-04T02:30:59+11:00', false],
+  ['2027-04-04T02:30:00+10:00', true],
+  ['2027-04-04T03:00:00+10:00', false],
+])('isSecondOccurrenceOfTime(%s) is %s', (instant, expected) => {
+  expect(isSecondOccurrenceOfTime(instant, 'Australia/Sydney')).toBe(expected);
 });

@@ -48,7 +48,7 @@ def _write_diary(context: Context, driver: DemoDriver) -> None:
         shifts_ago = len(shifts) - 1 - index
         changes = _plan_changes(context.now, driver.profile.name, shift, shifts_ago, random)
         entries = _build_entries(context, driver, shift, changes, random)
-        # Added directly: the service would evaluate fatigue after each of 4,000 entries.
+        # Added directly: the service would evaluate fatigue after each one; seed_fatigue does.
         context.session.add_all(entries)
         if shift.closed_at is None:
             record_sync_time(context)
@@ -141,7 +141,7 @@ def _move_first_boundary(
 def _confirm_shift_days(
     context: Context, driver: DemoDriver, start: datetime, end: datetime
 ) -> None:
-    """Confirm the days of a shift on the following day, once the next shift has closed."""
+    """Sign each calendar day of a shift 28 hours after `end`, or now if that is earlier."""
     confirmed_at = min(end + timedelta(days=1, hours=4), context.now)
     signature = draw_signature(driver.profile.name, signed_at=confirmed_at)
     for day in {get_local_date(instant, TIME_ZONE) for instant in (start, end)}:

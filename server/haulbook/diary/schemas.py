@@ -19,7 +19,7 @@ from haulbook.core.signatures import Signature
 from haulbook.diary.models import Activity
 from haulbook.sync.schemas import SyncPayload
 
-MAX_CORRECTION_ENTRIES = 10
+MAX_CORRECTION_ENTRIES = 50
 
 
 class EntryDetails(RequestSchema):

@@ -27,5 +27,6 @@ PhotoReferences = Annotated[list[PhotoReference], Field(max_length=MAX_PHOTOS_PE
 class Photo(Schema):
     id: UUID
     uri: str
+    sha256: str
     source: PhotoSource
     is_uploaded: bool

@@ -183,6 +183,17 @@ def test_load_sheet_is_shown_beside_the_plan(stop, driver_client, manager_client
     assert (result["items"], result["loadSheet"]["items"]) == ("8 pallets", "7 pallets")
 
 
+def test_load_sheet_update_keeps_a_listed_photo(stop, driver_client):
+    original = build_load_sheet(stop, photos=[build_photo_reference()])
+    [photo] = post_json(driver_client, "/load-sheets", original)["loadSheet"]["photos"]
+    reference = {name: photo[name] for name in ("id", "sha256", "source")}
+    update = build_load_sheet(stop, capturedAt=format_time(hours=2), photos=[reference])
+
+    post_json(driver_client, "/load-sheets", update)
+
+    assert get_stop(driver_client, stop)["loadSheet"]["photos"] == [photo]
+
+
 def test_latest_load_sheet_wins_in_any_order(stop, driver_client):
     later = build_load_sheet(stop, capturedAt=format_time(hours=2), items="6 pallets")
 

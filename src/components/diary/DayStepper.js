@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import { sizes, spacing } from '../../theme/tokens';
 import { describeDayZone } from '../../utils/diaryLabels';
 import { formatDate, formatWeekday, joinDetails } from '../../utils/format';
 import { addDaysToKey, getDayKey, getInstant } from '../../utils/time';
-import { Icon, IconButton, Row, Text, Touchable, useIsNarrow } from '../ui';
+import { Icon, IconButton, Row, Text, Touchable } from '../ui';
 
 function formatDayTitle(dayKey, todayKey) {
   if (dayKey === todayKey) return `Today, ${formatWeekday(dayKey)}`;
@@ -14,11 +14,11 @@ function formatDayTitle(dayKey, todayKey) {
 
 export function DayStepper({ day, minDayKey, onChangeDay }) {
   const { DateTimePicker } = useDevice();
-  const isNarrow = useIsNarrow();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { dayKey, timeZone } = day;
   const todayKey = getDayKey(day.nowMs, timeZone);
-  const title = joinDetails(formatDayTitle(dayKey, todayKey), describeDayZone(day));
+  const title = formatDayTitle(dayKey, todayKey);
+  const zone = describeDayZone(day);
   const toPickerDate = (key, timeOfDay) => new Date(getInstant(key, timeOfDay, timeZone));
 
   function handlePick(date) {
@@ -38,13 +38,18 @@ export function DayStepper({ day, minDayKey, onChangeDay }) {
         onPress={() => onChangeDay(addDaysToKey(dayKey, -1))}
       />
       <Touchable
-        aria-label={`${title}. Choose a day`}
+        aria-label={`${joinDetails(title, zone)}. Choose a day`}
         onPress={() => setIsPickerOpen(true)}
         style={styles.title}
       >
-        <Text variant={isNarrow ? 'metaStrong' : 'bodyStrong'} align="center">
-          {title}
-        </Text>
+        <View style={styles.labels}>
+          <Text variant="bodyStrong" align="center">
+            {title}
+          </Text>
+          <Text variant="caption" color="secondary" align="center">
+            {zone}
+          </Text>
+        </View>
         <Icon name="menu-down" size={20} color="secondary" />
       </Touchable>
       <IconButton
@@ -79,4 +84,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
   },
+  labels: { flexShrink: 1 },
 });

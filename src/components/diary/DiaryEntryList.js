@@ -4,7 +4,7 @@ import { formatMinutes, joinDetails } from '../../utils/format';
 import { ListCard, ListRow } from '../ui';
 import { DiaryEntryRow, FormerEntryRow, RowTile } from './DiaryEntryRow';
 
-function GapRow({ gap, day }) {
+function GapRow({ gap, day, onPress }) {
   return (
     <ListRow
       leading={
@@ -12,12 +12,13 @@ function GapRow({ gap, day }) {
       }
       title={joinDetails(GAP_LABELS[gap.kind], describeBlockTimes(gap, day))}
       subtitle={joinDetails(formatMinutes(gap.minutes), GAP_EXPLANATIONS[gap.kind])}
+      onPress={onPress && (() => onPress(gap))}
     />
   );
 }
 
-/** Lists a day newest first. onPressEntry receives the effective entry. */
-export function DiaryEntryList({ diary, dayKey, onPressEntry }) {
+/** Lists a day newest first. onPressEntry receives the effective entry, and onPressGap the gap. */
+export function DiaryEntryList({ diary, dayKey, onPressEntry, onPressGap }) {
   const day = useDiaryDay(diary, dayKey);
   if (day.rows.length + day.formerRows.length === 0) {
     return (
@@ -40,7 +41,7 @@ export function DiaryEntryList({ diary, dayKey, onPressEntry }) {
           block.entry ? (
             <DiaryEntryRow key={block.entry.id} row={block} day={day} onPress={onPressEntry} />
           ) : (
-            <GapRow key={block.startMs} gap={block} day={day} />
+            <GapRow key={block.startMs} gap={block} day={day} onPress={onPressGap} />
           ),
         )}
       {day.formerRows.map((row) => (

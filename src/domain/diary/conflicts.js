@@ -1,10 +1,13 @@
 import { getEffectiveEntries } from './entries';
 
+// MAX_CORRECTION_ENTRIES in server/haulbook/diary/schemas.py.
+const MAX_CORRECTION_ENTRY_COUNT = 50;
+
 /**
  * Why a correction cannot be stored.
  *
  * @typedef {object} DiaryConflict
- * @property {'future' | 'order' | 'overlap'} type
+ * @property {'future' | 'order' | 'overlap' | 'size'} type
  * @property {object} [entry] The entry in the way of an overlap.
  */
 
@@ -25,6 +28,7 @@ export function findConflict({ entries, newEntries, now }) {
   if (addedEntries.some((entry) => Date.parse(entry.end ?? entry.start) > now)) {
     return { type: 'future' };
   }
+  if (newEntries.length > MAX_CORRECTION_ENTRY_COUNT) return { type: 'size' };
 
   const replacedIds = new Set(newEntries.map((entry) => entry.correctsId));
   const keptEntries = getEffectiveEntries(entries).filter(({ id }) => !replacedIds.has(id));

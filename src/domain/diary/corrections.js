@@ -1,5 +1,5 @@
 /**
- * Each function returns the entries of one correction, the driver's own change first. They take
+ * Each plan function returns the entries of one correction, the driver's own change first. They take
  * the diary's effective entries, and leave what cannot be fitted for findConflict to name.
  */
 
@@ -18,8 +18,9 @@ function buildReplacement(entry, changes) {
 }
 
 /** The odometer and position at the new start are unknown. */
-function buildContinuation(entry, changes) {
-  return buildReplacement(entry, { startOdo: null, lat: null, lng: null, note: null, ...changes });
+function buildContinuation(entry, start) {
+  const unknownDetails = { startOdo: null, lat: null, lng: null, note: null };
+  return buildReplacement(entry, { ...unknownDetails, start, correctsId: null });
 }
 
 function findAdjacentEntries(effectiveEntries, entry) {
@@ -62,25 +63,46 @@ export function planRemoval(effectiveEntries, entry) {
   return previous ? [removal, buildReplacement(previous, { end: entry.end })] : [removal];
 }
 
-/** Adds an entry in unrecorded time, or inside a different activity, which then resumes. */
-export function planMissedEntry(effectiveEntries, fields) {
-  const missedEntry = { id: createId(), ...fields };
-  const [startMs, endMs] = [Date.parse(fields.start), Date.parse(fields.end)];
-  const surrounding = effectiveEntries.find(
-    (entry) =>
-      Date.parse(entry.start) <= startMs &&
-      endMs <= getEndMs(entry) &&
-      (entry.activity !== fields.activity || entry.isOtherEmployer !== fields.isOtherEmployer),
+function listOverlappedEntries(effectiveEntries, { start, end }) {
+  return effectiveEntries.filter(
+    (entry) => Date.parse(entry.start) < Date.parse(end) && Date.parse(start) < getEndMs(entry),
   );
-  if (!surrounding) return [missedEntry];
+}
 
-  const hasPartBefore = Date.parse(surrounding.start) < startMs;
-  const hasPartAfter = endMs < getEndMs(surrounding);
-  const correctsId = hasPartBefore ? null : surrounding.id;
-  const vehicleId = fields.isOtherEmployer ? null : surrounding.vehicleId;
-  return [
-    { ...missedEntry, correctsId, vehicleId },
-    hasPartBefore && buildReplacement(surrounding, { end: fields.start }),
-    hasPartAfter && buildContinuation(surrounding, { start: fields.end, correctsId: null }),
-  ].filter(Boolean);
+function isSurrounding(entry, { start, end }) {
+  return Date.parse(entry.start) <= Date.parse(start) && Date.parse(end) <= getEndMs(entry);
+}
+
+/** Returns the entries that leave what lies outside start and end of an overlapped entry. */
+function planTrim(entry, { start, end }) {
+  const hasPartBefore = Date.parse(entry.start) < Date.parse(start);
+  const hasPartAfter = Date.parse(end) < getEndMs(entry);
+  if (hasPartBefore && hasPartAfter) {
+    return [buildReplacement(entry, { end: start }), buildContinuation(entry, end)];
+  }
+  if (hasPartBefore) return [buildReplacement(entry, { end: start })];
+  return [buildReplacement(entry, hasPartAfter ? { start: end } : { isRemoved: true })];
+}
+
+/** Adds an entry. Those that it overlaps are shortened, split or removed to make room. */
+export function planMissedEntry(effectiveEntries, fields) {
+  const overlappedEntries = listOverlappedEntries(effectiveEntries, fields);
+  const vehicleId = fields.isOtherEmployer ? null : (overlappedEntries[0]?.vehicleId ?? null);
+  const missedEntry = { id: createId(), ...fields, vehicleId };
+  const isAlreadyRecorded = overlappedEntries.some(
+    (entry) =>
+      isSurrounding(entry, fields) &&
+      entry.activity === fields.activity &&
+      entry.isOtherEmployer === fields.isOtherEmployer &&
+      entry.isStationary === fields.isStationary,
+  );
+  if (isAlreadyRecorded) return [missedEntry];
+  return [missedEntry, ...overlappedEntries.flatMap((entry) => planTrim(entry, fields))];
+}
+
+/** Returns the entries whose start or end lies inside a missed entry. */
+export function listCrossedEntries(effectiveEntries, missedEntry) {
+  return listOverlappedEntries(effectiveEntries, missedEntry).filter(
+    (entry) => !isSurrounding(entry, missedEntry),
+  );
 }

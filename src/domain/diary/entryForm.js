@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { getInstant, getWallClock, MINUTE_MS, toIsoString } from '../../utils/time';
+import {
+  getInstant,
+  getWallClock,
+  isSecondOccurrenceOfTime,
+  MINUTE_MS,
+  toIsoString,
+} from '../../utils/time';
 import { buildNoteSchema, odometerSchema } from '../validation';
 import { planCorrection, planMissedEntry } from './corrections';
 import { getEffectiveEntries } from './entries';
@@ -13,8 +19,10 @@ export const entryFormSchema = z
     activity: z.enum(ACTIVITIES),
     startDay: z.string(),
     startTime: z.string().min(1, 'Choose a start time'),
+    isStartSecondOccurrence: z.boolean(),
     endDay: z.string(),
     endTime: z.string(),
+    isEndSecondOccurrence: z.boolean(),
     isOngoing: z.boolean(),
     isStationary: z.boolean(),
     isOtherEmployer: z.boolean(),
@@ -34,8 +42,10 @@ export function getMissedEntryValues(dayKey) {
     activity: 'work',
     startDay: dayKey,
     startTime: '',
+    isStartSecondOccurrence: false,
     endDay: dayKey,
     endTime: '',
+    isEndSecondOccurrence: false,
     isOngoing: false,
     isStationary: true,
     isOtherEmployer: false,
@@ -44,15 +54,24 @@ export function getMissedEntryValues(dayKey) {
   };
 }
 
+/** Returns the form's date and time values for two instants. */
+export function getIntervalValues({ start, end }, timeZone) {
+  const startClock = getWallClock(start, timeZone);
+  const endClock = getWallClock(end, timeZone);
+  return {
+    startDay: startClock.dayKey,
+    startTime: startClock.timeOfDay,
+    isStartSecondOccurrence: isSecondOccurrenceOfTime(start, timeZone),
+    endDay: endClock.dayKey,
+    endTime: endClock.timeOfDay,
+    isEndSecondOccurrence: isSecondOccurrenceOfTime(end, timeZone),
+  };
+}
+
 export function getCorrectionValues(entry, { now, timeZone }) {
-  const start = getWallClock(entry.start, timeZone);
-  const end = getWallClock(entry.end ?? now, timeZone);
   return {
     activity: entry.activity,
-    startDay: start.dayKey,
-    startTime: start.timeOfDay,
-    endDay: end.dayKey,
-    endTime: end.timeOfDay,
+    ...getIntervalValues({ start: entry.start, end: entry.end ?? now }, timeZone),
     isOngoing: !entry.end,
     isStationary: entry.isStationary,
     isOtherEmployer: entry.isOtherEmployer,
@@ -62,13 +81,18 @@ export function getCorrectionValues(entry, { now, timeZone }) {
 }
 
 /** Entries hold seconds and the form does not, so a boundary in the chosen minute is meant. */
-function resolveInstant({ dayKey, timeOfDay, currentInstant, boundaries, timeZone }) {
-  const current = currentInstant && getWallClock(currentInstant, timeZone);
-  if (current?.dayKey === dayKey && current.timeOfDay === timeOfDay) return currentInstant;
-  const minuteMs = getInstant(dayKey, timeOfDay, timeZone);
+function resolveInstant({
+  dayKey,
+  timeOfDay,
+  isSecondOccurrence,
+  currentInstant,
+  boundaries,
+  timeZone,
+}) {
+  const minuteMs = getInstant(dayKey, timeOfDay, timeZone, { isSecondOccurrence });
   const isInMinute = (instant) =>
     Math.floor(Date.parse(instant) / MINUTE_MS) * MINUTE_MS === minuteMs;
-  return boundaries.find(isInMinute) ?? toIsoString(minuteMs);
+  return [currentInstant, ...boundaries].find(isInMinute) ?? toIsoString(minuteMs);
 }
 
 /** Returns the entries that the form's values write: a correction of entry, or else a missed one. */
@@ -78,6 +102,7 @@ export function planEntryForm({ values, entry, entries, timeZone }) {
   const start = resolveInstant({
     dayKey: values.startDay,
     timeOfDay: values.startTime,
+    isSecondOccurrence: values.isStartSecondOccurrence,
     currentInstant: entry?.start,
     boundaries: [...boundaries].reverse(),
     timeZone,
@@ -88,6 +113,7 @@ export function planEntryForm({ values, entry, entries, timeZone }) {
     : resolveInstant({
         dayKey: values.endDay,
         timeOfDay: values.endTime,
+        isSecondOccurrence: values.isEndSecondOccurrence,
         currentInstant: entry?.end,
         boundaries,
         timeZone,

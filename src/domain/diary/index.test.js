@@ -4,7 +4,7 @@ import {
   buildDiaryConfirmation,
   buildDiaryEntry,
 } from '../../../dev/testing/diaryBuilders';
-import { getInstant, getWallClock, SECOND_MS, toIsoString } from '../../utils/time';
+import { getInstant, getWallClock, MINUTE_MS, SECOND_MS, toIsoString } from '../../utils/time';
 import { getChangeStartMs } from './activityChange';
 import { findConflict } from './conflicts';
 import { planRemoval } from './corrections';
@@ -121,12 +121,64 @@ describe('missed entries', () => {
     ]);
   });
 
-  test('one that crosses a boundary names the entry in the way', () => {
-    expect(planMissed('rest', '08:30', '09:30')).toEqual({ type: 'overlap', entry: WORK });
+  test('one that crosses a boundary shortens the entries on both sides', () => {
+    expect(planMissed('rest', '08:30', '09:30')).toEqual([
+      'work 08:00-08:30',
+      'rest 08:30-09:30',
+      'drive 09:30-12:00',
+      'rest 12:00-',
+    ]);
+  });
+
+  test('one that covers a whole entry removes it', () => {
+    expect(planMissed('work', '08:30', '13:00')).toEqual([
+      'work 08:00-08:30',
+      'work 08:30-13:00',
+      'rest 13:00-',
+    ]);
+  });
+
+  test('one that starts in unrecorded time shortens the first entry', () => {
+    expect(planMissed('drive', '07:00', '08:30').slice(0, 2)).toEqual([
+      'drive 07:00-08:30',
+      'work 08:30-09:00',
+    ]);
+  });
+
+  test('one that covers more entries than a correction holds is refused', () => {
+    const entries = Array.from({ length: 50 }, (_, index) =>
+      buildDiaryEntry({ start: getTime('08:00') + index * MINUTE_MS }),
+    );
+    const values = { ...getMissedEntryValues(DAY_KEY), startTime: '07:00', endTime: '10:00' };
+
+    const newEntries = planEntryForm({ values, entries, timeZone: TIME_ZONE });
+
+    expect(findConflict({ entries, newEntries, now: NOW })).toEqual({ type: 'size' });
   });
 
   test('one that repeats the recorded activity is an overlap', () => {
     expect(planMissed('drive', '10:00', '11:00')).toEqual({ type: 'overlap', entry: DRIVE });
+  });
+});
+
+describe('the hour that daylight saving repeats', () => {
+  const FIRST_OCCURRENCE = '2027-04-03T15:30:00.000Z';
+  const SECOND_OCCURRENCE = '2027-04-03T16:30:00.000Z';
+
+  function planStart(start, changes) {
+    const entries = [buildDiaryEntry({ start })];
+    const [entry] = getEffectiveEntries(entries);
+    const now = Date.parse('2027-04-04T06:00:00+10:00');
+    const values = { ...getCorrectionValues(entry, { now, timeZone: TIME_ZONE }), ...changes };
+    return planEntryForm({ values, entry, entries, timeZone: TIME_ZONE })[0].start;
+  }
+
+  test('a start moves to the second occurrence of the same time', () => {
+    expect(planStart(FIRST_OCCURRENCE, { isStartSecondOccurrence: true })).toBe(SECOND_OCCURRENCE);
+  });
+
+  test('a start in the second occurrence stays in it when its minute changes', () => {
+    expect(planStart(SECOND_OCCURRENCE, { startTime: '02:40' })).toBe('2027-04-03T16:40:00.000Z');
   });
 });
 

@@ -12,6 +12,7 @@ import {
 import { useUser } from '../../../context/AccountContext';
 import { findCurrentVersion } from '../../../domain/diary';
 import { findDayToConfirm } from '../../../domain/diary/confirmation';
+import { getIntervalValues } from '../../../domain/diary/entryForm';
 import { getFirstDayKey } from '../../../domain/diaryDay';
 import { useNow } from '../../../hooks/useClock';
 import { useDiary } from '../../../hooks/useDiary';
@@ -57,6 +58,11 @@ function DiaryDay({ navigation, diary }) {
   const selectedEntry = selectedEntryId && findCurrentVersion(diary.entries, selectedEntryId);
   const dayToConfirm = isToday && findDayToConfirm(diary, todayKey, timeZone);
 
+  function fillGap({ startMs, endMs }) {
+    const values = getIntervalValues({ start: startMs, end: endMs }, timeZone);
+    navigation.navigate('DiaryEntryForm', { dayKey, values });
+  }
+
   return (
     <>
       <DiaryDayCard
@@ -90,6 +96,7 @@ function DiaryDay({ navigation, diary }) {
           diary={diary}
           dayKey={dayKey}
           onPressEntry={(entry) => setSelectedEntryId(entry.id)}
+          onPressGap={fillGap}
         />
       </Section>
       {isToday ? <DayConfirmation diary={diary} dayKey={dayKey} /> : null}

@@ -126,6 +126,18 @@ test('does not save a correction without a reason', async () => {
   expect(await screen.findByText('Give a reason')).toBeVisible();
 });
 
+test('fills a gap with a missed entry that has its times', async () => {
+  const { api } = await openDiary();
+  await press(/Unknown · 12:00 am – 3:00 am/);
+
+  await press('Phone was flat');
+  await press('Add entry');
+
+  await expectSynced(api, 'diary_corrections', [
+    { entries: [{ start: toIsoString(NOW - 6 * HOUR_MS), end: WORK.start }] },
+  ]);
+});
+
 test('marks a rest as not stationary with a correction', async () => {
   const rest = buildDiaryEntry({ activity: 'rest', start: NOW - HOUR_MS });
   const { api } = await openDiary({ entries: [WORK, rest] });

@@ -1,5 +1,6 @@
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { RepeatedTimeChoice } from '../../../components/RepeatedTimeChoice';
 import {
   Card,
   FormDateField,
@@ -26,24 +27,45 @@ const ACTIVITY_OPTIONS = ACTIVITIES.map((value) => ({
   icon: ACTIVITY_ICONS[value],
 }));
 
-function DayAndTimeFields({ control, name, label, dayLimits }) {
+const START_FIELD_NAMES = {
+  day: 'startDay',
+  time: 'startTime',
+  isSecondOccurrence: 'isStartSecondOccurrence',
+};
+const END_FIELD_NAMES = {
+  day: 'endDay',
+  time: 'endTime',
+  isSecondOccurrence: 'isEndSecondOccurrence',
+};
+
+function DayAndTimeFields({ control, names, label, dayLimits }) {
+  const [dayKey, timeOfDay] = useWatch({ control, name: [names.day, names.time] });
+  const { field: occurrenceField } = useController({ control, name: names.isSecondOccurrence });
   return (
-    <Row gap="sm" align="flex-start" wrap>
-      <FormDateField
-        control={control}
-        name={`${name}Day`}
-        label={`${label} date`}
-        style={styles.field}
-        {...dayLimits}
+    <>
+      <Row gap="sm" align="flex-start" wrap>
+        <FormDateField
+          control={control}
+          name={names.day}
+          label={`${label} date`}
+          style={styles.field}
+          {...dayLimits}
+        />
+        <FormTimeField
+          control={control}
+          name={names.time}
+          label={`${label} time`}
+          placeholder="Choose"
+          style={styles.field}
+        />
+      </Row>
+      <RepeatedTimeChoice
+        dayKey={dayKey}
+        timeOfDay={timeOfDay}
+        isSecondOccurrence={occurrenceField.value}
+        onChange={occurrenceField.onChange}
       />
-      <FormTimeField
-        control={control}
-        name={`${name}Time`}
-        label={`${label} time`}
-        placeholder="Choose"
-        style={styles.field}
-      />
-    </Row>
+    </>
   );
 }
 
@@ -63,7 +85,12 @@ export function EntryFields({ form: { control, setValue }, entry, dayLimits }) {
             value={activity}
             onChange={(value) => change('activity', value)}
           />
-          <DayAndTimeFields control={control} name="start" label="Start" dayLimits={dayLimits} />
+          <DayAndTimeFields
+            control={control}
+            names={START_FIELD_NAMES}
+            label="Start"
+            dayLimits={dayLimits}
+          />
           {isOpenEntry ? (
             <SwitchRow
               label="Still going"
@@ -72,7 +99,12 @@ export function EntryFields({ form: { control, setValue }, entry, dayLimits }) {
             />
           ) : null}
           {isOngoing ? null : (
-            <DayAndTimeFields control={control} name="end" label="End" dayLimits={dayLimits} />
+            <DayAndTimeFields
+              control={control}
+              names={END_FIELD_NAMES}
+              label="End"
+              dayLimits={dayLimits}
+            />
           )}
           {isOpenEntry && !isOngoing ? (
             <Text variant="meta" color="secondary">

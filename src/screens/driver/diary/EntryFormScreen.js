@@ -10,10 +10,12 @@ import {
   QueryState,
   Screen,
   Text,
+  useConfirm,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
-import { findCurrentVersion } from '../../../domain/diary';
+import { findCurrentVersion, getEffectiveEntries } from '../../../domain/diary';
 import { findConflict } from '../../../domain/diary/conflicts';
+import { listCrossedEntries } from '../../../domain/diary/corrections';
 import {
   entryFormSchema,
   getCorrectionValues,
@@ -28,7 +30,11 @@ import { useDiaryActions } from '../../../hooks/useDiaryActions';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useDriverOverview } from '../../../hooks/useDriverOverview';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { describeConflict, describeEntryTimes } from '../../../utils/diaryEntryText';
+import {
+  describeConflict,
+  describeCrossedEntries,
+  describeEntryTimes,
+} from '../../../utils/diaryEntryText';
 import { ACTIVITY_LABELS } from '../../../utils/diaryLabels';
 import { joinDetails } from '../../../utils/format';
 import { getDayKey } from '../../../utils/time';
@@ -43,7 +49,8 @@ const CORRECTION_FORM = {
 };
 const MISSED_ENTRY_FORM = {
   title: 'Add missed entry',
-  explanation: 'If it falls inside another entry, that entry carries on afterwards.',
+  explanation:
+    'It takes the place of anything recorded between its times. The originals stay in your diary.',
   reasons: ['Forgot to tap', 'Phone was flat', 'From my written diary'],
   saveLabel: 'Add entry',
 };
@@ -59,12 +66,32 @@ function useConfirmEntryOdometer() {
   };
 }
 
+/** A missed entry that crosses others can be a slip of the date or of am and pm, so it asks first. */
+function useConfirmCrossedEntries(diary) {
+  const { timeZone } = useUser();
+  const clock = useClock();
+  const confirm = useConfirm();
+  return (missedEntry) => {
+    const crossedEntries = listCrossedEntries(getEffectiveEntries(diary.entries), missedEntry);
+    if (crossedEntries.length === 0) return true;
+    return confirm({
+      icon: 'swap-horizontal',
+      tone: 'warning',
+      title: 'Replace what is recorded?',
+      message: describeCrossedEntries(crossedEntries, { now: clock.now(), timeZone }),
+      confirmLabel: 'Replace',
+      cancelLabel: 'Change the times',
+    });
+  };
+}
+
 function EntryForm({ navigation, diary, entry, params, text }) {
   const { timeZone } = useUser();
   const clock = useClock();
   const now = useNow();
   const { saveCorrection } = useDiaryActions();
   const confirmEntryOdometer = useConfirmEntryOdometer();
+  const confirmCrossedEntries = useConfirmCrossedEntries(diary);
   const [conflictMessage, setConflictMessage] = useState(null);
   const form = useForm({
     resolver: zodResolver(entryFormSchema),
@@ -85,7 +112,9 @@ function EntryForm({ navigation, diary, entry, params, text }) {
       now: clock.now(),
     });
     setConflictMessage(conflict && describeConflict(conflict, { now, timeZone }));
-    if (conflict || !(await confirmEntryOdometer(entries[0]))) return;
+    if (conflict) return;
+    if (!entry && !(await confirmCrossedEntries(entries[0]))) return;
+    if (!(await confirmEntryOdometer(entries[0]))) return;
     await saveCorrection({
       entries,
       reason: values.reason,
@@ -133,8 +162,8 @@ function EntryForm({ navigation, diary, entry, params, text }) {
 }
 
 /**
- * Corrects the entry params.entryId, or adds a missed entry on params.dayKey. A refused outbox item
- * reopens here with params.refusedItemId and params.values.
+ * Corrects the entry params.entryId, or adds a missed entry on params.dayKey. params.values
+ * fills the form. A refused outbox item reopens here with params.refusedItemId.
  */
 export function EntryFormScreen({ navigation, route: { params } }) {
   const query = useDiary();

@@ -1,14 +1,19 @@
 import { Banner } from '../../../components/ui';
-import { useUser } from '../../../context/AccountContext';
+import { getEffectiveEntries } from '../../../domain/diary';
 import { isDailyPreTripDue } from '../../../domain/shift';
 import { useClockSelector } from '../../../hooks/useClock';
+import { useDiary } from '../../../hooks/useDiary';
 import { useOpenInspection } from '../inspection/useOpenInspection';
 
 export function DailyPreTripNotice({ overview, assignment }) {
-  const { timeZone } = useUser();
+  const { data: diary } = useDiary();
   const openInspection = useOpenInspection({ overview, assignment });
   const { shift } = assignment;
-  const isDue = useClockSelector((now) => isDailyPreTripDue({ overview, shift, now, timeZone }));
+  const effectiveEntries = diary ? getEffectiveEntries(diary.entries) : null;
+  const isDue = useClockSelector(
+    (now) =>
+      effectiveEntries !== null && isDailyPreTripDue({ overview, shift, effectiveEntries, now }),
+  );
   if (!isDue) return null;
   return (
     <Banner

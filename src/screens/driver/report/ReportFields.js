@@ -1,4 +1,5 @@
 import { PhotoField } from '../../../components/photos';
+import { RepeatedTimeChoice } from '../../../components/RepeatedTimeChoice';
 import { DateField, SelectField, TextField, TimeField } from '../../../components/ui';
 import { MAX_REPORT_FIELD_LENGTH } from '../../../domain/report';
 import { MAX_NOTE_LENGTH } from '../../../domain/validation';
@@ -72,6 +73,12 @@ export function ReportFields({ draft, vehicle, vehicles, errors, updateDraft }) 
         value={draft.timeOfDay}
         onChange={buildSetter('timeOfDay')}
         error={errors.timeOfDay}
+      />
+      <RepeatedTimeChoice
+        dayKey={draft.dayKey}
+        timeOfDay={draft.timeOfDay}
+        isSecondOccurrence={draft.isSecondOccurrence}
+        onChange={buildSetter('isSecondOccurrence')}
       />
       <TextField
         label="Where?"

@@ -3,7 +3,6 @@ import { Banner, TextField } from '../../../components/ui';
 import { loadSheetSchema, MAX_SHORT_TEXT_LENGTH } from '../../../domain/stopForms';
 import { MAX_NOTE_LENGTH } from '../../../domain/validation';
 import { useDraftValidation } from '../../../hooks/useDraftValidation';
-import { useOutboxItem } from '../../../hooks/useOutbox';
 import { useStopActions } from '../../../hooks/useStopActions';
 import { useStopDraft } from '../../../hooks/useStopDrafts';
 import { joinDetails } from '../../../utils/format';
@@ -12,21 +11,20 @@ import { StopForm } from './StopForm';
 import { StopLoader } from './StopLoader';
 import { useRecordPhotos } from './useRecordPhotos';
 
-function getInitialValues({ consignmentNo, items, weightKg }, photos = []) {
+function getInitialValues({ consignmentNo, items, weightKg, photos = [] }) {
   return {
     consignmentNo: consignmentNo ?? '',
     items: items ?? '',
     weightKg: String(weightKg ?? ''),
-    photos,
+    // An offline copy from an earlier release lacks the sha256 that declares a photo again.
+    photos: photos.filter(({ sha256 }) => sha256).map((photo) => ({ ...photo, isDeclared: true })),
   };
 }
 
 function LoadSheetForm({ entry }) {
   const { stop } = entry;
   const { submitLoadSheet } = useStopActions();
-  // Only this phone's own record has the hashes that are needed to declare its photos again.
-  const savedItem = useOutboxItem(stop.loadSheet?.id);
-  const initialValues = getInitialValues(stop.loadSheet ?? stop, savedItem?.payload.photos);
+  const initialValues = getInitialValues(stop.loadSheet ?? stop);
   const draftState = useStopDraft({ kind: 'loadSheet', stop, initialValues });
   const { draft, updateDraft } = draftState;
   const validation = useDraftValidation(loadSheetSchema, draft);

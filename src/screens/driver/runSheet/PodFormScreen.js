@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { PhraseField } from '../../../components/PhraseField';
 import { PhotoField } from '../../../components/photos';
 import { SignaturePad } from '../../../components/signature';
 import { Banner, SegmentedChoice, Text, TextField } from '../../../components/ui';
@@ -14,7 +15,6 @@ import { useStopActions } from '../../../hooks/useStopActions';
 import { useClearStopDraft, useStopDraft } from '../../../hooks/useStopDrafts';
 import { joinDetails } from '../../../utils/format';
 import { describeLoad } from '../../../utils/stopLabels';
-import { ReasonField } from './ReasonField';
 import { StopForm } from './StopForm';
 import { StopLoader } from './StopLoader';
 
@@ -111,9 +111,9 @@ function PodForm({ entry }) {
           />
         </>
       ) : (
-        <ReasonField
+        <PhraseField
           label="Why could nobody sign?"
-          commonReasons={COMMON_REASONS}
+          phrases={COMMON_REASONS}
           value={draft.unavailableReason}
           onChange={createSetter('unavailableReason')}
           error={errors.unavailableReason}

@@ -1,10 +1,10 @@
+import { PhraseField } from '../../../components/PhraseField';
 import { CallOfficeButton } from '../../../components/CallOfficeButton';
 import { Banner } from '../../../components/ui';
 import { failureSchema } from '../../../domain/stopForms';
 import { useDraftValidation } from '../../../hooks/useDraftValidation';
 import { useStopActions } from '../../../hooks/useStopActions';
 import { useStopDraft } from '../../../hooks/useStopDrafts';
-import { ReasonField } from './ReasonField';
 import { StopForm } from './StopForm';
 import { StopLoader } from './StopLoader';
 
@@ -35,9 +35,9 @@ function StopFailureForm({ entry }) {
       submitButton={{ label: 'Mark as failed', variant: 'danger' }}
       onSubmit={markFailed}
     >
-      <ReasonField
+      <PhraseField
         label="Why can’t you deliver?"
-        commonReasons={COMMON_REASONS}
+        phrases={COMMON_REASONS}
         value={draft.reason}
         onChange={(reason) => updateDraft(() => ({ reason }))}
         error={validation.errors.reason}

@@ -240,6 +240,23 @@ describe('load sheet', () => {
     const [original, update] = account.outbox.getState().items;
     expect(update).toMatchObject({ payload: { photos: original.payload.photos }, photos: [] });
   });
+
+  test('keeps a photo from another phone in an update', async () => {
+    const reference = { id: 'photo-1', sha256: 'a'.repeat(64), source: 'camera' };
+    const photos = [{ ...reference, uri: '/uploads/photo-1', isUploaded: false }];
+    const load = { consignmentNo: null, items: '7 pallets', weightKg: null };
+    const loadSheet = { ...load, id: 'load-sheet-1', capturedAt: shift.startedAt, photos };
+    const { account, setConnected } = await renderOnShift([buildStop({ loadSheet })]);
+    await setConnected(false);
+    await press('Open stop');
+    await press('Update load sheet');
+
+    await press('Save load sheet');
+
+    await screen.findByRole('button', { name: 'Update load sheet' });
+    const [update] = account.outbox.getState().items;
+    expect([update.payload.photos, update.photos]).toEqual([[reference], []]);
+  });
 });
 
 test('asks before ending a shift with open stops', async () => {
