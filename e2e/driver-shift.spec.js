@@ -1,3 +1,4 @@
+const { getDiary } = require('./support/diarySteps');
 const { expect, test } = require('./support/fixtures');
 const steps = require('./support/inspectionSteps');
 
@@ -60,6 +61,8 @@ test('a driver swaps to a combination after its pre-trip', async ({ server, open
         startOdometerKm: 412_010,
       },
     ]);
+  const { entries } = await getDiary(server, users.mia);
+  expect(entries.at(-1)).toMatchObject({ activity: 'work', rego: 'XQ72LM', startOdo: 412_010 });
 });
 
 test('a major defect reported mid-shift takes the truck out of service', async ({

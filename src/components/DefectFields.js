@@ -1,6 +1,6 @@
 import { PhotoField } from './photos';
 import { PhraseField } from './PhraseField';
-import { FieldError, RadioCard, Stack } from './ui';
+import { FieldError, RadioCard, Stack, Text } from './ui';
 
 /**
  * The grade, note and photos of a defect.
@@ -20,6 +20,7 @@ export function DefectFields({
   return (
     <>
       <Stack gap="sm" role="radiogroup" aria-label="How serious is it?">
+        <Text variant="bodyStrong">How serious is it?</Text>
         <RadioCard
           title="Minor"
           description="Safe to drive. Needs fixing soon."

@@ -107,6 +107,7 @@ export function listFaults(section) {
     .filter((repair) => section.repairReviews[repair.id]?.outcome === 'disputed')
     .map((repair) => ({
       key: repair.id,
+      defectId: repair.id,
       code: repair.itemCode,
       label: repair.itemLabel,
       severity: repair.severity,

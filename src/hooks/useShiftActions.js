@@ -84,11 +84,13 @@ export function useShiftActions() {
     });
   }
 
-  function submitSwap({ assignment, preTrips }) {
+  async function submitSwap({ assignment, preTrips }) {
     const { shiftId, swap } = assignment;
     const [vehicle] = swap.vehicles;
     const preTrip = preTrips.find((inspection) => inspection.vehicle.id === vehicle.id);
-    return submit({
+    // Only a truck that joins has a pre-trip here. The diary needs its rego and first reading.
+    if (preTrip) await changeActivity('work', { vehicle, odometerKm: preTrip.odometerKm });
+    await submit({
       table: 'vehicle_swaps',
       payload: {
         id: createId(),

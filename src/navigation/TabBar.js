@@ -29,7 +29,7 @@ export function TabBar({ variant = 'docked', state, descriptors, navigation, ins
         { paddingBottom: Math.max(insets.bottom, isFloating ? spacing.md : 0) },
       ]}
     >
-      {isFloating ? null : <View style={[styles.surface, styles.dockedSurface]} />}
+      <View style={[styles.surface, isFloating ? styles.backdrop : styles.dockedSurface]} />
       <View role="tablist" style={[styles.tabs, isFloating && styles.floatingTabs]}>
         {isFloating ? <View style={[styles.surface, styles.floatingSurface]} /> : null}
         {state.routes.map((route, index) => {
@@ -80,6 +80,8 @@ const createStyles = (colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  // Hides the content that would otherwise scroll into view below the floating bar.
+  backdrop: { top: RAISED_OVERHANG + radii.sheet, backgroundColor: colors.page },
   dockedSurface: { borderTopWidth: 1 },
   floatingSurface: { borderWidth: 1, borderRadius: radii.sheet, boxShadow: colors.floatingShadow },
 });

@@ -3,15 +3,21 @@ import { useStyles } from '../../context/ThemeContext';
 import { MAX_PHOTO_COUNT } from '../../domain/photo';
 import { usePhotoCapture } from '../../hooks/usePhotoCapture';
 import { radii, sizes, spacing } from '../../theme/tokens';
-import { FieldError, Icon, Row, Stack, Text, Touchable, usePressAction } from '../ui';
+import { FieldError, Icon, Row, Stack, Text, Touchable, useIsNarrow, usePressAction } from '../ui';
 import { PhotoThumbnail, THUMBNAIL_SIZE } from './PhotoThumbnail';
 
-function AddTile({ icon, label, isPrimary = false, onPress }) {
+// Three of these fit across a 320 pt screen.
+const NARROW_TILE_SIZE = 90;
+
+function AddTile({ icon, label, size, isPrimary = false, onPress }) {
   const styles = useStyles(createStyles);
   const { handlePress } = usePressAction(onPress);
   const color = isPrimary ? 'primary' : 'secondary';
   return (
-    <Touchable onPress={handlePress} style={[styles.tile, isPrimary && styles.primaryTile]}>
+    <Touchable
+      onPress={handlePress}
+      style={[styles.tile, { width: size, minHeight: size }, isPrimary && styles.primaryTile]}
+    >
       <Icon name={icon} size={26} color={color} />
       <Text variant="metaStrong" color={color} align="center">
         {label}
@@ -31,6 +37,7 @@ export function PhotoField({ fieldId, label = 'Photos', hint, photos, onChange, 
     fieldId,
     onAdd: (photo) => onChange((current) => [...current, photo].slice(0, MAX_PHOTO_COUNT)),
   });
+  const tileSize = useIsNarrow() ? NARROW_TILE_SIZE : THUMBNAIL_SIZE;
   const isFull = photos.length >= MAX_PHOTO_COUNT;
 
   return (
@@ -45,7 +52,7 @@ export function PhotoField({ fieldId, label = 'Photos', hint, photos, onChange, 
       <Row gap="sm" wrap>
         {photos.map((photo, index) => (
           <View key={photo.id}>
-            <PhotoThumbnail photo={photo} label={`Photo ${index + 1}`} />
+            <PhotoThumbnail photo={photo} label={`Photo ${index + 1}`} size={tileSize} />
             <Touchable
               aria-label={`Remove photo ${index + 1}`}
               onPress={() => onChange((current) => current.filter(({ id }) => id !== photo.id))}
@@ -59,8 +66,19 @@ export function PhotoField({ fieldId, label = 'Photos', hint, photos, onChange, 
         ))}
         {isFull ? null : (
           <>
-            <AddTile icon="camera-outline" label="Add photo" isPrimary onPress={takePhoto} />
-            <AddTile icon="image-outline" label="From library" onPress={pickPhoto} />
+            <AddTile
+              icon="camera-outline"
+              label="Add photo"
+              size={tileSize}
+              isPrimary
+              onPress={takePhoto}
+            />
+            <AddTile
+              icon="image-outline"
+              label="From library"
+              size={tileSize}
+              onPress={pickPhoto}
+            />
           </>
         )}
       </Row>
@@ -70,8 +88,6 @@ export function PhotoField({ fieldId, label = 'Photos', hint, photos, onChange, 
 
 const createStyles = (colors) => ({
   tile: {
-    width: THUMBNAIL_SIZE,
-    minHeight: THUMBNAIL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

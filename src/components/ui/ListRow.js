@@ -11,6 +11,7 @@ const MIN_INLINE_TRAILING_WIDTH = 300;
 // A leading element can be a Plate, which is twice as wide as an icon tile.
 const LEADING_ELEMENT_ALLOWANCE = 40;
 
+/** trailing moves under the labels on a narrow screen. accessory, a glyph or a word, stays at the edge. */
 export function ListRow({
   title,
   subtitle,
@@ -18,6 +19,7 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  accessory,
   onPress,
   isPadded = true,
   style,
@@ -41,7 +43,7 @@ export function ListRow({
         {trailing && isStacked ? <View style={styles.stacked}>{trailing}</View> : null}
       </View>
       {trailing && !isStacked ? <View style={styles.trailing}>{trailing}</View> : null}
-      {onPress && !trailing ? <Icon name="chevron-right" color="secondary" /> : null}
+      {accessory ?? (onPress && !trailing ? <Icon name="chevron-right" color="secondary" /> : null)}
     </>
   );
 

@@ -18,7 +18,7 @@ export function Section({ title, action, isCompact = false, children }) {
         </Text>
         {action ? <Button variant="text" style={styles.action} {...action} /> : null}
       </Row>
-      <Stack>{children}</Stack>
+      {children ? <Stack>{children}</Stack> : null}
     </Stack>
   );
 }

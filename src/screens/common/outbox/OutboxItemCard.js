@@ -15,7 +15,7 @@ import { useNow } from '../../../hooks/useClock';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { useOutboxActions } from '../../../hooks/useOutbox';
 import { getErrorMessage } from '../../../utils/errorMessages';
-import { formatCount, formatRelativeTime, joinDetails } from '../../../utils/format';
+import { formatCount, formatRelativeTime } from '../../../utils/format';
 import { isRefusedDiaryEntry, useDiaryRefusal } from './useDiaryRefusal';
 
 function getBadge(item, isBlocked) {
@@ -81,7 +81,7 @@ function DiaryFailureActions({ item }) {
 export function OutboxItemCard({ item, isBlocked }) {
   const Actions = isRefusedDiaryEntry(item) ? DiaryFailureActions : FailureActions;
   const { timeZone } = useUser();
-  const now = useNow();
+  const createdAt = formatRelativeTime(item.createdAt, useNow(), timeZone);
   return (
     <Card>
       <Stack>
@@ -89,10 +89,7 @@ export function OutboxItemCard({ item, isBlocked }) {
           isPadded={false}
           icon={item.summary.icon}
           title={item.summary.title}
-          subtitle={joinDetails(
-            item.summary.subtitle,
-            formatRelativeTime(item.createdAt, now, timeZone),
-          )}
+          subtitle={[item.summary.subtitle, createdAt].filter(Boolean).join('\n')}
           trailing={<Pill {...getBadge(item, isBlocked)} />}
         />
         {isBlocked ? (

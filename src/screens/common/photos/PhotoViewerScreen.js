@@ -40,7 +40,7 @@ export function PhotoViewerScreen({ navigation, route }) {
       header={
         <Header
           title={title}
-          subtitle={`Photo ${index + 1} of ${photos.length} · Pinch or double-tap to zoom`}
+          subtitle={`Photo ${index + 1} of ${photos.length} · Pinch to zoom`}
           onBack={navigation.goBack}
         />
       }

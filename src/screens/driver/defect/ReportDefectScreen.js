@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { DefectReportForm } from '../../../components/DefectReportForm';
-import { Header, SelectField } from '../../../components/ui';
+import { Header, IconButton, SelectField } from '../../../components/ui';
 import { useDefectReportDraft } from '../../../hooks/useDefectReport';
+import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
 import { useAssignment } from '../../../hooks/useDriverOverview';
 import { joinDetails } from '../../../utils/format';
 import { describeVehicle } from '../../../utils/labels';
@@ -11,10 +12,15 @@ function ReportDefect({ overview }) {
   const navigation = useNavigation();
   const { vehicles: ownVehicles } = useAssignment(overview).assignment;
   const draftState = useDefectReportDraft();
-  const { draft, updateDraft } = draftState;
+  const { draft, updateDraft, clearDraft } = draftState;
+  const confirmDiscard = useConfirmDiscard();
 
   const vehicles = [...new Set([...ownVehicles, ...overview.vehicles])];
   const vehicle = vehicles.find(({ id }) => id === draft.vehicleId) ?? ownVehicles[0] ?? null;
+
+  async function discardDraft() {
+    if (await confirmDiscard()) await clearDraft();
+  }
 
   return (
     <DefectReportForm
@@ -23,6 +29,11 @@ function ReportDefect({ overview }) {
           title="Report a defect"
           subtitle="Stop somewhere safe first"
           onBack={navigation.goBack}
+          trailing={
+            draft.id ? (
+              <IconButton icon="delete-outline" label="Discard draft" onPress={discardDraft} />
+            ) : null
+          }
         />
       }
       vehicle={vehicle}

@@ -32,24 +32,31 @@ export function CountdownCard({ isOnShift }) {
   const countdown = describeCountdown(fatigue, timeZone);
   const palette = getPalette(colors, fatigue?.alertSeverity);
 
+  const details = (
+    <View>
+      {countdown.details.filter(Boolean).map((detail) => (
+        <Text key={detail} variant="meta" color={palette.secondaryText}>
+          {detail}
+        </Text>
+      ))}
+    </View>
+  );
+
   return (
     <Card style={{ backgroundColor: palette.fill, borderColor: palette.border }}>
-      <Row gap={isNarrow ? 'md' : 'lg'}>
-        <CountdownRing countdown={countdown} palette={palette} />
-        <Stack gap="sm" style={styles.labels}>
-          <Pill {...getDutyStatusBadge({ activity: fatigue?.activity, isOnShift })} />
-          <Text variant={isNarrow ? 'heading' : 'title'} color={palette.text}>
-            {countdown.title}
-          </Text>
-          <View>
-            {countdown.details.filter(Boolean).map((detail) => (
-              <Text key={detail} variant="meta" color={palette.secondaryText}>
-                {detail}
-              </Text>
-            ))}
-          </View>
-        </Stack>
-      </Row>
+      <Stack gap="sm">
+        <Row gap={isNarrow ? 'md' : 'lg'}>
+          <CountdownRing countdown={countdown} palette={palette} />
+          <Stack gap="sm" style={styles.labels}>
+            <Pill {...getDutyStatusBadge({ activity: fatigue?.activity, isOnShift })} />
+            <Text variant={isNarrow ? 'heading' : 'title'} color={palette.text}>
+              {countdown.title}
+            </Text>
+            {isNarrow ? null : details}
+          </Stack>
+        </Row>
+        {isNarrow ? details : null}
+      </Stack>
     </Card>
   );
 }

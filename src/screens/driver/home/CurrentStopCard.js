@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, ListCard, ListRow, Pill, Row, Stack, Text } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useCurrentRunSheet } from '../../../hooks/useDriverRunSheets';
-import { formatCount, joinDetails } from '../../../utils/format';
+import { formatCount } from '../../../utils/format';
 import {
   describeLoad,
   describeProgress,
@@ -40,7 +40,7 @@ function StopSummary({ stop, stops }) {
         <Stack gap="xs">
           <Text variant="heading">{stop.siteName}</Text>
           <Text variant="meta" color="secondary" numberOfLines={3}>
-            {joinDetails(stop.address, describeLoad(stop.loadSheet ?? stop))}
+            {[stop.address, describeLoad(stop.loadSheet ?? stop)].filter(Boolean).join('\n')}
           </Text>
         </Stack>
         <Row gap="sm" wrap>

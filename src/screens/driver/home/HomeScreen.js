@@ -12,7 +12,7 @@ import { NotificationNotice } from '../fatigue/NotificationNotice';
 import { DraftCard } from '../inspection/DraftCard';
 import { RunSheetNotices } from '../runSheet/RunSheetNotices';
 import { TrackingNotice } from '../tracking/TrackingNotice';
-import { ActiveShiftRow } from './ActiveShiftRow';
+import { ActiveShiftCard } from './ActiveShiftCard';
 import { CurrentStopCard } from './CurrentStopCard';
 import { DailyPreTripNotice } from './DailyPreTripNotice';
 import { DriverAlerts } from './DriverAlerts';
@@ -67,10 +67,10 @@ function HomeContent({ overview }) {
       <CurrentStopCard />
       {isActive ? <TrackingNotice /> : null}
       <Shortcuts />
-      {isUnderWay ? <ActiveShiftRow overview={overview} assignment={assignment} /> : null}
+      {isUnderWay ? <ActiveShiftCard overview={overview} assignment={assignment} /> : null}
       <NotificationNotice />
       <DriverAlerts alerts={overview.alerts} />
-      <SecondaryLinks canSwapVehicle={isUnderWay} />
+      <SecondaryLinks />
     </>
   );
 }

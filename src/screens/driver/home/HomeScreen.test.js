@@ -9,6 +9,7 @@ import {
 import { answerSync } from '../../../../dev/testing/fakeApi';
 import { press } from '../../../../dev/testing/renderApp';
 import { listSyncedPayloads, renderDriverApp } from '../../../../dev/testing/renderDriverApp';
+import { buildRunSheet } from '../../../../dev/testing/runSheetBuilders';
 
 const vehicle = buildVehicleSummary();
 const preTrip = buildInspectionSummary({ vehicle });
@@ -80,4 +81,14 @@ test('shows why an item was not accepted', async () => {
   expect(
     await screen.findByText('The office has no signed pre-trip for this shift.'),
   ).toBeOnTheScreen();
+});
+
+test('opens the run-sheet of a shift on the roster', async () => {
+  const shift = buildShift({ vehicle });
+  await renderDriverApp({ vehicle, shifts: [shift], runSheets: [buildRunSheet({ id: shift.id })] });
+  await press('My roster');
+
+  await press(/XB18RD · 1 stop/);
+
+  expect(await screen.findByText('0 of 1 delivered')).toBeOnTheScreen();
 });

@@ -44,10 +44,7 @@ export function NoShiftCard({ overview, assignment }) {
         </Stack>
       </Card>
       {upcomingShifts.length > 0 ? (
-        <Section
-          title="Next shift"
-          action={{ label: 'My roster', onPress: () => navigation.navigate('Roster') }}
-        >
+        <Section title="Next shift" isCompact>
           <ListCard>
             <PlannedShiftRow overview={overview} shift={upcomingShifts[0]} />
           </ListCard>

@@ -62,6 +62,14 @@ export function PreTripGateCard({ overview, assignment, gate, hasDraft }) {
           />
         ) : null}
         {isOutOfService ? <CallOfficeButton /> : null}
+        {isOutOfService ? (
+          <Button
+            label="Choose another vehicle"
+            variant="secondary"
+            size="small"
+            onPress={chooseVehicles}
+          />
+        ) : null}
         <Button
           label={swap ? 'Finish swap' : 'Start shift'}
           icon={isReady ? 'play-outline' : 'lock-outline'}
@@ -70,7 +78,7 @@ export function PreTripGateCard({ overview, assignment, gate, hasDraft }) {
           onPress={passGate}
         />
         {swap ? <Button label="Cancel swap" variant="text" onPress={cancelSwap} /> : null}
-        {!swap && (isOutOfService || !shift) ? (
+        {!shift && !isOutOfService ? (
           <Button label="Choose another vehicle" variant="text" onPress={chooseVehicles} />
         ) : null}
         <VehicleStatusAge />

@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, Row } from '../../../components/ui';
+import { ListCard, ListRow } from '../../../components/ui';
 
-export function SecondaryLinks({ canSwapVehicle }) {
+export function SecondaryLinks() {
   const navigation = useNavigation();
   return (
-    <Row justify="space-evenly" gap="sm" wrap>
-      {canSwapVehicle ? (
-        <Button
-          label="Swap vehicle"
-          variant="text"
-          onPress={() => navigation.navigate('ChooseVehicles', { kind: 'pre' })}
-        />
-      ) : null}
-      <Button
-        label="Report defect"
-        variant="text"
+    <ListCard>
+      <ListRow
+        icon="car-wrench"
+        title="Report a defect"
         onPress={() => navigation.navigate('ReportDefect')}
       />
-      <Button label="Roster" variant="text" onPress={() => navigation.navigate('Roster')} />
-    </Row>
+      <ListRow
+        icon="calendar-blank-outline"
+        title="My roster"
+        onPress={() => navigation.navigate('Roster')}
+      />
+    </ListCard>
   );
 }

@@ -56,7 +56,7 @@ function KindChoice({ overview }) {
       <KindCard
         icon="flag-checkered"
         title="Post-trip"
-        description="When you park up"
+        description="After you drive"
         isSuggested={isPostTripNext}
         onPress={() => openInspection('post')}
       />
@@ -88,7 +88,7 @@ export function InspectScreen({ navigation }) {
               icon="car-wrench"
               tone="warning"
               title="Report a defect"
-              subtitle="Found something between inspections"
+              subtitle="Between inspections"
               onPress={() => navigation.navigate('ReportDefect')}
             />
           </ListCard>

@@ -23,11 +23,12 @@ function getHero({ kind, sections, majorSections }) {
     const message = `${formatCount(faultCount, 'minor defect')} noted for the workshop.`;
     return { tone: 'warning', icon: 'wrench-outline', title, message };
   }
+  const hasKnownDefects = sections.some((section) => section.knownDefects.length > 0);
   return {
     tone: 'success',
     icon: 'check-bold',
     title,
-    message: `No defects found on ${formatList(listRegos(sections))}.`,
+    message: `No ${hasKnownDefects ? 'new ' : ''}defects found on ${formatList(listRegos(sections))}.`,
   };
 }
 

@@ -22,7 +22,12 @@ import { signatureSchema } from '../../../domain/validation';
 import { useNow } from '../../../hooks/useClock';
 import { useDraftValidation } from '../../../hooks/useDraftValidation';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
-import { useInspectionActions, useInspectionDraft } from '../../../hooks/useInspectionDraft';
+import {
+  OPEN_FAULT_NAME,
+  useInspectionActions,
+  useInspectionDraft,
+} from '../../../hooks/useInspectionDraft';
+import { useSetLocalValue } from '../../../hooks/useLocalValue';
 import {
   formatDateTime,
   formatDuration,
@@ -48,7 +53,7 @@ function getSectionBadge(section) {
   return result === 'clear' ? badge : { ...badge, label: `${faultCount} ${result}` };
 }
 
-function renderSectionRows(section, onEdit) {
+function renderSectionRows(section, { onEdit, onEditFault }) {
   const skippedCount = countResults(section, 'na');
   return [
     <ListRow
@@ -62,21 +67,24 @@ function renderSectionRows(section, onEdit) {
       trailing={<Pill {...getSectionBadge(section)} />}
       onPress={onEdit}
     />,
-    ...listFaults(section).map(({ key, code, label, note, photos }) => (
+    ...listFaults(section).map((fault) => (
       <ListRow
-        key={`${section.inspectionId}/${key}`}
+        key={`${section.inspectionId}/${fault.key}`}
         leading={
-          photos.length > 0 ? (
-            <PhotoThumbnail photo={photos[0]} size={42} />
+          fault.photos.length > 0 ? (
+            <PhotoThumbnail photo={fault.photos[0]} size={42} />
           ) : (
-            <IconTile icon={getChecklistItemIcon(code)} tone="danger" />
+            <IconTile icon={getChecklistItemIcon(fault.code)} tone="danger" />
           )
         }
-        title={label}
-        subtitle={note}
-        trailing={
-          <Button label="Edit" aria-label={`Edit ${label}`} variant="text" onPress={onEdit} />
+        title={fault.label}
+        subtitle={fault.note}
+        accessory={
+          <Text variant="bodyStrong" color="primary">
+            Edit
+          </Text>
         }
+        onPress={() => onEditFault(fault)}
       />
     )),
   ];
@@ -89,6 +97,7 @@ function InspectionReview({ draft, setDraft }) {
   const now = useNow();
   const scrollRef = useRef(null);
   const { signDraft } = useInspectionActions();
+  const setOpenFault = useSetLocalValue(OPEN_FAULT_NAME);
   const restartStaleDraft = useRestartStaleDraft();
   const runWithErrorDialog = useRunWithErrorDialog();
   const { errors, validate } = useDraftValidation(reviewSchema, draft);
@@ -99,6 +108,11 @@ function InspectionReview({ draft, setDraft }) {
   function editSection(activeIndex) {
     setDraft((current) => ({ ...current, activeIndex }));
     navigation.goBack();
+  }
+
+  function editFault(sectionIndex, { code, defectId, severity, note, photos }) {
+    editSection(sectionIndex);
+    return setOpenFault({ sectionIndex, code, defectId, severity, note, photos });
   }
 
   async function handleSign() {
@@ -129,7 +143,10 @@ function InspectionReview({ draft, setDraft }) {
     >
       <ListCard>
         {draft.sections.flatMap((section, index) =>
-          renderSectionRows(section, () => editSection(index)),
+          renderSectionRows(section, {
+            onEdit: () => editSection(index),
+            onEditFault: (fault) => editFault(index, fault),
+          }),
         )}
       </ListCard>
       {majorDefectRegos.length > 0 ? (
@@ -139,13 +156,13 @@ function InspectionReview({ draft, setDraft }) {
           message={`Signing takes ${formatList(majorDefectRegos)} out of service and alerts your managers.`}
         />
       ) : null}
+      <Text>{INSPECTION_DECLARATIONS[draft.kind]}</Text>
       <SignaturePad
         value={draft.signature}
         onChange={(signature) => setDraft((current) => ({ ...current, signature }))}
         caption={joinDetails(name, formatDateTime(now, timeZone))}
         error={errors.signature}
       />
-      <Text color="secondary">{INSPECTION_DECLARATIONS[draft.kind]}</Text>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import {
   Button,
   Card,
-  ListCard,
   ListRow,
   Pill,
   Section,
@@ -21,23 +20,38 @@ function describeRepair({ note, repairWork, status }) {
   return `Reported: ${note}\n${repairWork ? `${outcome}: ${repairWork}` : outcome}`;
 }
 
+function KnownDefectCard({ section, defect, onRepeat }) {
+  const { itemCode, itemLabel, note, deferredUntil, severity } = defect;
+  const badge = DEFECT_SEVERITY_BADGES[severity];
+  const isNoted = section.answers[itemCode]?.result === 'defect';
+  const isOnChecklist = section.checklist.items.some((item) => item.code === itemCode);
+  return (
+    <Card>
+      <Stack>
+        <ListRow
+          isPadded={false}
+          icon={getChecklistItemIcon(itemCode)}
+          tone={badge.tone}
+          title={joinDetails(itemLabel, badge.label)}
+          subtitle={joinDetails(note, deferredUntil && `Repair by ${formatDate(deferredUntil)}`)}
+          trailing={isNoted ? <Pill label="Noted" icon="check" /> : null}
+        />
+        {isOnChecklist && !isNoted ? (
+          <Button
+            label="Still there"
+            variant="secondary"
+            size="small"
+            onPress={() => onRepeat(defect)}
+          />
+        ) : null}
+      </Stack>
+    </Card>
+  );
+}
+
 /** The defects and repairs that the vehicle already had, shown ahead of its checklist. */
 export function KnownDefects({ section, onRepeat, onReview }) {
-  const { answers, checklist, knownDefects, repairReviews, repairs } = section;
-
-  function renderAction(defect) {
-    const isOnChecklist = checklist.items.some((item) => item.code === defect.itemCode);
-    if (!isOnChecklist) return <Pill {...DEFECT_SEVERITY_BADGES[defect.severity]} />;
-    if (answers[defect.itemCode]?.result === 'defect') return <Pill label="Noted" icon="check" />;
-    return (
-      <Button
-        label="Still there"
-        variant="secondary"
-        size="small"
-        onPress={() => onRepeat(defect)}
-      />
-    );
-  }
+  const { knownDefects, repairReviews, repairs } = section;
 
   return (
     <>
@@ -65,21 +79,14 @@ export function KnownDefects({ section, onRepeat, onReview }) {
       ) : null}
       {knownDefects.length > 0 ? (
         <Section title="Known defects" isCompact>
-          <ListCard>
-            {knownDefects.map((defect) => (
-              <ListRow
-                key={defect.id}
-                icon={getChecklistItemIcon(defect.itemCode)}
-                tone={DEFECT_SEVERITY_BADGES[defect.severity].tone}
-                title={joinDetails(defect.itemLabel, DEFECT_SEVERITY_BADGES[defect.severity].label)}
-                subtitle={joinDetails(
-                  defect.note,
-                  defect.deferredUntil && `Repair by ${formatDate(defect.deferredUntil)}`,
-                )}
-                trailing={renderAction(defect)}
-              />
-            ))}
-          </ListCard>
+          {knownDefects.map((defect) => (
+            <KnownDefectCard
+              key={defect.id}
+              section={section}
+              defect={defect}
+              onRepeat={onRepeat}
+            />
+          ))}
         </Section>
       ) : null}
       {repairs.length + knownDefects.length > 0 ? <Section title="Checklist" isCompact /> : null}

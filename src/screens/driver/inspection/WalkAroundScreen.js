@@ -1,6 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, Card, Header, Pill, Screen, useConfirm } from '../../../components/ui';
+import {
+  Button,
+  Card,
+  Header,
+  Pill,
+  Screen,
+  useConfirm,
+  useIsNarrow,
+} from '../../../components/ui';
 import { VehicleDiagram } from '../../../components/vehicle';
 import { findNextItem, getProgress, isEveryItemSkipped } from '../../../domain/inspectionDraft';
 import { useInspectionActions, useInspectionDraft } from '../../../hooks/useInspectionDraft';
@@ -42,6 +50,7 @@ function VehicleChecklist({ draft, onSelectVehicle }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { height, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { activeIndex, sections } = draft;
   const section = sections[activeIndex];
   const nextSection = sections[activeIndex + 1];
@@ -101,7 +110,7 @@ function VehicleChecklist({ draft, onSelectVehicle }) {
               `${answeredCount} of ${totalCount} checked`,
             )}
             progress={answeredCount / totalCount}
-            trailing={<Pill label="Draft saved" />}
+            trailing={isNarrow ? null : <Pill label="Draft saved" />}
             onBack={activeIndex > 0 ? () => onSelectVehicle(activeIndex - 1) : navigation.goBack}
           />
           {isDiagramPinned ? <View style={styles.pinnedDiagram}>{diagram}</View> : null}

@@ -224,3 +224,16 @@ test('shares the PDF of an unsent inspection while offline', async () => {
     }),
   );
 });
+
+test('opens a defect for editing from the review', async () => {
+  await startWalkAround();
+  await describeMajorBrakeDefect();
+  await addPhoto();
+  await press('Save defect');
+  await choose('Lights', 'Pass');
+  await press('Review and sign');
+
+  await press(/Air leak.*Edit/);
+
+  expect(await screen.findByLabelText('What is wrong?')).toHaveDisplayValue('Air leak');
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { SyncStatusPill } from '../../../components/SyncStatusPill';
 import {
   Banner,
@@ -7,13 +8,34 @@ import {
   ListCard,
   ListRow,
   QueryState,
+  Row,
   Screen,
   Section,
+  Skeleton,
 } from '../../../components/ui';
 import { useCurrentRunSheet, useDriverRunSheets } from '../../../hooks/useDriverRunSheets';
 import { formatCount, formatRelativeDay, joinDetails } from '../../../utils/format';
 import { RunSheetNotices } from './RunSheetNotices';
 import { StopTimeline } from './StopTimeline';
+
+const SKELETON_CARD_HEIGHTS = [148, 84, 84, 84];
+
+function TimelineSkeleton() {
+  return (
+    <>
+      <Skeleton width="45%" height={20} />
+      <Skeleton height={6} />
+      {SKELETON_CARD_HEIGHTS.map((height, index) => (
+        <Row key={index} align="flex-start">
+          <Skeleton width={34} height={34} />
+          <View style={styles.skeletonCard}>
+            <Skeleton height={height} />
+          </View>
+        </Row>
+      ))}
+    </>
+  );
+}
 
 function OtherRunSheets({ title, runSheets, todayKey }) {
   const navigation = useNavigation();
@@ -86,7 +108,11 @@ export function RunSheetScreen() {
       header={<Header title="Run-sheet" trailing={<SyncStatusPill />} />}
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>{(runSheets) => <RunSheets runSheets={runSheets} />}</QueryState>
+      <QueryState query={query} skeleton={<TimelineSkeleton />}>
+        {(runSheets) => <RunSheets runSheets={runSheets} />}
+      </QueryState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ skeletonCard: { flex: 1 } });

@@ -12,6 +12,7 @@ import {
   buildRunSheet,
   buildStop,
 } from '../../../../dev/testing/runSheetBuilders';
+import { createId } from '../../../utils/ids';
 
 const vehicle = buildVehicleSummary();
 const shift = buildShift({ vehicle, status: 'active', startedAt: '2027-03-01T05:30:00+11:00' });
@@ -242,10 +243,10 @@ describe('load sheet', () => {
   });
 
   test('keeps a photo from another phone in an update', async () => {
-    const reference = { id: 'photo-1', sha256: 'a'.repeat(64), source: 'camera' };
-    const photos = [{ ...reference, uri: '/uploads/photo-1', isUploaded: false }];
+    const reference = { id: createId(), sha256: 'a'.repeat(64), source: 'camera' };
+    const photos = [{ ...reference, uri: `/uploads/${reference.id}`, isUploaded: false }];
     const load = { consignmentNo: null, items: '7 pallets', weightKg: null };
-    const loadSheet = { ...load, id: 'load-sheet-1', capturedAt: shift.startedAt, photos };
+    const loadSheet = { ...load, id: createId(), capturedAt: shift.startedAt, photos };
     const { account, setConnected } = await renderOnShift([buildStop({ loadSheet })]);
     await setConnected(false);
     await press('Open stop');

@@ -54,7 +54,8 @@ function VehicleOption({ vehicle, isSelected, isMine, onPress }) {
       leading={<Plate rego={vehicle.rego} />}
       title={describeVehicle(vehicle)}
       subtitle={note}
-      trailing={isBlocked ? <Pill {...VEHICLE_STATUS_BADGES[status]} /> : check}
+      trailing={isBlocked ? <Pill {...VEHICLE_STATUS_BADGES[status]} /> : null}
+      accessory={isBlocked ? null : check}
       onPress={isBlocked ? undefined : onPress}
     />
   );
@@ -78,9 +79,11 @@ function ChooseVehicles({ overview, kind }) {
   const truck = selected.find(isPowered);
   const hasJoiningVehicle = !selected.every(isCurrent);
   const isUnchanged = !hasJoiningVehicle && selected.length === currentVehicles.length;
-  const options = searchVehicles(overview.vehicles, search).filter(
+  const canContinue = Boolean(truck) && !(isActive && isUnchanged);
+  const matches = searchVehicles(overview.vehicles, search).filter(
     (vehicle) => isPowered(vehicle) === (group === 'trucks'),
   );
+  const options = [...matches.filter(isCurrent), ...matches.filter((each) => !isCurrent(each))];
 
   function handleToggle(vehicle) {
     setSelected(toggleVehicle(selected, vehicle));
@@ -112,16 +115,14 @@ function ChooseVehicles({ overview, kind }) {
       }
       footer={
         <>
-          {truck ? (
+          {canContinue ? (
             <CombinationPlates vehicles={selected} />
           ) : (
-            <Text color="secondary">Choose a truck to continue.</Text>
+            <Text color="secondary" align="center">
+              {truck ? 'Change the truck or a trailer.' : 'Choose a truck to continue.'}
+            </Text>
           )}
-          <Button
-            label="Continue"
-            isDisabled={!truck || (isActive && isUnchanged)}
-            onPress={handleContinue}
-          />
+          <Button label="Continue" isDisabled={!canContinue} onPress={handleContinue} />
         </>
       }
       query={query}

@@ -22,7 +22,7 @@ import { findClosingPostTrip } from '../../../domain/shift';
 import { buildNoteSchema, odometerSchema } from '../../../domain/validation';
 import { useConfirmOdometer } from '../../../hooks/useConfirmOdometer';
 import { useAssignment } from '../../../hooks/useDriverOverview';
-import { formatRelativeTime, formatTime } from '../../../utils/format';
+import { formatRecentTime, formatTime } from '../../../utils/format';
 import { useOpenInspection } from '../inspection/useOpenInspection';
 import { OverviewLoader } from '../OverviewLoader';
 import { useEndShift } from './useEndShift';
@@ -128,7 +128,7 @@ function EndShift({ overview }) {
   const header = (
     <Header
       title="End shift"
-      subtitle={isActive ? `Started: ${formatRelativeTime(shift.startedAt, now, timeZone)}` : null}
+      subtitle={isActive ? `Started ${formatRecentTime(shift.startedAt, now, timeZone)}` : null}
       onBack={isSkipping ? () => setIsSkipping(false) : navigation.goBack}
     />
   );
@@ -136,7 +136,14 @@ function EndShift({ overview }) {
   if (!isActive) {
     return (
       <Screen header={header}>
-        <EmptyState illustration="truck" title="This shift has ended" />
+        <EmptyState
+          illustration="truck"
+          title="This shift has ended"
+          action={{
+            label: 'Back to Home',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+          }}
+        />
       </Screen>
     );
   }

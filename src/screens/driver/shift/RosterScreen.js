@@ -4,8 +4,7 @@ import { PlannedShiftRow } from './PlannedShiftRow';
 
 function PlannedShifts({ overview }) {
   const { shift: currentShift, upcomingShifts } = useAssignment(overview).assignment;
-  const shifts =
-    currentShift?.status === 'planned' ? [currentShift, ...upcomingShifts] : upcomingShifts;
+  const shifts = currentShift?.plannedStart ? [currentShift, ...upcomingShifts] : upcomingShifts;
   if (shifts.length === 0) {
     return (
       <EmptyState
