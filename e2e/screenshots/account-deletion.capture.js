@@ -1,19 +1,19 @@
 const { openUsers } = require('../support/accountSteps');
 const { openAccountDeletion } = require('../support/deletionSteps');
-const { captureState, test } = require('./capture');
+const { captureScreen, captureState, test } = require('./capture');
 
 test('account deletion', async ({ server, openDemoPhone }) => {
   const { users } = await server.createFleet({ shifts: [{ driver: 'mia' }] });
   const phone = await openDemoPhone();
   await phone.signIn(users.mia);
   await openAccountDeletion(phone, 'Mia Nguyen');
-  await captureState(phone, 'delete-account', 'Erased now');
+  await captureScreen(phone, 'account-delete', 'Erased now');
   await phone.fill('Your password', users.mia.password);
   await phone.tap('Delete account');
-  await captureState(phone, 'delete-account-confirm', 'Delete for good');
+  await captureState(phone, 'account-delete-confirm', 'Delete for good');
   await phone.goOffline();
   await phone.tap('Delete for good');
-  await captureState(phone, 'delete-account-offline', /You need a signal/);
+  await captureState(phone, 'account-delete-offline', /You need a signal/);
   await phone.goOnline();
   await phone.tap('Delete account');
   await phone.tap('Delete for good');

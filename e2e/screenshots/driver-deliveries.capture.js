@@ -1,34 +1,36 @@
 const steps = require('../support/deliverySteps');
 const { addPhoto } = require('../support/inspectionSteps');
-const { captureState, expect, test } = require('./capture');
+const { captureScreen, captureState, expect, test } = require('./capture');
 
 test('a driver works through stops offline', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('tom');
-  await captureState(phone, 'driver-home-driving', 'Open stop');
+  await captureScreen(phone, 'driver-home-driving', 'Open stop');
   await steps.openRunSheet(phone);
   await phone.goOffline();
   await phone.tap(/^Hume Produce Markets/);
-  await captureState(phone, 'driver-stop', 'Load sheet');
+  await captureScreen(phone, 'driver-stop', 'Load sheet');
   await phone.tap(/load sheet$/);
   await addPhoto(phone);
-  await captureState(phone, 'driver-load-sheet', 'Consignment number');
+  await captureScreen(phone, 'driver-load-sheet', 'Consignment number');
   await phone.tap('Save load sheet');
   await phone.tap('Capture POD');
+  await phone.tap('Complete delivery');
+  await captureState(phone, 'driver-pod-errors', 'Enter the receiver’s name');
   await phone.choose('Can someone sign?', 'Receiver unavailable');
   await phone.tap('Nobody on site');
   await addPhoto(phone);
   await captureState(phone, 'driver-pod-unavailable', 'Why could nobody sign?');
   await phone.choose('Can someone sign?', 'Receiver signs');
   await steps.signPod(phone);
-  await captureState(phone, 'driver-pod', 'Receiver’s signature');
+  await captureScreen(phone, 'driver-pod', 'Receiver’s signature');
   await phone.tap('Complete delivery');
   await captureState(phone, 'driver-stop-delivered', 'Signed by Priya Shah');
   await phone.tap('Back');
-  await captureState(phone, 'driver-run-sheet', 'not sent yet');
+  await captureScreen(phone, 'driver-run-sheet', 'not sent yet');
   await phone.tap(/^Highlands Rural/);
   await phone.tap('Can’t deliver');
   await phone.tap('Site closed');
-  await captureState(phone, 'driver-stop-failure', 'Why can’t you deliver?');
+  await captureScreen(phone, 'driver-stop-failure', 'Why can’t you deliver?');
   await phone.tap('Mark as failed');
   await captureState(phone, 'driver-stop-failed', 'Not delivered');
   await phone.tap('Back');
@@ -43,7 +45,7 @@ test('a driver looks at the run-sheet before the shift', async ({ openDemoPhone 
   await phone.openTab('Run-sheet');
   await captureState(phone, 'driver-run-sheet-planned', 'delivered');
   await phone.tap(/^Tomorrow/);
-  await captureState(phone, 'driver-run-sheet-upcoming', /^Shift /);
+  await captureScreen(phone, 'driver-run-sheet-upcoming', /^Shift /);
 });
 
 test('the office removes a stop that has a draft', async ({ server, openPhone }) => {
@@ -59,5 +61,5 @@ test('the office removes a stop that has a draft', async ({ server, openPhone })
   await captureState(phone, 'driver-pod-stop-removed', 'took this stop off');
   await phone.tap('Back');
   await phone.tap('Back');
-  await captureState(phone, 'driver-run-sheet-empty', 'No run-sheet today');
+  await captureState(phone, 'driver-run-sheet-stop-removed', 'No run-sheet today');
 });

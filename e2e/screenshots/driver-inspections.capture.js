@@ -1,5 +1,5 @@
 const steps = require('../support/inspectionSteps');
-const { captureState, captureDocument, getDemoLogin, test } = require('./capture');
+const { captureDocument, captureScreen, captureState, test } = require('./capture');
 
 const MINUTE_MS = 60_000;
 
@@ -15,12 +15,6 @@ async function confirmRepairs(phone) {
   }
 }
 
-test('sign-in', async ({ openDemoPhone }) => {
-  const phone = await openDemoPhone();
-  await phone.submitSignIn({ ...getDemoLogin('mia'), password: 'not-the-password' });
-  await captureState(phone, 'sign-in', 'Wrong credentials');
-});
-
 test('a pre-trip with a major defect, offline', async ({ openDemoPhone, advanceTime }) => {
   const phone = await openDemoPhone('mia');
   await captureState(phone, 'driver-home', 'Pre-trip comes first');
@@ -29,9 +23,11 @@ test('a pre-trip with a major defect, offline', async ({ openDemoPhone, advanceT
   await captureState(phone, 'driver-pre-trip-gate', 'Do your pre-trip inspection first');
   await phone.tap('Start pre-trip');
   await enterPlausibleOdometer(phone);
-  await captureState(phone, 'driver-inspection-setup', 'Start walk-around');
+  await captureScreen(phone, 'driver-inspection-setup', 'Start walk-around');
   await phone.tap('Start walk-around');
   await phone.choose('Brakes', 'Defect');
+  await phone.tap('Save defect');
+  await captureState(phone, 'driver-defect-sheet-errors', 'Brakes defect');
   await phone.tap(/^Major/, 'radio');
   await phone.tap('Air leak');
   await phone.fill('What is wrong?', 'Air leak, left steer wheel');
@@ -40,29 +36,32 @@ test('a pre-trip with a major defect, offline', async ({ openDemoPhone, advanceT
   await phone.tap('Save defect');
   await confirmRepairs(phone);
   await phone.choose('Lights', 'Pass');
-  await captureState(phone, 'driver-walk-around', 'items to go');
+  await captureScreen(phone, 'driver-walk-around', 'items to go');
   await steps.passItems(phone, steps.TRUCK_ITEMS.slice(2));
   await phone.tap(/^Next: trailer/);
   await captureState(phone, 'driver-walk-around-trailer', 'YT41KP');
+  await phone.tap('Not fixed', 'radio');
+  await captureState(phone, 'driver-repair-dispute', 'What is still wrong?');
+  await phone.tap('Cancel');
   await confirmRepairs(phone);
   await steps.passItems(phone, steps.TRAILER_ITEMS);
   await advanceTime(9 * MINUTE_MS);
   await phone.tap('Review and sign');
   await phone.drawSignature();
-  await captureState(phone, 'driver-review-and-sign', 'Your signature');
+  await captureScreen(phone, 'driver-review-and-sign', 'Your signature');
   await phone.tap('Sign and submit');
-  await captureState(phone, 'driver-major-defect', 'Do not drive');
+  await captureScreen(phone, 'driver-major-defect', 'Do not drive');
   await phone.tap('Back to Home');
   await captureState(phone, 'driver-home-out-of-service', 'is out of service');
   await phone.tap(/to send/);
-  await captureState(phone, 'unsent-records', 'Pre-trip inspection');
+  await captureScreen(phone, 'driver-unsent-records', 'Pre-trip inspection');
   await phone.tap('Back');
   await phone.openTab('Inspect');
   await phone.tap(/XQ72LM.*not sent yet/);
   await captureState(phone, 'driver-inspection', 'Brakes defect');
   await captureDocument(await phone.openDocument(() => phone.tap('Share PDF')), 'inspection-pdf');
   await phone.tap('Open photo 1');
-  await captureState(phone, 'photo-viewer', 'Photo 1 of 1');
+  await captureScreen(phone, 'driver-photo-viewer', 'Photo 1 of 1');
 });
 
 test('a clean pre-trip', async ({ openDemoPhone }) => {
@@ -76,25 +75,38 @@ test('a clean pre-trip', async ({ openDemoPhone }) => {
   await steps.passItems(phone, steps.TRUCK_ITEMS);
   await steps.signInspection(phone);
   await captureState(phone, 'driver-inspection-signed', 'Pre-trip signed');
+  await phone.tap('Back to Home');
+  await captureState(phone, 'driver-home-ready', 'Ready to go');
 });
 
 test('during a shift', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('tom');
-  await captureState(phone, 'driver-home-on-shift', 'End shift');
   await phone.tap('Swap vehicle');
-  await captureState(phone, 'driver-choose-vehicles', 'Swap vehicles');
+  await captureScreen(phone, 'driver-choose-vehicles', 'Swap vehicles');
   await phone.tap('Back');
   await phone.tap('End shift');
-  await captureState(phone, 'driver-end-shift', 'One last walk-around');
+  await captureScreen(phone, 'driver-end-shift', 'One last walk-around');
+  await phone.tap('End without a post-trip');
+  await phone.tap('End shift');
+  await captureState(phone, 'driver-end-shift-skip-errors', 'Say why there is no post-trip');
+  await phone.tap('Back');
   await phone.tap('Back');
   await phone.openTab('Inspect');
-  await captureState(phone, 'driver-inspections', 'Clear');
-  await phone.tap(/^Report a defect/);
-  await phone.tap('Lights');
-  await captureState(phone, 'driver-report-defect', 'Which part?');
-  await phone.tap('Back');
+  await captureScreen(phone, 'driver-inspections', 'Clear');
   await phone.openTab('More');
-  await captureState(phone, 'driver-more', 'Sign out');
+  await captureScreen(phone, 'driver-more', 'Sign out');
   await phone.tap(/^My roster/);
-  await captureState(phone, 'driver-roster', 'Tomorrow');
+  await captureScreen(phone, 'driver-roster', 'Tomorrow');
+});
+
+test('a defect between inspections, offline', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('tom');
+  await phone.tap(/Report a defect/);
+  await phone.goOffline();
+  await phone.tap('Tyres');
+  await captureScreen(phone, 'driver-report-defect', 'Which part?');
+  await steps.fillDefect(phone, { severity: 'Minor', note: 'Uneven wear on the left steer tyre' });
+  await phone.drawSignature();
+  await phone.tap('Sign and report');
+  await captureScreen(phone, 'driver-defect-reported', 'Defect reported');
 });

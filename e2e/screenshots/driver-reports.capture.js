@@ -1,5 +1,5 @@
 const { addPhoto } = require('../support/inspectionSteps');
-const { captureState, test } = require('./capture');
+const { captureScreen, captureState, test } = require('./capture');
 
 test('reports on the road', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('tom');
@@ -14,13 +14,13 @@ test('reports on the road', async ({ openDemoPhone }) => {
   await captureState(phone, 'driver-report-type', 'Something else?');
   await phone.tap(/^Incident/, 'radio');
   await phone.fill('What happened?', 'A car cut in on the on-ramp. No contact and nobody hurt.');
-  await captureState(phone, 'driver-report-form', 'call 000 first');
+  await captureScreen(phone, 'driver-report-form', 'call 000 first');
   await addPhoto(phone);
   await phone.fill('Where?', 'Hume Motorway, Mittagong');
   await phone.getControl(/GPS position/).scrollIntoViewIfNeeded();
   await captureState(phone, 'driver-report-form-details', 'Where?');
   await phone.tap('Send report');
-  await captureState(phone, 'driver-report-result', 'Report saved');
+  await captureScreen(phone, 'driver-report-result', 'Report saved');
   await phone.tap('Done');
   await captureState(phone, 'driver-reports', 'Not sent yet');
 });

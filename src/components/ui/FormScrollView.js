@@ -43,6 +43,8 @@ export function FormScrollView({ ref, contentStyle, children, ...scrollProps }) 
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
+      // A page with no control must still scroll from a keyboard.
+      tabIndex={0}
       scrollEventThrottle={32}
       onLayout={handleLayout}
       onScroll={handleScroll}

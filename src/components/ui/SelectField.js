@@ -126,5 +126,10 @@ export function SelectField({
 
 const styles = StyleSheet.create({
   // TalkBack skips a view whose opacity is exactly 0.
-  invisiblePicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+  invisiblePicker: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 });

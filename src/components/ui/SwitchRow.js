@@ -29,7 +29,7 @@ export function SwitchRow({ label, hint, value, onChange, isDisabled = false }) 
         ) : null}
       </View>
       {/* The whole row is the control, so the Switch only shows its state. */}
-      <View aria-hidden style={styles.indicator}>
+      <View aria-hidden inert style={styles.indicator}>
         <Switch
           value={Boolean(value)}
           disabled={isDisabled}

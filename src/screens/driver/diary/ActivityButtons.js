@@ -1,5 +1,13 @@
 import { useState } from 'react';
-import { Icon, Row, Text, Touchable, useConfirm, usePressAction } from '../../../components/ui';
+import {
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  useConfirm,
+  useIsNarrow,
+  usePressAction,
+} from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useStyles } from '../../../context/ThemeContext';
 import { ACTIVITIES } from '../../../domain/diary/entryForm';
@@ -13,13 +21,14 @@ import { OdometerSheet } from './OdometerSheet';
 function ActivityButton({ activity, isSelected, onPress }) {
   const styles = useStyles(createStyles);
   const { handlePress } = usePressAction(onPress);
+  const isNarrow = useIsNarrow();
   const color = isSelected ? 'onPrimary' : 'primary';
   return (
     <Touchable
       aria-label={ACTIVITY_LABELS[activity]}
       isSelected={isSelected}
       onPress={handlePress}
-      style={[styles.button, isSelected && styles.selected]}
+      style={[styles.button, isNarrow && styles.stacked, isSelected && styles.selected]}
     >
       <Icon name={ACTIVITY_ICONS[activity]} size={22} color={color} />
       <Text variant="button" color={color}>
@@ -43,7 +52,7 @@ export function ActivityButtons() {
     const { minutesRemaining, restMinutes, reachedAt } = threshold;
     return confirm({
       icon: ACTIVITY_ICONS.rest,
-      tone: 'warning',
+      tone: 'danger',
       title: `Rest ${formatMinutes(minutesRemaining)} more?`,
       message: `This rest counts as ${formatMinutes(restMinutes)} at ${formatTime(reachedAt, timeZone)}. If you end it now, it falls short.`,
       confirmLabel: 'End rest anyway',
@@ -95,5 +104,6 @@ const createStyles = (colors) => ({
     borderRadius: radii.button,
     backgroundColor: colors.tint,
   },
+  stacked: { flexDirection: 'column' },
   selected: { backgroundColor: colors.primaryFill },
 });

@@ -133,7 +133,9 @@ function EntryForm({ navigation, diary, entry, params, text }) {
   const subtitle =
     entry &&
     joinDetails(ACTIVITY_LABELS[entry.activity], describeEntryTimes(entry, { now, timeZone }));
-  const message = errorMessage ?? conflictMessage;
+  // The time fields are scrolled out of view by the time that the reason is given.
+  const { startTime: startError, endTime: endError } = form.formState.errors;
+  const message = errorMessage ?? (startError ?? endError)?.message ?? conflictMessage;
 
   return (
     <Screen

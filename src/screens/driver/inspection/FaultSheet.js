@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { DefectFields } from '../../../components/DefectFields';
-import { Banner, Button, Plate, Row, Sheet, TextField } from '../../../components/ui';
+import { Banner, Button, FieldError, Plate, Row, Sheet, TextField } from '../../../components/ui';
 import { setAnswer, setRepairReview } from '../../../domain/inspectionDraft';
 import { buildNoteSchema, defectSchema, MAX_NOTE_LENGTH } from '../../../domain/validation';
 import { useGuardedClose } from '../../../hooks/useDiscardGuard';
@@ -11,7 +11,7 @@ import { useLocalValue } from '../../../hooks/useLocalValue';
 
 const disputeSchema = z.object({ note: buildNoteSchema('Say what is still wrong') });
 
-function EditorSheet({ title, rego, saveLabel, isEdited, onSave, onClose, children }) {
+function EditorSheet({ title, rego, saveLabel, error, isEdited, onSave, onClose, children }) {
   const requestClose = useGuardedClose(isEdited, onClose);
 
   return (
@@ -21,10 +21,13 @@ function EditorSheet({ title, rego, saveLabel, isEdited, onSave, onClose, childr
       title={title}
       trailing={<Plate rego={rego} />}
       footer={
-        <Row gap="sm">
-          <Button label="Cancel" variant="secondary" onPress={requestClose} />
-          <Button label={saveLabel} style={styles.saveButton} onPress={onSave} />
-        </Row>
+        <>
+          <FieldError message={error} />
+          <Row gap="sm">
+            <Button label="Cancel" variant="secondary" onPress={requestClose} />
+            <Button label={saveLabel} style={styles.saveButton} onPress={onSave} />
+          </Row>
+        </>
       }
     >
       {children}
@@ -50,6 +53,7 @@ function DefectSheet({ section, fault, onChange, onSave, onClose }) {
       title={`${item.label} defect`}
       rego={section.vehicle.rego}
       saveLabel="Save defect"
+      error={Object.values(errors)[0]}
       isEdited={fault.isEdited}
       onSave={handleSave}
       onClose={onClose}
