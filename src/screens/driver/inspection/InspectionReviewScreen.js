@@ -77,6 +77,7 @@ function renderSectionRows(section, { onEdit, onEditFault }) {
             <IconTile icon={getChecklistItemIcon(fault.code)} tone="danger" />
           )
         }
+        aria-label={`Edit ${fault.label}: ${fault.note}`}
         title={fault.label}
         subtitle={fault.note}
         accessory={

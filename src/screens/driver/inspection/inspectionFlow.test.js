@@ -233,7 +233,7 @@ test('opens a defect for editing from the review', async () => {
   await choose('Lights', 'Pass');
   await press('Review and sign');
 
-  await press(/Air leak.*Edit/);
+  await press('Edit Brakes: Air leak');
 
   expect(await screen.findByLabelText('What is wrong?')).toHaveDisplayValue('Air leak');
 });
