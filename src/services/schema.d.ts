@@ -4760,6 +4760,8 @@ export interface components {
             id: string;
             /** Uri */
             uri: string;
+            /** Sha256 */
+            sha256: string;
             source: components["schemas"]["PhotoSource"];
             /** Isuploaded */
             isUploaded: boolean;
