@@ -19,13 +19,19 @@ async function resizeImage(uri) {
   return new File(result.uri);
 }
 
+function deleteIfExists(file) {
+  if (file.exists) file.delete();
+}
+
 export const photoFiles = {
-  /** Resizes the image at uri, stores it at path and returns the stored file's SHA-256. */
+  /** Replaces the picker's image at uri with a resized file at path, and returns its SHA-256. */
   async save(uri, path) {
     const resizedFile = await resizeImage(uri);
     const file = getFile(path);
     file.parentDirectory.create({ intermediates: true, idempotent: true });
     await resizedFile.move(file);
+    // The original is a cached copy of several megabytes, which the phone keeps until it is full.
+    deleteIfExists(new File(uri));
     return encodeHex(await digest(CryptoDigestAlgorithm.SHA256, await file.bytes()));
   },
 
@@ -47,7 +53,6 @@ export const photoFiles = {
   },
 
   async remove(path) {
-    const file = getFile(path);
-    if (file.exists) file.delete();
+    deleteIfExists(getFile(path));
   },
 };

@@ -45,6 +45,15 @@ test('returns the SHA-256 of the stored file', async () => {
   expect(await savePhoto()).toBe(JPEG_SHA256);
 });
 
+test('deletes the full-size original', async () => {
+  const original = new File(Paths.cache, 'camera.heic');
+  original.write('full size');
+
+  await photoFiles.save(original.uri, PATH);
+
+  expect(original.exists).toBe(false);
+});
+
 test('resizes from the rendered size', async () => {
   await savePhoto();
 
