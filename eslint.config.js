@@ -1,6 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
+const hermesRules = require('./dev/eslint/hermesRules');
 
 const DEV_IMPORTS = { group: ['**/dev/**'], message: 'Shipped code must not import from dev/.' };
 const DEVICE_IMPORTS = {
@@ -47,6 +48,11 @@ module.exports = defineConfig([
       'no-nested-ternary': 'error',
       eqeqeq: 'error',
     },
+  },
+  {
+    files: ['index.js', 'App.js', 'src/**'],
+    ignores: ['**/*.test.js'],
+    rules: hermesRules,
   },
   restrictImports(['index.js', 'src/device/**'], []),
   restrictImports(['App.js', 'src/**'], [DEVICE_IMPORTS]),
