@@ -1,3 +1,5 @@
+import { getCanonicalTimeZone } from './timeZones';
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -27,7 +29,10 @@ function lookUpOffsetMs(instant, timeZone) {
   if (!formatsByZone.has(timeZone)) {
     formatsByZone.set(
       timeZone,
-      new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FIELDS, timeZone }),
+      new Intl.DateTimeFormat('en-US', {
+        ...WALL_CLOCK_FIELDS,
+        timeZone: getCanonicalTimeZone(timeZone),
+      }),
     );
   }
   const minuteStartMs = Math.floor(toEpochMs(instant) / MINUTE_MS) * MINUTE_MS;

@@ -35,3 +35,12 @@ test.each([
 ])('isSecondOccurrenceOfTime(%s) is %s', (instant, expected) => {
   expect(isSecondOccurrenceOfTime(instant, 'Australia/Sydney')).toBe(expected);
 });
+
+test('passes Intl the canonical name of an aliased zone', () => {
+  const dateTimeFormat = jest.spyOn(Intl, 'DateTimeFormat');
+
+  getWallClock('2027-02-28T13:30:00Z', 'Australia/Canberra');
+
+  expect(dateTimeFormat.mock.lastCall[1].timeZone).toBe('Australia/Sydney');
+  dateTimeFormat.mockRestore();
+});
