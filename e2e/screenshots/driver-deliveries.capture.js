@@ -9,6 +9,8 @@ test('a driver works through stops offline', async ({ openDemoPhone }) => {
   await phone.goOffline();
   await phone.tap(/^Hume Produce Markets/);
   await captureScreen(phone, 'driver-stop', 'Load sheet');
+  await phone.tap('Arrived');
+  await captureState(phone, 'driver-stop-arrived', 'Your diary still shows Drive');
   await phone.tap(/load sheet$/);
   await addPhoto(phone);
   await captureScreen(phone, 'driver-load-sheet', 'Consignment number');

@@ -72,6 +72,7 @@ export function SignaturePad({ value, onChange, title = 'Your signature', captio
         <View
           testID="signature-pad"
           accessible
+          role="img"
           aria-label={value ? 'Signature pad, signed' : 'Signature pad, empty'}
           collapsable={false}
           onLayout={(event) => setPadWidth(Math.round(event.nativeEvent.layout.width))}

@@ -1,22 +1,9 @@
-import { useState } from 'react';
-import {
-  Icon,
-  Row,
-  Text,
-  Touchable,
-  useConfirm,
-  useIsNarrow,
-  usePressAction,
-} from '../../../components/ui';
-import { useUser } from '../../../context/AccountContext';
+import { Icon, Row, Text, Touchable, useIsNarrow, usePressAction } from '../../../components/ui';
 import { useStyles } from '../../../context/ThemeContext';
 import { ACTIVITIES } from '../../../domain/diary/entryForm';
-import { useActivityActions, useOpenEntry } from '../../../hooks/useDiaryActions';
-import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { radii, spacing } from '../../../theme/tokens';
 import { ACTIVITY_ICONS, ACTIVITY_LABELS } from '../../../utils/diaryLabels';
-import { formatMinutes, formatTime } from '../../../utils/format';
-import { OdometerSheet } from './OdometerSheet';
+import { useActivityChoice } from './useActivityChoice';
 
 function ActivityButton({ activity, isSelected, onPress }) {
   const styles = useStyles(createStyles);
@@ -39,38 +26,7 @@ function ActivityButton({ activity, isSelected, onPress }) {
 }
 
 export function ActivityButtons() {
-  const { timeZone } = useUser();
-  const openEntry = useOpenEntry();
-  const { changeActivity, findNearRestThreshold } = useActivityActions();
-  const confirm = useConfirm();
-  const runWithErrorDialog = useRunWithErrorDialog();
-  const [odometerRequest, setOdometerRequest] = useState(null);
-
-  function confirmEndOfRest() {
-    const threshold = findNearRestThreshold();
-    if (!threshold) return true;
-    const { minutesRemaining, restMinutes, reachedAt } = threshold;
-    return confirm({
-      icon: ACTIVITY_ICONS.rest,
-      tone: 'danger',
-      title: `Rest ${formatMinutes(minutesRemaining)} more?`,
-      message: `This rest counts as ${formatMinutes(restMinutes)} at ${formatTime(reachedAt, timeZone)}. If you end it now, it falls short.`,
-      confirmLabel: 'End rest anyway',
-      cancelLabel: 'Keep resting',
-    });
-  }
-
-  async function handlePress(activity) {
-    const previousActivity = openEntry?.activity;
-    if (activity === previousActivity) return;
-    if (previousActivity === 'rest' && !(await confirmEndOfRest())) return;
-    await runWithErrorDialog('Could not save this change', async () => {
-      const { entryId, vehicle } = await changeActivity(activity);
-      if (vehicle && previousActivity === 'drive')
-        setOdometerRequest({ entryId, vehicle, activity });
-    });
-  }
-
+  const { currentActivity, selectActivity, odometerSheet } = useActivityChoice();
   return (
     <>
       <Row gap="sm" align="stretch">
@@ -78,14 +34,12 @@ export function ActivityButtons() {
           <ActivityButton
             key={activity}
             activity={activity}
-            isSelected={activity === openEntry?.activity}
-            onPress={() => handlePress(activity)}
+            isSelected={activity === currentActivity}
+            onPress={() => selectActivity(activity)}
           />
         ))}
       </Row>
-      {odometerRequest ? (
-        <OdometerSheet {...odometerRequest} onClose={() => setOdometerRequest(null)} />
-      ) : null}
+      {odometerSheet}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Row, Stack, Text } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { formatDate, formatZoneAbbreviation } from '../../../utils/format';
+import { formatTimeZoneCity } from '../../../utils/formatTimeZoneCity';
 
 function Fact({ label, value }) {
   return (
@@ -18,7 +19,7 @@ function Fact({ label, value }) {
 
 export function RoadsideDriverCard({ driver, today }) {
   const { operatorName } = useUser();
-  const zoneCity = driver.timeZone.split('/').at(-1).replaceAll('_', ' ');
+  const zoneCity = formatTimeZoneCity(driver.timeZone);
   const zoneAbbreviation = formatZoneAbbreviation(today.nowMs, driver.timeZone);
   return (
     <Card tone="primary">

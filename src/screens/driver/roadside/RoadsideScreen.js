@@ -6,6 +6,7 @@ import { buildDiaryDays } from '../../../domain/diaryDay';
 import { useRoadsideDiary } from '../../../hooks/useDiarySheets';
 import { RoadsideDayRow } from './RoadsideDayRow';
 import { RoadsideDriverCard } from './RoadsideDriverCard';
+import { RoadsidePreTrips } from './RoadsidePreTrips';
 
 const getDayKey = (day) => day.dayKey;
 
@@ -45,6 +46,7 @@ export function RoadsideScreen({ navigation }) {
         diary && (
           <>
             <RoadsideDriverCard driver={diary.driver} today={days[0]} />
+            <RoadsidePreTrips />
             <DiaryLegalNotice />
             <DiaryLegend />
           </>

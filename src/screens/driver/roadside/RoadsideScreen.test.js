@@ -1,16 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import { NOW } from '../../../../dev/testing/builders';
+import { buildInspectionSummary, buildVehicleSummary, NOW } from '../../../../dev/testing/builders';
 import { buildDiary, buildDiaryEntry } from '../../../../dev/testing/diaryBuilders';
 import { press } from '../../../../dev/testing/renderApp';
 import { renderDriverApp } from '../../../../dev/testing/renderDriverApp';
 import { HOUR_MS } from '../../../utils/time';
 
-async function openRoadside() {
+async function openRoadside(overrides) {
   const entries = [
     buildDiaryEntry({ activity: 'drive', start: NOW - 3 * HOUR_MS, startOdo: 268_914 }),
     buildDiaryEntry({ activity: 'rest', start: NOW - HOUR_MS }),
   ];
-  const app = await renderDriverApp({ routes: { 'GET /diary': buildDiary({ entries }) } });
+  const app = await renderDriverApp({
+    routes: { 'GET /diary': buildDiary({ entries }) },
+    ...overrides,
+  });
   await press('More', 'tab');
   await press(/Roadside view/);
   return app;
@@ -21,6 +24,14 @@ test('shows the licence and the base time zone', async () => {
 
   expect(await screen.findByText('21458876')).toBeVisible();
   expect(screen.getByText('Sydney, AEDT')).toBeVisible();
+});
+
+test('lists the pre-trip of the current vehicle', async () => {
+  const vehicle = buildVehicleSummary();
+
+  await openRoadside({ vehicle, inspections: [buildInspectionSummary({ vehicle })] });
+
+  expect(await screen.findByText('Pre-trip')).toBeVisible();
 });
 
 test('opens a day with its entries', async () => {

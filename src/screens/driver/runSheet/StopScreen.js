@@ -10,6 +10,7 @@ import { describeStopOutcome, STOP_STATUS_BADGES } from '../../../utils/stopLabe
 import { LoadCard } from './LoadCard';
 import { PodCard } from './PodCard';
 import { SiteCard } from './SiteCard';
+import { StillDrivingNotice } from './StillDrivingNotice';
 import { StopLoader } from './StopLoader';
 import { useArrive } from './useArrive';
 
@@ -82,6 +83,7 @@ function StopNotices({ stop, isRemoved }) {
           message="The office took this stop off your run-sheet. If you have delivered it, you can still record that."
         />
       ) : null}
+      {stop.status === 'arrived' ? <StillDrivingNotice /> : null}
       {refusedItem ? (
         <Banner
           tone="danger"

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildShift, buildVehicleSummary } from '../../../../dev/testing/builders';
+import { buildDiary, buildDiaryEntry } from '../../../../dev/testing/diaryBuilders';
 import { answerSync } from '../../../../dev/testing/fakeApi';
 import { drawSignature, fill, press } from '../../../../dev/testing/renderApp';
 import {
@@ -258,6 +259,20 @@ describe('load sheet', () => {
     const [update] = account.outbox.getState().items;
     expect([update.payload.photos, update.photos]).toEqual([[reference], []]);
   });
+});
+
+test('offers to change the diary from Drive to Work on arrival', async () => {
+  const diary = buildDiary({
+    entries: [buildDiaryEntry({ activity: 'drive', start: shift.startedAt })],
+  });
+  const runSheets = [buildShiftRunSheet([firstStop])];
+  const { api } = await renderDriverApp({ vehicle, shifts: [shift], runSheets, diary });
+  await press('Open stop');
+  await press('Arrived');
+
+  await press('Start Work');
+
+  await expectSynced(api, 'diary_entries', [{ activity: 'work' }]);
 });
 
 test('asks before ending a shift with open stops', async () => {
