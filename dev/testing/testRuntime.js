@@ -25,7 +25,13 @@ export function createTestPhone(...users) {
     .on('POST /sync', answerSync())
     .on('POST /uploads', ({ body }) => {
       const id = body.get('id');
-      return { id, uri: `/uploads/${id}`, source: 'camera', isUploaded: true };
+      return {
+        id,
+        uri: `/uploads/${id}`,
+        sha256: '0'.repeat(64),
+        source: 'camera',
+        isUploaded: true,
+      };
     });
   return { api, device: createTestDevice(api) };
 }

@@ -265,10 +265,10 @@ test('offers to change the diary from Drive to Work on arrival', async () => {
   const diary = buildDiary({
     entries: [buildDiaryEntry({ activity: 'drive', start: shift.startedAt })],
   });
-  const runSheets = [buildShiftRunSheet([firstStop])];
+  const arrivedStop = buildStop({ status: 'arrived', arrivedAt: '2027-03-01T05:55:00+11:00' });
+  const runSheets = [buildShiftRunSheet([arrivedStop])];
   const { api } = await renderDriverApp({ vehicle, shifts: [shift], runSheets, diary });
   await press('Open stop');
-  await press('Arrived');
 
   await press('Start Work');
 
