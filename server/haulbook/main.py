@@ -49,6 +49,7 @@ from haulbook.sync.router import router as sync_router
 from haulbook.telematics.router import router as telematics_router
 from haulbook.today.router import router as today_router
 from haulbook.tracking.router import router as tracking_router
+from haulbook.tracking.writer import PingWriter
 from haulbook.uploads.images import MAX_PHOTO_BYTES
 from haulbook.uploads.router import router as uploads_router
 from haulbook.users.router import router as users_router
@@ -116,6 +117,7 @@ def create_api() -> FastAPI:
 def create_app(resources: Resources) -> FastAPI:
     app = create_api()
     app.state.resources = resources
+    app.state.ping_writer = PingWriter(resources)
     # Each middleware wraps those added before it.
     app.add_middleware(
         BodyLimitMiddleware,

@@ -4,7 +4,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from limits import RateLimitItemPerMinute
-from sqlalchemy import Connection, bindparam, delete, select
+from sqlalchemy import Connection, any_, bindparam, delete, select
 from sqlalchemy.orm import joinedload
 
 from haulbook.auth.models import PasswordReset, SignIn
@@ -30,8 +30,9 @@ UNEXPIRED_SIGN_INS = (
 )
 SIGN_IN_BY_ID = UNEXPIRED_SIGN_INS.where(SignIn.id == bindparam("id"))
 SIGN_IN_BY_TOKEN_HASH = UNEXPIRED_SIGN_INS.where(SignIn.refresh_token_hash == bindparam("hash"))
-USER_ACCESS_BY_SIGN_IN_ID = (
+USER_ACCESS_BY_SIGN_IN_IDS = (
     select(
+        SignIn.id,
         User.id,
         User.operator_id,
         User.role,
@@ -40,7 +41,7 @@ USER_ACCESS_BY_SIGN_IN_ID = (
         User.one_time_password_expires_at.is_not(None),
     )
     .join_from(SignIn, SignIn.user)
-    .where(IS_UNEXPIRED, SignIn.id == bindparam("id"))
+    .where(IS_UNEXPIRED, SignIn.id == any_(bindparam("ids")))
 )
 
 
@@ -170,14 +171,18 @@ def get_valid_sign_in(transaction: Transaction, sign_in_id: UUID) -> SignIn:
     return sign_in
 
 
-def authorize_sign_in(
-    connection: Connection, sign_in_id: UUID, *, roles: frozenset[Role], now: datetime
-) -> UserAccess:
-    """Apply the checks of `authorize_request` without the cost of a session and ORM objects."""
-    row = connection.execute(USER_ACCESS_BY_SIGN_IN_ID, {"id": sign_in_id, "now": now}).first()
-    if row is None:
+def load_user_access(
+    connection: Connection, sign_in_ids: list[UUID], *, now: datetime
+) -> dict[UUID, UserAccess]:
+    """Return the user of each unexpired sign-in, without the cost of a session and ORM objects."""
+    rows = connection.execute(USER_ACCESS_BY_SIGN_IN_IDS, {"ids": sign_in_ids, "now": now})
+    return {row[0]: UserAccess._make(row[1:]) for row in rows}
+
+
+def authorize_user_access(user: UserAccess | None, roles: frozenset[Role]) -> UserAccess:
+    """Apply the checks of `authorize_request` to a result of `load_user_access`."""
+    if user is None:
         raise UnauthorizedError("token_invalid", "Access token was revoked")
-    user = UserAccess(*row)
     _require_active(user)
     require_permanent_password(user)
     require_role(user, roles)

@@ -22,7 +22,7 @@ def announce_positions(resources: Resources, operator_id: UUID) -> None:
 
     If this process exits first, the next ping or the Live Map's own polling shows the change.
     """
-    if operator_id in _deferred_operator_ids:
+    if is_announcement_deferred(operator_id):
         return
     delay_seconds = _claim_interval(resources, operator_id)
     if delay_seconds is None:
@@ -34,6 +34,11 @@ def announce_positions(resources: Resources, operator_id: UUID) -> None:
     timer = Timer(delay_seconds, _announce_deferred, [resources, operator_id])
     timer.daemon = True
     timer.start()
+
+
+def is_announcement_deferred(operator_id: UUID) -> bool:
+    """Return whether an event is already due, which will cover every change committed so far."""
+    return operator_id in _deferred_operator_ids
 
 
 def _announce_deferred(resources: Resources, operator_id: UUID) -> None:

@@ -1,42 +1,34 @@
-from anyio import CapacityLimiter, to_thread
-from fastapi import APIRouter
+import asyncio
 
-from haulbook.api.dependencies import AppResources, BearerCredentials, ManagerContext
-from haulbook.auth.service import authorize_sign_in
+from anyio import to_thread
+from fastapi import APIRouter, Request
+
+from haulbook.api.dependencies import BearerCredentials, ManagerContext
 from haulbook.auth.tokens import decode_access_token
-from haulbook.tracking import queries, schemas, service
-from haulbook.tracking.announcements import announce_positions
-from haulbook.users.models import DRIVER_ROLES
-
-# Leaves most of the connection pool to other requests when a fleet reconnects at once.
-MAX_PING_SESSIONS = 4
+from haulbook.core.resources import Resources
+from haulbook.tracking import queries, schemas
+from haulbook.tracking.announcements import announce_positions, is_announcement_deferred
+from haulbook.tracking.writer import PingWriter
 
 router = APIRouter(tags=["tracking"])
-_session_limiter = CapacityLimiter(MAX_PING_SESSIONS)
 
 
 @router.post("/pings")
 async def record_pings(
-    resources: AppResources, credentials: BearerCredentials, body: schemas.PingBatch
+    request: Request, credentials: BearerCredentials, body: schemas.PingBatch
 ) -> schemas.PingResponse:
-    # The busiest route takes one thread hop and two statements, with no ORM and no transaction.
-    # DriverContext and a synchronous route would take five hops.
-    now = resources.clock()
-    token = credentials.credentials if credentials else ""
-    sign_in_id = decode_access_token(token, now=now, secret_key=resources.settings.secret_key)
-
-    def handle_request() -> schemas.PingResponse:
-        with resources.engine.connect() as connection:
-            connection.execution_options(isolation_level="AUTOCOMMIT")
-            driver = authorize_sign_in(connection, sign_in_id, roles=DRIVER_ROLES, now=now)
-            outcome = service.insert_pings(
-                connection, body.pings, operator_id=driver.operator_id, driver_id=driver.id, now=now
-            )
-        if outcome.has_moved:
-            announce_positions(resources, driver.operator_id)
-        return schemas.PingResponse(vehicles=outcome.shift_vehicles)
-
-    return await to_thread.run_sync(handle_request, limiter=_session_limiter)
+    # The writer checks the sign-in. DriverContext would cost this route five thread hops.
+    resources: Resources = request.app.state.resources
+    writer: PingWriter = request.app.state.ping_writer
+    sign_in_id = decode_access_token(
+        credentials.credentials if credentials else "",
+        now=resources.clock(),
+        secret_key=resources.settings.secret_key,
+    )
+    outcome = await asyncio.wrap_future(writer.submit_pings(sign_in_id, body.pings))
+    if outcome.has_moved and not is_announcement_deferred(outcome.operator_id):
+        await to_thread.run_sync(announce_positions, resources, outcome.operator_id)
+    return schemas.PingResponse(vehicles=outcome.shift_vehicles)
 
 
 @router.get("/vehicles/live")
