@@ -1,11 +1,13 @@
 from collections.abc import Sequence
 from datetime import date, timedelta
+from typing import Any
 
-from sqlalchemy import func, or_
+from sqlalchemy import ColumnElement, func, or_
 
 from haulbook.alerts.models import UNRESOLVED_ALERT_STATUSES, Alert
 from haulbook.checklists.service import list_current_checklists
 from haulbook.core.clock import get_day_end, get_day_start, get_local_date
+from haulbook.core.columns import build_schema_bundle
 from haulbook.core.context import Context
 from haulbook.core.scoping import select_visible
 from haulbook.defects.models import UNCONFIRMED_DEFECT_STATUSES, Defect
@@ -16,6 +18,7 @@ from haulbook.inspections.schemas import InspectionSummary
 from haulbook.shifts.models import Shift, ShiftStatus
 from haulbook.shifts.queries import select_shifts
 from haulbook.vehicles.models import Vehicle
+from haulbook.vehicles.schemas import VehicleSummary
 
 ROSTER_HORIZON = timedelta(days=14)
 
@@ -23,13 +26,14 @@ ROSTER_HORIZON = timedelta(days=14)
 def get_driver_overview(context: Context) -> DriverOverview:
     today = get_local_date(context.now, context.user.time_zone)
     shifts = _list_shifts(context, today)
-    vehicles = _list_vehicles(context, shifts)
+    shift_vehicle_ids = {vehicle.id for shift in shifts for vehicle in shift.vehicles}
+    is_listed = Vehicle.archived_at.is_(None) | Vehicle.id.in_(shift_vehicle_ids)
     return DriverOverview.model_validate(
         {
             "shifts": shifts,
-            "vehicles": vehicles,
+            "vehicles": _list_vehicles(context, is_listed),
             "checklists": list_current_checklists(context),
-            "defects": _list_defects(context, vehicles),
+            "defects": _list_defects(context, is_listed),
             "inspections": _list_inspections(context, today, shifts),
             "alerts": _list_alerts(context),
         }
@@ -51,20 +55,20 @@ def _list_shifts(context: Context, today: date) -> Sequence[Shift]:
     ).all()
 
 
-def _list_vehicles(context: Context, shifts: Sequence[Shift]) -> Sequence[Vehicle]:
-    shift_vehicle_ids = {vehicle.id for shift in shifts for vehicle in shift.vehicles}
+def _list_vehicles(context: Context, is_listed: ColumnElement[bool]) -> Sequence[dict[str, Any]]:
     return context.session.scalars(
         select_visible(context, Vehicle)
-        .where(Vehicle.archived_at.is_(None) | Vehicle.id.in_(shift_vehicle_ids))
+        .with_only_columns(build_schema_bundle(Vehicle, VehicleSummary))
+        .where(is_listed)
         .order_by(Vehicle.rego)
     ).all()
 
 
-def _list_defects(context: Context, vehicles: Sequence[Vehicle]) -> Sequence[Defect]:
+def _list_defects(context: Context, is_vehicle_listed: ColumnElement[bool]) -> Sequence[Defect]:
     return context.session.scalars(
         select_visible(context, Defect)
-        .where(Defect.status.in_(UNCONFIRMED_DEFECT_STATUSES))
-        .where(Defect.vehicle_id.in_([vehicle.id for vehicle in vehicles]))
+        .join(Defect.vehicle)
+        .where(Defect.status.in_(UNCONFIRMED_DEFECT_STATUSES), is_vehicle_listed)
         .order_by(Defect.reported_at)
     ).all()
 

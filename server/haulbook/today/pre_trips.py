@@ -2,14 +2,15 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import or_
+from sqlalchemy import Case, ColumnElement, case, exists, or_, select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from haulbook.core.context import Context
-from haulbook.core.scoping import select_visible
+from haulbook.core.scoping import ModelT, select_visible
 from haulbook.inspections.models import Inspection, InspectionKind
-from haulbook.shifts.models import Shift, ShiftStatus
-from haulbook.shifts.queries import select_shifts
+from haulbook.shifts.models import Allocation, Shift, ShiftStatus, VehicleUse
 from haulbook.today.schemas import MissingPreTrip
+from haulbook.users.models import User
 from haulbook.vehicles.models import Vehicle
 
 # A night shift's pre-trip still counts after midnight; a multi-day shift needs one each day.
@@ -33,45 +34,75 @@ def get_pre_trip_progress(
         & Shift.planned_start.between(day_start, day_end - timedelta.resolution)
     )
     is_worked_today = (Shift.closed_at >= day_start) & (Shift.started_at >= day_start)
-    shifts = context.session.scalars(
-        select_shifts(context).where(
-            or_(Shift.status == ShiftStatus.ACTIVE, is_planned_today, is_worked_today)
+    shifts = context.session.execute(
+        select_visible(context, Shift)
+        .where(or_(Shift.status == ShiftStatus.ACTIVE, is_planned_today, is_worked_today))
+        .with_only_columns(
+            Shift.id,
+            Shift.status,
+            Shift.driver_id,
+            case((Shift.started_at.is_(None), Shift.planned_start), else_=day_start).label(
+                "due_at"
+            ),
+            _select_uninspected_vehicle_id(context, day_start).label("vehicle_id"),
         )
+        .order_by("due_at", Shift.id)
     ).all()
-    signed_today = _list_signed_pairs(context, since=day_start)
-    signed_recently = _list_signed_pairs(context, since=context.now - PRE_TRIP_VALIDITY)
-
-    signed_count = 0
-    missing = []
-    for shift in shifts:
-        vehicle = _find_uninspected_vehicle(
-            shift, signed_recently if shift.started_at else signed_today
-        )
-        due_at = day_start if shift.started_at else shift.planned_start
-        if vehicle is None:
-            signed_count += 1
-        elif due_at and due_at <= context.now:
-            row = {"shift_id": shift.id, "driver": shift.driver, "vehicle": vehicle}
-            missing.append(MissingPreTrip.model_validate({**row, "due_at": due_at}))
+    uninspected_shifts = [shift for shift in shifts if shift.vehicle_id]
+    due_shifts = [shift for shift in uninspected_shifts if shift.due_at <= context.now]
+    drivers = _load_by_id(context, User, [shift.driver_id for shift in due_shifts])
+    vehicles = _load_by_id(context, Vehicle, [shift.vehicle_id for shift in due_shifts])
     return PreTripProgress(
         expected_count=len(shifts),
-        signed_count=signed_count,
+        signed_count=len(shifts) - len(uninspected_shifts),
         active_shift_count=sum(shift.status is ShiftStatus.ACTIVE for shift in shifts),
-        missing=sorted(missing, key=lambda row: row.due_at),
+        missing=[
+            MissingPreTrip.model_validate(
+                {
+                    "shift_id": shift.id,
+                    "driver": drivers[shift.driver_id],
+                    "vehicle": vehicles[shift.vehicle_id],
+                    "due_at": shift.due_at,
+                }
+            )
+            for shift in due_shifts
+        ],
     )
 
 
-def _list_signed_pairs(context: Context, *, since: datetime) -> set[tuple[UUID, UUID]]:
-    """Return the (driver id, vehicle id) of each pre-trip signed from `since` on."""
-    rows = context.session.execute(
-        select_visible(context, Inspection)
+def _select_uninspected_vehicle_id(context: Context, day_start: datetime) -> Case[UUID]:
+    """Select the first of `Shift.vehicles` that has no pre-trip by the shift's driver."""
+    planned_vehicle_id = (
+        select(Allocation.vehicle_id)
+        .where(Allocation.shift_id == Shift.id)
+        .where(~_has_pre_trip(Allocation.vehicle_id, since=day_start))
+        .order_by(Allocation.position)
+        .limit(1)
+    )
+    used_vehicle_id = (
+        select(VehicleUse.vehicle_id)
+        .where(VehicleUse.shift_id == Shift.id, ~VehicleUse.is_swapped_out)
+        .where(~_has_pre_trip(VehicleUse.vehicle_id, since=context.now - PRE_TRIP_VALIDITY))
+        .order_by(VehicleUse.position)
+        .limit(1)
+    )
+    return case(
+        (Shift.started_at.is_(None), planned_vehicle_id.scalar_subquery()),
+        else_=used_vehicle_id.scalar_subquery(),
+    )
+
+
+def _has_pre_trip(
+    vehicle_id: InstrumentedAttribute[UUID], *, since: datetime
+) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(Inspection.vehicle_id == vehicle_id, Inspection.driver_id == Shift.driver_id)
         .where(Inspection.kind == InspectionKind.PRE, Inspection.signed_at >= since)
-        .with_only_columns(Inspection.driver_id, Inspection.vehicle_id)
+        .correlate_except(Inspection)
     )
-    return {(row.driver_id, row.vehicle_id) for row in rows}
 
 
-def _find_uninspected_vehicle(shift: Shift, signed_pairs: set[tuple[UUID, UUID]]) -> Vehicle | None:
-    return next(
-        (each for each in shift.vehicles if (shift.driver_id, each.id) not in signed_pairs), None
-    )
+def _load_by_id(context: Context, model: type[ModelT], ids: list[UUID]) -> dict[UUID, ModelT]:
+    rows = context.session.scalars(select_visible(context, model).where(model.id.in_(ids)))
+    return {row.id: row for row in rows}
