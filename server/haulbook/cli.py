@@ -1,3 +1,4 @@
+import gc
 import json
 import logging
 from pathlib import Path
@@ -93,8 +94,11 @@ def serve_api(host: str, port: int) -> None:
     resources = _connect_resources()
     configure_logging(resources.settings.log_level)
     logger.info("Starting the API on %s:%d", host, port)
+    app = RequestLogMiddleware(create_app(resources))
+    # Otherwise a large response triggers full collections that traverse every loaded module.
+    gc.freeze()
     uvicorn.run(
-        RequestLogMiddleware(create_app(resources)),
+        app,
         host=host,
         port=port,
         forwarded_allow_ips=[str(network) for network in resources.settings.trusted_proxies],

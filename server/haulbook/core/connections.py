@@ -10,6 +10,13 @@ MAX_REQUEST_SESSIONS = 16
 MAX_SOCKET_SESSIONS = 4
 DATABASE_CONNECT_TIMEOUT_SECONDS = 5
 REDIS_TIMEOUT_SECONDS = 1
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # Compiling a statement takes longer than running any of the server's statements.
+    "jit": "off",
+    # The default of 4 models a spinning disk, and prefers scanning a table's history to an index.
+    "random_page_cost": "1.1",
+}
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -25,7 +32,7 @@ def create_database_engine(database_url: str) -> Engine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
-            "options": "-c timezone=UTC",
+            "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
         },
     )
 

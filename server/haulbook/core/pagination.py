@@ -48,7 +48,10 @@ def fetch_page(
     """Return one page of rows and the next cursor. `sort_key` must be unique and non-null."""
     if query.cursor:
         row_key, cursor_key = tuple_(*sort_key), _decode_cursor(query.cursor, sort_key)
-        statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
+        # PostgreSQL estimates a row comparison from its first column. With < or > it would expect
+        # no rows where most share the cursor's first value, and sort them all.
+        is_from_cursor = row_key <= cursor_key if descending else row_key >= cursor_key
+        statement = statement.where(is_from_cursor, row_key != cursor_key)
     ordering = [column.desc() if descending else column.asc() for column in sort_key]
     rows = session.scalars(statement.order_by(*ordering).limit(query.limit + 1)).all()
     if len(rows) <= query.limit:
