@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -55,26 +55,15 @@ def raise_alert(
         "driver_id": driver_id,
         "notified_driver_id": driver_id if notify_driver else None,
     }
-    created = context.session.scalar(
-        insert(Alert)
-        .values(
-            **details,
-            operator_id=context.operator.id,
-            kind=condition.kind,
-            condition=condition.code,
-            subject_type=condition.subject_type,
-            subject_id=subject_id,
-            status=AlertStatus.OPEN,
-            raised_at=context.now,
-        )
-        .on_conflict_do_nothing()
-        .returning(Alert)
-    )
-    if created:
-        _queue_alert_change(context, created)
-        return created
+    # Scans repeat far more alerts than they raise, so the read comes first.
+    alerts = _lock_current_alerts(context, condition, subject_id)
+    if not alerts:
+        if created := _insert_alert(context, condition, subject_id, details):
+            _queue_alert_change(context, created)
+            return created
+        alerts = _lock_current_alerts(context, condition, subject_id)
 
-    [alert] = _lock_current_alerts(context, condition, subject_id)
+    [alert] = alerts
     if severity.rank > alert.severity.rank or fingerprint != alert.fingerprint:
         alert.status = AlertStatus.OPEN
         alert.raised_at = context.now
@@ -142,6 +131,27 @@ def count_open_alerts(context: Context) -> AlertCounts:
         .with_only_columns(func.count(), func.count().filter(Alert.is_critical))
     ).one()
     return AlertCounts(open=open_count, critical=critical_count)
+
+
+def _insert_alert(
+    context: Context, condition: AlertCondition, subject_id: UUID, details: Mapping[str, object]
+) -> Alert | None:
+    """Return None when a concurrent transaction has inserted the same alert."""
+    return context.session.scalar(
+        insert(Alert)
+        .values(
+            **details,
+            operator_id=context.operator.id,
+            kind=condition.kind,
+            condition=condition.code,
+            subject_type=condition.subject_type,
+            subject_id=subject_id,
+            status=AlertStatus.OPEN,
+            raised_at=context.now,
+        )
+        .on_conflict_do_nothing()
+        .returning(Alert)
+    )
 
 
 def _lock_current_alerts(
