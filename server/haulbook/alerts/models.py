@@ -66,6 +66,19 @@ class Alert(TenantModel):
         ),
         Index("ix_alerts_list", "operator_id", "status", "is_critical", "raised_at", "id"),
         Index("ix_alerts_notified_driver", "notified_driver_id", "status"),
+        Index("ix_alerts_kind", "operator_id", "status", "kind", "is_critical", "raised_at", "id"),
+        Index(
+            "ix_alerts_severity",
+            "operator_id",
+            "status",
+            "severity",
+            "is_critical",
+            "raised_at",
+            "id",
+        ),
+        Index("ix_alerts_raised", "operator_id", "raised_at"),
+        Index("ix_alerts_subject", "subject_id"),
+        Index("ix_alerts_inspection", "inspection_id"),
     )
     owner_column = "notified_driver_id"
 

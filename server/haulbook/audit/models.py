@@ -16,6 +16,7 @@ class AuditEntry(TenantModel):
         build_tenant_foreign_key("actor_id", "users"),
         Index("ix_audit_entries_newest", "operator_id", "occurred_at", "id"),
         Index("ix_audit_entries_subject", "operator_id", "subject_table", "occurred_at", "id"),
+        Index("ix_audit_entries_retention", "operator_id", "retain_until"),
         Index("ix_audit_entries_actor", "actor_id", "occurred_at", "id"),
         Index("ix_audit_entries_actor_subject", "actor_id", "subject_table", "occurred_at", "id"),
     )

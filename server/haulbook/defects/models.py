@@ -69,6 +69,7 @@ class Defect(TenantModel):
             postgresql_where=text("status <> 'confirmed' AND item_code <> 'other'"),
         ),
         Index("ix_defects_status", "operator_id", "status", "reported_at", "id"),
+        Index("ix_defects_reported", "operator_id", "reported_at"),
         Index("ix_defects_item", "vehicle_id", "item_code", "repaired_at"),
         Index("ix_defects_out_of_service", "vehicle_id", "out_of_service_since"),
         Index("ix_defects_list", "operator_id", "priority", "reported_at", "id"),
@@ -111,6 +112,8 @@ class DefectEvent(TenantModel):
         build_tenant_foreign_key("inspection_id", "inspections"),
         Index("ix_defect_events_defect", "defect_id", "occurred_at"),
         Index("ix_defect_events_inspection", "inspection_id"),
+        Index("ix_defect_events_occurred", "operator_id", "occurred_at"),
+        Index("ix_defect_events_photos", "photo_ids", postgresql_using="gin"),
     )
     owner_column = "actor_id"
 

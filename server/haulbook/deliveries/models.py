@@ -26,6 +26,7 @@ class LoadSheet(TenantModel):
         build_tenant_foreign_key("stop_id", "stops"),
         build_tenant_foreign_key("driver_id", "users"),
         Index("ix_load_sheets_stop", "stop_id"),
+        Index("ix_load_sheets_photos", "photo_ids", postgresql_using="gin"),
     )
     owner_column = "driver_id"
 
@@ -48,6 +49,12 @@ class Pod(TenantModel):
         build_tenant_foreign_key("driver_id", "users"),
         Index("ix_pods_stop", "stop_id"),
         Index("ix_pods_newest", "operator_id", "captured_at", "id"),
+        Index(
+            "ix_pods_photos",
+            "photos",
+            postgresql_using="gin",
+            postgresql_ops={"photos": "jsonb_path_ops"},
+        ),
     )
     owner_column = "driver_id"
 

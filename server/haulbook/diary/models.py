@@ -28,6 +28,8 @@ class DiaryEntry(TenantModel):
         CheckConstraint("corrects_id IS NULL OR reason IS NOT NULL", name="correction_has_reason"),
         Index("ix_diary_entries_driver", "driver_id", "started_at", "recorded_at", "id"),
         Index("ix_diary_entries_root", "root_id"),
+        Index("ix_diary_entries_started", "operator_id", "started_at"),
+        Index("ix_diary_entries_retention", "operator_id", "retain_until"),
     )
     owner_column = "driver_id"
 
@@ -55,7 +57,10 @@ class DiaryEntry(TenantModel):
     retain_until: Mapped[datetime]
 
     annotations: Mapped[list["DiaryAnnotation"]] = relationship(
-        order_by="DiaryAnnotation.recorded_at", viewonly=True
+        # Without the composite key's operator_id, loading needs no join back to the entries.
+        primaryjoin="DiaryEntry.id == foreign(DiaryAnnotation.entry_id)",
+        order_by="DiaryAnnotation.recorded_at",
+        viewonly=True,
     )
 
 
@@ -87,6 +92,8 @@ class DiaryConfirmation(TenantModel):
     __table_args__ = (
         build_tenant_foreign_key("driver_id", "users"),
         Index("ix_diary_confirmations_driver", "driver_id", "day"),
+        Index("ix_diary_confirmations_day", "operator_id", "day"),
+        Index("ix_diary_confirmations_retention", "operator_id", "retain_until"),
     )
     owner_column = "driver_id"
 

@@ -1,5 +1,4 @@
 from collections.abc import Collection
-from dataclasses import fields
 from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
@@ -10,6 +9,7 @@ from sqlalchemy.orm import aliased, selectinload
 from haulbook.core.clock import get_day_end, get_day_start, get_local_date
 from haulbook.core.context import Context
 from haulbook.core.errors import InvalidInputError
+from haulbook.core.filters import match_ids
 from haulbook.core.scoping import get_visible, select_visible
 from haulbook.core.signatures import Signature
 from haulbook.diary import schemas
@@ -21,7 +21,9 @@ DEFAULT_RANGE_DAYS = 28
 MAX_RANGE_DAYS = 92
 
 ENTRY_ORDER = (DiaryEntry.start, DiaryEntry.recorded_at, DiaryEntry.id)
-EFFECTIVE_COLUMNS = [getattr(DiaryEntry, field.name) for field in fields(EffectiveEntry)]
+EFFECTIVE_COLUMNS = [getattr(DiaryEntry, name) for name in EffectiveEntry._fields]
+_correction = aliased(DiaryEntry)
+IS_IN_FORCE = ~DiaryEntry.is_removed & ~exists().where(_correction.corrects_id == DiaryEntry.id)
 
 
 def list_effective_entries(
@@ -92,22 +94,22 @@ def _select_range(
     until: datetime | None,
 ) -> list[Select[Any]]:
     """Select the entries in force that start in the range, and each driver's adjacent ones."""
-    correction = aliased(DiaryEntry)
-    in_force = (
-        select_visible(context, DiaryEntry)
-        .with_only_columns(*columns)
-        .where(~DiaryEntry.is_removed, ~exists().where(correction.corrects_id == DiaryEntry.id))
-    )
+    in_force = select_visible(context, DiaryEntry).with_only_columns(*columns).where(IS_IN_FORCE)
 
     def select_first(
         criterion: ColumnElement[bool], *order: SQLColumnExpression[Any]
     ) -> Select[Any]:
         of_driver = in_force.where(DiaryEntry.driver_id == User.id, criterion)
         first = of_driver.order_by(*order).limit(1).lateral()
-        return select(first).select_from(User).join(first, true()).where(User.id.in_(driver_ids))
+        return (
+            select(first)
+            .select_from(User)
+            .join(first, true())
+            .where(match_ids(User.id, driver_ids))
+        )
 
     before = select_first(DiaryEntry.start < since, *(column.desc() for column in ENTRY_ORDER))
-    inside = in_force.where(DiaryEntry.driver_id.in_(driver_ids), DiaryEntry.start >= since)
+    inside = in_force.where(match_ids(DiaryEntry.driver_id, driver_ids), DiaryEntry.start >= since)
     if until is None:
         return [inside, before]
     after = select_first(DiaryEntry.start >= until, *ENTRY_ORDER)
@@ -127,7 +129,7 @@ def _list_entries(
     root_ids = set(context.session.scalars(union_all(recorded_roots, *range_roots)))
     statement = (
         select_visible(context, DiaryEntry)
-        .where(DiaryEntry.root_id.in_(root_ids))
+        .where(match_ids(DiaryEntry.root_id, root_ids))
         .order_by(*ENTRY_ORDER)
         .options(selectinload(DiaryEntry.annotations))
     )

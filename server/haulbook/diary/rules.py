@@ -1,9 +1,9 @@
 """How recorded entries become a diary. src/domain/diary/ applies the same rules on the phone."""
 
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from itertools import zip_longest
+from typing import NamedTuple
 from uuid import UUID
 
 from haulbook.core.errors import ConflictError, InvalidInputError
@@ -13,8 +13,7 @@ from haulbook.diary.schemas import CorrectionEntry, DiaryCorrection
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 
 
-@dataclass(frozen=True)
-class EffectiveEntry:
+class EffectiveEntry(NamedTuple):
     id: UUID
     activity: Activity
     start: datetime
@@ -32,7 +31,7 @@ def resolve_ends(entries: Iterable[EffectiveEntry]) -> list[EffectiveEntry]:
         if next_entry is None or (entry.end and entry.end <= next_entry.start):
             resolved.append(entry)
         elif entry.start < next_entry.start:
-            resolved.append(replace(entry, end=next_entry.start))
+            resolved.append(entry._replace(end=next_entry.start))
     return resolved
 
 

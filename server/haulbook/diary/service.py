@@ -14,6 +14,7 @@ from haulbook.diary.queries import list_effective_entries
 from haulbook.diary.rules import check_no_overlap, check_not_future
 from haulbook.events.service import queue_change, queue_driver_change
 from haulbook.fatigue_status.service import refresh_driver_fatigue
+from haulbook.readiness.count_cache import invalidate_period_counts
 from haulbook.vehicles.models import Vehicle
 from haulbook.vehicles.service import lock_vehicles, record_odometer
 
@@ -82,6 +83,7 @@ def confirm_day(context: Context, confirmation: schemas.DiaryConfirmationCreate)
             retain_until=context.now + RECORD_RETENTION,
         )
     )
+    invalidate_period_counts(context, changed_from=day_start)
     _queue_diary_change(context)
     return confirmation.id
 
@@ -130,6 +132,7 @@ def _store_entries(context: Context, entries: list[DiaryEntry], *, changed_from:
     context.session.add_all(entries)
     context.session.flush()
     refresh_driver_fatigue(context, context.user, changed_from=changed_from)
+    invalidate_period_counts(context, changed_from=changed_from)
     _queue_diary_change(context)
 
 

@@ -44,6 +44,14 @@ class Inspection(TenantModel):
         Index("ix_inspections_vehicle", "vehicle_id", "signed_at", "id"),
         Index("ix_inspections_driver", "driver_id", "signed_at", "id"),
         Index("ix_inspections_shift", "shift_id"),
+        Index("ix_inspections_retention", "operator_id", "retain_until"),
+        Index(
+            "ix_inspections_photos",
+            "items",
+            postgresql_using="gin",
+            postgresql_ops={"items": "jsonb_path_ops"},
+            postgresql_where=text("defect_count > 0"),
+        ),
         Index(
             "ix_inspections_flagged",
             "operator_id",

@@ -20,6 +20,7 @@ from haulbook.inspections.schemas import (
     SignedItem,
     WalkAroundCreate,
 )
+from haulbook.readiness.count_cache import invalidate_period_counts
 from haulbook.vehicles.models import Vehicle
 from haulbook.vehicles.service import lock_vehicles, record_odometer
 
@@ -42,6 +43,7 @@ def submit_walk_around(context: Context, walk_around: WalkAroundCreate) -> UUID:
 
     for position, vehicle in enumerate(vehicles):
         _store_inspection(context, walk_around, position, vehicle)
+    invalidate_period_counts(context, changed_from=walk_around.signed_at)
     # A post-trip changes its shift's isPostTripSkipped.
     queue_change(context, "inspections", "shifts", "today")
     queue_driver_change(context, context.user.id, "inspections", "driverOverview")

@@ -5,6 +5,7 @@ from haulbook.core.models import JsonObject
 from haulbook.events.service import queue_all_drivers_change, queue_change
 from haulbook.operators.models import Operator
 from haulbook.operators.schemas import OperatorCreate, OperatorUpdate
+from haulbook.readiness.count_cache import invalidate_period_counts
 
 
 def create_operator(transaction: Transaction, details: OperatorCreate) -> Operator:
@@ -20,6 +21,8 @@ def update_operator(context: Context, update: OperatorUpdate) -> Operator:
     details = _describe_changes(operator, update)
     if not details:
         return operator
+    if update.timezone != operator.timezone:
+        invalidate_period_counts(context)
     operator.name = update.name
     operator.timezone = update.timezone
     operator.office_phone = update.office_phone

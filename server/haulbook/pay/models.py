@@ -57,6 +57,7 @@ class PayApproval(PayRecord):
     __table_args__ = (
         build_tenant_foreign_key("driver_id", "users"),
         Index("ix_pay_approvals_period", "operator_id", "period_end"),
+        Index("ix_pay_approvals_retention", "operator_id", "retain_until"),
     )
 
     # The schemas.PayDay of each date that was unapproved, or had changed since its approval.

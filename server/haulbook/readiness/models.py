@@ -1,15 +1,29 @@
-"""Indexes with which the KPIs and the evidence export read other domains' tables by date."""
+from datetime import date, datetime
 
-from sqlalchemy import Index
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped
 
-from haulbook.defects.models import Defect, DefectEvent
-from haulbook.diary.models import DiaryConfirmation, DiaryEntry
+from haulbook.core.models import TenantModel
 from haulbook.service_records.models import ServiceRecord
-from haulbook.shifts.models import Shift
+from haulbook.shifts.models import Shift, VehicleUse
 
 Index("ix_shifts_started", Shift.operator_id, Shift.started_at)
-Index("ix_defects_reported", Defect.operator_id, Defect.reported_at)
-Index("ix_defect_events_occurred", DefectEvent.operator_id, DefectEvent.occurred_at)
+Index("ix_vehicle_uses_pre_trip", VehicleUse.pre_trip_id)
 Index("ix_service_records_date", ServiceRecord.operator_id, ServiceRecord.date)
-Index("ix_diary_entries_started", DiaryEntry.operator_id, DiaryEntry.start)
-Index("ix_diary_confirmations_day", DiaryConfirmation.operator_id, DiaryConfirmation.day)
+
+
+class PeriodCounts(TenantModel):
+    """The shift and diary counts of one KPI period. See `haulbook.readiness.count_cache`."""
+
+    __tablename__ = "readiness_period_counts"
+    __table_args__ = (UniqueConstraint("operator_id", "from_day"),)
+
+    from_day: Mapped[date]
+    # No record of a later instant affects the counts.
+    depends_until: Mapped[datetime]
+    shift_count: Mapped[int]
+    signed_shift_count: Mapped[int]
+    work_day_count: Mapped[int]
+    # The work days that have ended or are already confirmed.
+    diary_day_count: Mapped[int]
+    confirmed_day_count: Mapped[int]

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 
@@ -26,3 +27,8 @@ def list_trend_periods(today: date) -> list[DayRange]:
         get_period(today - timedelta(days=PERIOD_DAYS * index))
         for index in reversed(range(TREND_PERIOD_COUNT))
     ]
+
+
+def join_periods(periods: Sequence[DayRange]) -> DayRange:
+    """Return the range from the first of the sorted `periods` to the last."""
+    return DayRange(periods[0].from_day, periods[-1].to_day)

@@ -20,13 +20,13 @@ from sqlalchemy import (
     true,
     union_all,
 )
-from sqlalchemy.orm import aliased
 
 from haulbook.core.clock import get_day_end, get_day_start, get_local_date
 from haulbook.core.context import Context
 from haulbook.core.scoping import select_visible
 from haulbook.defects.models import Defect, DefectEvent, DefectEventKind
 from haulbook.diary.models import Activity, DiaryConfirmation, DiaryEntry
+from haulbook.diary.queries import IS_IN_FORCE
 from haulbook.fatigue_status.models import FatigueBreach
 from haulbook.inspections.models import Inspection, InspectionKind
 from haulbook.readiness.periods import DayRange
@@ -49,7 +49,7 @@ def select_shifts(context: Context, days: DayRange) -> Subquery:
     shifts = (
         select_visible(context, Shift)
         .join(User, User.id == Shift.driver_id)
-        .where(_is_near(context, Shift.started_at, days), _is_within(day, days))
+        .where(is_near_days(context, Shift.started_at, days), _is_within(day, days))
         .with_only_columns(
             Shift.id,
             day.label("day"),
@@ -72,7 +72,7 @@ def select_repairs(context: Context, days: DayRange) -> Subquery:
         .where(
             DefectEvent.kind == DefectEventKind.REPAIRED,
             DefectEvent.occurred_at == Defect.repaired_at,
-            _is_near(context, DefectEvent.occurred_at, days),
+            is_near_days(context, DefectEvent.occurred_at, days),
             _is_within(day, days),
         )
         .with_only_columns(
@@ -145,24 +145,19 @@ def select_breaches(context: Context, days: DayRange) -> Subquery:
 def select_work_days(context: Context, days: DayRange) -> Subquery:
     """Select each driver's calendar days on which a work or drive entry starts."""
     day = _get_driver_day(context, DiaryEntry.start)
-    return (
+    work_days = (
         select_visible(context, DiaryEntry)
         .join(User, User.id == DiaryEntry.driver_id)
         .where(
             DiaryEntry.activity != Activity.REST,
-            _is_entry_in_force(),
-            _is_near(context, DiaryEntry.start, days),
+            IS_IN_FORCE,
+            is_near_days(context, DiaryEntry.start, days),
             _is_within(day, days),
         )
         .with_only_columns(DiaryEntry.driver_id, day.label("day"))
         .distinct()
         .subquery()
     )
-
-
-def select_diary_days(context: Context, days: DayRange) -> Subquery:
-    """Select the work days that have ended or are already confirmed."""
-    work_days = select_work_days(context, days)
     is_confirmed = exists().where(
         DiaryConfirmation.driver_id == work_days.c.driver_id,
         DiaryConfirmation.day == work_days.c.day,
@@ -170,11 +165,21 @@ def select_diary_days(context: Context, days: DayRange) -> Subquery:
     )
     has_ended = work_days.c.day < _get_driver_day(context, literal(context.now))
     return (
-        select(work_days, User.name.label("driver_name"), (~is_confirmed).label("is_missed"))
+        select(
+            work_days,
+            User.name.label("driver_name"),
+            (~is_confirmed).label("is_missed"),
+            (has_ended | is_confirmed).label("is_diary_day"),
+        )
         .join_from(work_days, User, User.id == work_days.c.driver_id)
-        .where(has_ended | is_confirmed)
         .subquery()
     )
+
+
+def select_diary_days(context: Context, days: DayRange) -> Subquery:
+    """Select the work days that have ended or are already confirmed."""
+    work_days = select_work_days(context, days)
+    return select(work_days).where(work_days.c.is_diary_day).subquery()
 
 
 def _select_missed_pre_trip_day(context: Context) -> ScalarSelect[date]:
@@ -183,6 +188,8 @@ def _select_missed_pre_trip_day(context: Context) -> ScalarSelect[date]:
     The day on which a vehicle joins the shift is skipped, because the pre-trip gate covers it.
     """
     first_day = _get_driver_day(context, VehicleUse.started_at)
+    second_day_start = _get_driver_day_start(context, first_day + 1)
+    use_end = func.coalesce(VehicleUse.ended_at, context.now)
     day = _get_driver_day(context, DiaryEntry.start)
     valid_from = func.least(
         _get_driver_day_start(context, day), DiaryEntry.start - PRE_TRIP_CARRY_OVER
@@ -204,11 +211,13 @@ def _select_missed_pre_trip_day(context: Context) -> ScalarSelect[date]:
         .join(DiaryEntry, DiaryEntry.driver_id == Shift.driver_id)
         .where(
             VehicleUse.shift_id == Shift.id,
-            DiaryEntry.start >= _get_driver_day_start(context, first_day + 1),
-            DiaryEntry.start < func.coalesce(VehicleUse.ended_at, context.now),
+            # Implied by the next two terms, but it spares most shifts a read of the diary.
+            second_day_start < use_end,
+            DiaryEntry.start >= second_day_start,
+            DiaryEntry.start < use_end,
             DiaryEntry.activity == Activity.DRIVE,
             ~DiaryEntry.is_other_employer,
-            _is_entry_in_force(),
+            IS_IN_FORCE,
             ~has_pre_trip,
         )
         .correlate(Shift, User)
@@ -216,16 +225,11 @@ def _select_missed_pre_trip_day(context: Context) -> ScalarSelect[date]:
     )
 
 
-def _is_entry_in_force() -> ColumnElement[bool]:
-    correction = aliased(DiaryEntry)
-    return ~DiaryEntry.is_removed & ~exists().where(correction.corrects_id == DiaryEntry.id)
-
-
 def _is_within(day: SqlValue, days: DayRange) -> ColumnElement[bool]:
     return day.between(days.from_day, days.to_day)
 
 
-def _is_near(context: Context, instant: SqlValue, days: DayRange) -> ColumnElement[bool]:
+def is_near_days(context: Context, instant: SqlValue, days: DayRange) -> ColumnElement[bool]:
     """Bound `instant` loosely in a way that can use an index, which a local day cannot."""
     time_zone = context.operator.timezone
     return instant.between(

@@ -35,6 +35,7 @@ class Report(TenantModel):
         Index("ix_reports_status", "operator_id", "status", "occurred_at", "id"),
         Index("ix_reports_vehicle", "vehicle_id", "occurred_at", "id"),
         Index("ix_reports_driver", "driver_id", "occurred_at", "id"),
+        Index("ix_reports_photos", "photo_ids", postgresql_using="gin"),
     )
     owner_column = "driver_id"
 

@@ -1,11 +1,16 @@
 """When the records that span several rows expire. Each function takes the current time."""
 
 from datetime import datetime
-from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, Uuid, cast, exists, func, select, union_all
-from sqlalchemy.dialects.postgresql import JSONPATH
+from sqlalchemy import (
+    ColumnElement,
+    and_,
+    exists,
+    func,
+    literal_column,
+    select,
+)
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import aliased
 
 from haulbook.alerts.models import Alert
@@ -17,7 +22,7 @@ from haulbook.inspections.models import Inspection
 from haulbook.mail.models import AlertNotification
 from haulbook.pay.models import PAY_RETENTION, PayRate
 from haulbook.reports.models import Report
-from haulbook.runsheets.models import Stop
+from haulbook.runsheets.models import SHIFT_START, Stop
 from haulbook.shifts.models import Shift, ShiftStatus
 from haulbook.uploads.models import Photo
 from haulbook.users.models import User
@@ -27,8 +32,12 @@ def is_alert_expired(now: datetime) -> ColumnElement[bool]:
     is_about_unresolved_defect = exists().where(
         Defect.id == Alert.subject_id, Defect.status.in_(UNRESOLVED_DEFECT_STATUSES)
     )
-    last_changed_at = func.greatest(Alert.raised_at, Alert.resolved_at)
-    return (last_changed_at <= now - RECORD_RETENTION) & ~is_about_unresolved_defect
+    cutoff = now - RECORD_RETENTION
+    return (
+        (Alert.raised_at <= cutoff)
+        & (Alert.resolved_at.is_(None) | (Alert.resolved_at <= cutoff))
+        & ~is_about_unresolved_defect
+    )
 
 
 def is_alert_notification_expired(now: datetime) -> ColumnElement[bool]:
@@ -51,7 +60,9 @@ def is_shift_expired(now: datetime) -> ColumnElement[bool]:
     cutoff = now - RECORD_RETENTION
     stops = select(Stop.id).where(Stop.run_sheet_id == Shift.id)
     return (
-        (func.greatest(Shift.planned_end, Shift.closed_at) <= cutoff)
+        # The next term implies this one, which selects a range of ix_shifts_start.
+        (cutoff >= SHIFT_START)
+        & (func.greatest(Shift.planned_end, Shift.closed_at) <= cutoff)
         & (Shift.status != ShiftStatus.ACTIVE)
         & ~stops.where(Pod.stop_id == Stop.id, Pod.retain_until > now).exists()
         & ~stops.where(LoadSheet.stop_id == Stop.id, LoadSheet.received_at > cutoff).exists()
@@ -83,19 +94,18 @@ def is_pay_rate_expired(now: datetime) -> ColumnElement[bool]:
 
 def is_photo_expired(now: datetime) -> ColumnElement[bool]:
     """No foreign key protects a photo, so every column that holds photo ids is listed here."""
-    references = union_all(
-        select(func.unnest(DefectEvent.photo_ids).label("photo_id")),
-        select(func.unnest(LoadSheet.photo_ids)),
-        select(func.unnest(Report.photo_ids)),
-        select(_extract_ids(Pod.photos.expression, "$[*].id")),
-        select(_extract_ids(Inspection.items.expression, "$[*].photos[*].id")).where(
-            Inspection.defect_count > 0
-        ),
-    ).subquery()
-    is_referenced = exists().where(references.c.photo_id == Photo.id)
-    return (Photo.declared_at <= now - RECORD_RETENTION) & ~is_referenced
-
-
-def _extract_ids(document: ColumnElement[Any], path: str) -> ColumnElement[UUID]:
-    json_id = func.jsonb_path_query(document, cast(path, JSONPATH))
-    return cast(func.btrim(cast(json_id, Text), '"'), Uuid)
+    id_list = array([Photo.id])
+    photo_list = func.jsonb_build_array(func.jsonb_build_object("id", Photo.id))
+    item_list = func.jsonb_build_array(func.jsonb_build_object("photos", photo_list))
+    # Each has a GIN index. The literal lets PostgreSQL match the partial ix_inspections_photos.
+    references = [
+        DefectEvent.photo_ids.contains(id_list),
+        LoadSheet.photo_ids.contains(id_list),
+        Report.photo_ids.contains(id_list),
+        Pod.photos.contains(photo_list),
+        Inspection.items.contains(item_list) & (Inspection.defect_count > literal_column("0")),
+    ]
+    return and_(
+        Photo.declared_at <= now - RECORD_RETENTION,
+        *(~exists().where(reference).correlate(Photo) for reference in references),
+    )

@@ -120,6 +120,7 @@ EXEMPT_TABLES = {
     "password_resets": "Deleted when used or replaced, and by erase_deleted_users.",
     "pending_mail": "Deleted by send_pending_mail and erase_deleted_users.",
     "pings": "Deleted by delete_old_pings and erase_deleted_users.",
+    "readiness_period_counts": "Counts without personal data, of 13 periods a year.",
     "repair_proposals": "Deleted with its defect by ON DELETE CASCADE.",
     "sign_ins": "Deleted by delete_expired_sign_ins.",
     "sites": "The operator's address book.",

@@ -12,6 +12,7 @@ from haulbook.core.context import Context
 from haulbook.core.errors import ConflictError, NotFoundError
 from haulbook.core.scoping import select_operator_rows, select_visible
 from haulbook.inspections.models import Inspection
+from haulbook.readiness.count_cache import invalidate_period_counts
 from haulbook.shifts import alerts
 from haulbook.shifts.models import Shift, ShiftStatus, VehicleUse
 from haulbook.shifts.planning import queue_shift_change
@@ -199,6 +200,7 @@ def _refresh_derived_state(context: Context, shift: Shift, vehicles: dict[UUID, 
     for vehicle in vehicles.values():
         refresh_vehicle_status(context, vehicle)
     alerts.refresh_shift_alerts(context, shift)
+    invalidate_period_counts(context, changed_from=shift.started_at)
     queue_shift_change(context, shift)
 
 

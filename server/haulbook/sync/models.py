@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -16,6 +16,7 @@ class Receipt(TenantModel):
     __table_args__ = (
         build_tenant_foreign_key("user_id", "users"),
         UniqueConstraint("user_id", "item_id"),
+        Index("ix_receipts_applied", "operator_id", "applied_at"),
     )
     owner_column = "user_id"
 

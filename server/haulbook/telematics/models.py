@@ -27,6 +27,7 @@ class CameraEvent(TenantModel):
         Index("ix_camera_events_vehicle", "vehicle_id", "occurred_at", "id"),
         Index("ix_camera_events_driver", "driver_id"),
         Index("ix_camera_events_burst", "burst_id"),
+        Index("ix_camera_events_retention", "operator_id", "retain_until"),
     )
     owner_column = "driver_id"
 

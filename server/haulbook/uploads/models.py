@@ -20,6 +20,7 @@ class Photo(TenantModel):
     __table_args__ = (
         build_tenant_foreign_key("owner_id", "users"),
         Index("ix_photos_owner", "owner_id"),
+        Index("ix_photos_declared", "operator_id", "declared_at"),
     )
     owner_column = "owner_id"
 

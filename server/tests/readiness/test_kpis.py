@@ -4,19 +4,13 @@ import pytest
 
 from tests.builders.api import get_json, post_json
 from tests.builders.defects import repair_defect, report_defect
-from tests.builders.diary import build_entry, change_activity, correct_diary, sync_payload
+from tests.builders.diary import build_entry, change_activity, correct_diary
 from tests.builders.fatigue import scan_after, sync_changes
 from tests.builders.fleet import ODOMETER_KM
-from tests.builders.inspections import SIGNATURE
+from tests.builders.readiness import confirm_day, list_periods, work_on_days
 from tests.builders.shifts import build_shift_start, sign_pre_trips, start_shift
 from tests.builders.time import format_time
 from tests.builders.vehicles import add_service_record
-
-DAY_MINUTES = 24 * 60
-
-
-def list_periods(manager_client):
-    return get_json(manager_client, "/readiness")["periods"]
 
 
 def get_ratio(manager_client, kpi_name):
@@ -26,17 +20,6 @@ def get_ratio(manager_client, kpi_name):
 
 def get_record_page(manager_client, name, **params):
     return get_json(manager_client, f"/readiness/{name}", period="2026-03-10", **params)
-
-
-def work_on_days(driver_client, *day_offsets):
-    for offset in day_offsets:
-        start = offset * DAY_MINUTES
-        sync_changes(driver_client, ("work", start - 60), ("rest", start))
-
-
-def confirm_day(driver_client, day):
-    payload = {"date": day, "signature": SIGNATURE, "confirmedAt": format_time()}
-    assert sync_payload(driver_client, "diary_confirmations", **payload) == (200, None)
 
 
 def test_period_without_records_has_no_values(manager_client):
