@@ -117,6 +117,7 @@ def _describe_shift(shift: Shift, planned_km: float | None, *, now: datetime) ->
     start, end = shift.planned_start, shift.planned_end
     return ShiftFigures(
         planned=Interval(start, end) if start and end else None,
+        unpaid_break_seconds=(shift.unpaid_break_minutes or 0) * 60,
         worked=Interval(shift.started_at, shift.closed_at or now) if shift.started_at else None,
         is_open=shift.status is ShiftStatus.ACTIVE,
         planned_km=None if planned_km is None else round(planned_km),

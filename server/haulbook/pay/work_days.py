@@ -43,6 +43,7 @@ class WorkDay:
 @dataclass(frozen=True)
 class ShiftFigures:
     planned: Interval | None
+    unpaid_break_seconds: int
     # Null until the shift starts. It ends at the present while the shift is open.
     worked: Interval | None
     is_open: bool
@@ -147,7 +148,8 @@ def _add_shift(
     km_weights = _count_seconds_by_date(work_days, period, is_driving_only=True) or work_weights
 
     if shift.planned:
-        for day, seconds in split_total(shift.planned.seconds, work_weights).items():
+        roster_seconds = shift.planned.seconds - shift.unpaid_break_seconds
+        for day, seconds in split_total(roster_seconds, work_weights).items():
             figures[day].roster_seconds += seconds or 0
     for day, planned_km in split_total(shift.planned_km, km_weights).items():
         figures[day].planned_kms.append(planned_km)

@@ -29,7 +29,7 @@ def check_plan(context: Context, plan: ShiftPlan, *, shift_id: UUID | None) -> s
         return schemas.PlanCheck(refusals=refusals, warnings=[])
 
     in_use = _find_vehicles_in_use(context, plan)
-    candidate = RosteredPeriod(shift_id or uuid4(), start, end)
+    candidate = RosteredPeriod(shift_id or uuid4(), start, end, plan.unpaid_break_minutes or 0)
     warnings = [
         *(in_use[vehicle_id] for vehicle_id in plan.vehicle_ids if vehicle_id in in_use),
         *list_plan_fatigue_problems(context, driver, candidate),

@@ -107,7 +107,8 @@ def _move_to_next_week(plan: ShiftPlan, time_zone: str) -> ShiftPlan:
     start = _add_local_week(plan.planned_start, time_zone)
     end = _add_local_week(plan.planned_end, time_zone)
     # Wall-clock times that daylight saving skips or repeats can give an invalid duration.
-    if not timedelta() < end - start <= MAX_SHIFT_DURATION:
+    unpaid_break = timedelta(minutes=plan.unpaid_break_minutes or 0)
+    if not unpaid_break < end - start <= MAX_SHIFT_DURATION:
         end = start + (plan.planned_end - plan.planned_start)
     return plan.model_copy(update={"planned_start": start, "planned_end": end})
 

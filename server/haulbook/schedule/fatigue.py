@@ -89,10 +89,17 @@ def _load_rosters(
         .where(Shift.driver_id.in_(driver_ids), Shift.status.in_(OPEN_STATUSES))
         .where(Shift.planned_end > max(context.now, start - FORECAST_MARGIN))
         .where(Shift.planned_start < end + FORECAST_MARGIN)
-        .with_only_columns(Shift.driver_id, Shift.id, Shift.planned_start, Shift.planned_end)
+        .with_only_columns(
+            Shift.driver_id,
+            Shift.id,
+            Shift.planned_start,
+            Shift.planned_end,
+            Shift.unpaid_break_minutes,
+        )
     )
     rosters = defaultdict(list)
-    for driver_id, shift_id, planned_start, planned_end in rows:
+    for driver_id, shift_id, planned_start, planned_end, break_minutes in rows:
         if planned_start and planned_end:
-            rosters[driver_id].append(RosteredPeriod(shift_id, planned_start, planned_end))
+            period = RosteredPeriod(shift_id, planned_start, planned_end, break_minutes or 0)
+            rosters[driver_id].append(period)
     return rosters

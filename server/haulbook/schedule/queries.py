@@ -102,6 +102,7 @@ def _describe_shifts(
                 vehicles=[VehicleSummary.model_validate(vehicle) for vehicle in shift.vehicles],
                 start=shift_start,
                 end=shift_end,
+                unpaid_break_minutes=shift.unpaid_break_minutes,
                 length_m=shift.length_m,
                 gross_mass_kg=shift.gross_mass_kg,
                 run_sheet=run_sheets[shift.id],

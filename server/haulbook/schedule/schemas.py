@@ -60,6 +60,7 @@ class ScheduledShift(Schema):
     end: datetime = Field(
         description="Actual once closed. An active shift ends no earlier than now."
     )
+    unpaid_break_minutes: int | None
     length_m: float | None
     gross_mass_kg: int | None
     run_sheet: RunSheetProgress

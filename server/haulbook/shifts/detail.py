@@ -15,6 +15,7 @@ def get_shift_detail(context: Context, shift_id: UUID) -> schemas.ShiftDetail:
     uses = sorted(shift.uses, key=lambda use: (use.started_at, use.position))
     return schemas.ShiftDetail(
         **dict(schemas.Shift.model_validate(shift)),
+        unpaid_break_minutes=shift.unpaid_break_minutes,
         planned_vehicles=[
             VehicleSummary.model_validate(each.vehicle) for each in shift.allocations
         ],

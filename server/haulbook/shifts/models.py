@@ -61,6 +61,8 @@ class Shift(TenantModel):
     status: Mapped[ShiftStatus]
     planned_start: Mapped[datetime | None]
     planned_end: Mapped[datetime | None]
+    # Part of the planned period that pay does not count as rostered.
+    unpaid_break_minutes: Mapped[int | None]
     started_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
     post_trip_skip_reason: Mapped[str | None]

@@ -41,6 +41,7 @@ def set_plan(shift: Shift, plan: ShiftPlan) -> None:
     shift.driver_id = plan.driver_id
     shift.planned_start = plan.planned_start
     shift.planned_end = plan.planned_end
+    shift.unpaid_break_minutes = plan.unpaid_break_minutes
     shift.length_m = plan.length_m
     shift.gross_mass_kg = plan.gross_mass_kg
     shift.allocations = [
@@ -65,6 +66,7 @@ def get_plan(shift: Shift) -> ShiftPlan:
         trailer_ids=trailer_ids,
         planned_start=shift.allocations[0].planned_start,
         planned_end=shift.allocations[0].planned_end,
+        unpaid_break_minutes=shift.unpaid_break_minutes,
         length_m=shift.length_m,
         gross_mass_kg=shift.gross_mass_kg,
     )

@@ -64,6 +64,20 @@ class ShiftPlan(Combination, PlannedPeriod):
     driver_id: UUID
     length_m: float | None = Field(default=None, ge=2, le=60)
     gross_mass_kg: int | None = Field(default=None, ge=500, le=200_000)
+    unpaid_break_minutes: int | None = Field(
+        default=None,
+        ge=0,
+        description="The total of the breaks, which pay deducts from the roster.",
+    )
+
+    @model_validator(mode="after")
+    def check_unpaid_break(self) -> Self:
+        shift_minutes = (self.planned_end - self.planned_start) / timedelta(minutes=1)
+        if self.unpaid_break_minutes and self.unpaid_break_minutes >= shift_minutes:
+            raise ValueError(
+                f"unpaidBreakMinutes must be < {shift_minutes:g}, got {self.unpaid_break_minutes}"
+            )
+        return self
 
 
 class Problem(Schema):
@@ -137,6 +151,7 @@ class VehicleUse(Schema):
 
 
 class ShiftDetail(Shift):
+    unpaid_break_minutes: int | None
     planned_vehicles: list[VehicleSummary]
     uses: list[VehicleUse]
     inspections: list[InspectionSummary]

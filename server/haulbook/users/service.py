@@ -185,5 +185,6 @@ def _refuse_duplicate_email(context: Context, email: str) -> Iterator[None]:
 
 def _propagate_user_change(context: Context, user: User) -> None:
     refresh_licence_alert(context, user)
-    queue_change(context, "users", "drivers", "today")
+    # The schedule lists active drivers, and marks the shifts of one who cannot drive.
+    queue_change(context, "users", "drivers", "today", "shifts")
     queue_driver_change(context, user.id, "users")

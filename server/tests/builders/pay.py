@@ -57,7 +57,17 @@ def record_work(fleet, day_index, start_hour, end_hour, *, driver=None, **overri
     return entry.id
 
 
-def record_shift(fleet, pre_trip_id, *, start, end, distances_km, roster_hours, planned_km):
+def record_shift(
+    fleet,
+    pre_trip_id,
+    *,
+    start,
+    end,
+    distances_km,
+    roster_hours,
+    planned_km,
+    unpaid_break_minutes=None,
+):
     """Insert a closed shift with one truck per distance. None is a missing end odometer."""
     tenant = {"operator_id": fleet.operator.id}
     uses = [
@@ -79,6 +89,7 @@ def record_shift(fleet, pre_trip_id, *, start, end, distances_km, roster_hours, 
         status=ShiftStatus.CLOSED,
         planned_start=start,
         planned_end=start + timedelta(hours=roster_hours),
+        unpaid_break_minutes=unpaid_break_minutes,
         started_at=start,
         closed_at=end,
         uses=uses,

@@ -15,7 +15,13 @@ def add_shift(fleet, driver_client):
     [pre_trip] = sign_pre_trips(driver_client, fleet, fleet.rigid)
 
     def add_shift(
-        day_index, start_hour, end_hour, *distances_km, roster_hours=None, planned_km=None
+        day_index,
+        start_hour,
+        end_hour,
+        *distances_km,
+        roster_hours=None,
+        planned_km=None,
+        unpaid_break_minutes=None,
     ):
         record_shift(
             fleet,
@@ -25,6 +31,7 @@ def add_shift(fleet, driver_client):
             distances_km=distances_km,
             roster_hours=roster_hours or end_hour - start_hour,
             planned_km=planned_km,
+            unpaid_break_minutes=unpaid_break_minutes,
         )
 
     return add_shift

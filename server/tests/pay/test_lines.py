@@ -55,6 +55,18 @@ def test_ten_hours_against_nine_rostered_pay_540_and_are_flagged(fleet, manager_
     assert (line["earnings"]["amount"], line["status"]) == ("540.00", "flagged")
 
 
+def test_roster_worked_exactly_with_its_unpaid_break_is_not_flagged(
+    fleet, manager_client, add_shift
+):
+    add_shift(0, 6, 15, 200, unpaid_break_minutes=60)
+    record_work(fleet, 0, 6, 10)
+    record_work(fleet, 0, 11, 15)
+
+    line = get_line(manager_client, fleet)
+
+    assert (line["rosterHours"], line["status"]) == (8, "draft")
+
+
 def test_five_ten_hour_days_pay_2200(fleet, manager_client):
     for day_index in range(5):
         record_work(fleet, day_index, 6, 16)

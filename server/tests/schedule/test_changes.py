@@ -2,8 +2,10 @@ from uuid import UUID
 
 import pytest
 
+from haulbook.events.messages import ResourceChanged
 from haulbook.schedule.service import update_shift
 from haulbook.shifts.schemas import ShiftPlan
+from haulbook.users.service import deactivate_user
 from tests.builders.api import get_error, get_json, get_overview, post_json
 from tests.builders.defects import report_defect
 from tests.builders.runsheets import add_stop
@@ -127,3 +129,22 @@ def test_each_change_is_audited_once(fleet, shift_id, manager_client, admin_clie
         "shift.reassigned",
         "shift.vehicle_swapped",
     ]
+
+
+def test_edit_sets_the_unpaid_break(fleet, shift_id, manager_client):
+    put_plan(manager_client, shift_id, build_plan(fleet.driver, fleet.rigid, unpaidBreakMinutes=45))
+
+    assert manager_client.get(f"/shifts/{shift_id}").json()["unpaidBreakMinutes"] == 45
+
+
+def test_unpaid_break_as_long_as_the_shift_is_refused(fleet, shift_id, manager_client):
+    plan = build_plan(fleet.driver, fleet.rigid, hours=1, unpaidBreakMinutes=60)
+
+    assert manager_client.put(f"/schedule/shifts/{shift_id}", json=plan).status_code == 422
+
+
+def test_deactivating_a_driver_refreshes_the_schedule(fleet):
+    with fleet.open_context(fleet.admin) as context:
+        deactivate_user(context, fleet.driver.id)
+
+    assert ResourceChanged(fleet.operator.id, "shifts", "managers") in context.events

@@ -25,6 +25,15 @@ def test_copy_repeats_the_plan_a_week_later(fleet, manager_client):
     assert [vehicle["rego"] for vehicle in shift["vehicles"]] == ["XQ72LM", "YT41KP"]
 
 
+def test_copy_keeps_the_unpaid_break(fleet, manager_client):
+    create_shift(manager_client, build_plan(fleet.driver, fleet.rigid, unpaidBreakMinutes=45))
+
+    copy_week(manager_client)
+
+    [shift] = list_shifts(manager_client, *NEXT_WEEK)
+    assert shift["unpaidBreakMinutes"] == 45
+
+
 def test_preview_saves_nothing(fleet, manager_client):
     plan_shift(fleet, fleet.driver, fleet.rigid)
 

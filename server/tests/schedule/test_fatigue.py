@@ -58,6 +58,25 @@ def test_fourteen_hour_shift_warns(list_warnings):
     ]
 
 
+def test_fourteen_hour_shift_with_two_hours_of_breaks_has_no_warning(list_warnings):
+    assert list_warnings(hours=14, unpaidBreakMinutes=120) == []
+
+
+def test_lawful_shift_over_the_rolling_limit_warns(fleet, manager_client, list_warnings):
+    create_shift(manager_client, build_plan(fleet.driver, fleet.rigid, hours=2))
+    create_shift(manager_client, build_plan(fleet.driver, fleet.rigid, start_hours=7, hours=10))
+
+    assert list_warnings(start_hours=24) == [
+        "Mia Nguyen would work 16 h in any 24 hours with this shift; the limit is 12 h."
+    ]
+
+
+def test_same_long_shift_on_consecutive_days_has_no_warning(fleet, manager_client, list_warnings):
+    create_shift(manager_client, build_plan(fleet.driver, fleet.rigid, hours=13))
+
+    assert list_warnings(start_hours=24, hours=13) == []
+
+
 def test_split_shift_within_the_limits_has_no_warning(fleet, manager_client, list_warnings):
     create_shift(manager_client, build_plan(fleet.driver, fleet.rigid, hours=4))
 
