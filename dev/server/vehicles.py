@@ -1,11 +1,12 @@
 from haulbook.core.context import Context
 from haulbook.vehicles.models import Vehicle, VehicleType
 
-# Height (m), length (m) and gross mass (kg).
+# Height (m), length (m) and gross mass (kg). A prime mover and trailer together weigh 42.5 t,
+# the general mass limit for a six-axle semi-trailer.
 DIMENSIONS = {
     VehicleType.RIGID: (3.8, 9.8, 22_500),
-    VehicleType.PRIME_MOVER: (4.0, 7.2, 26_000),
-    VehicleType.TRAILER: (4.3, 13.7, 36_000),
+    VehicleType.PRIME_MOVER: (4.0, 7.2, 22_500),
+    VehicleType.TRAILER: (4.3, 13.7, 20_000),
 }
 WIDTH_M = 2.5
 

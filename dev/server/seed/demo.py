@@ -10,6 +10,7 @@ TIME_ZONE = "Australia/Sydney"
 DEPOT_LAT, DEPOT_LNG = -33.8087, 150.8425
 HISTORY_DAYS = 28
 ROSTER_DAYS = 14
+UNPAID_BREAK_MINUTES = 60
 
 
 @dataclass(frozen=True)

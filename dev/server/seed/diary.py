@@ -1,11 +1,19 @@
 """Writes each worked shift into its driver's diary, with lawful breaks unless listed here."""
 
 from datetime import datetime, timedelta
-from itertools import chain, cycle, pairwise
+from itertools import pairwise
 from random import Random
 from uuid import uuid4
 
-from dev.server.seed.demo import DEPOT_LAT, DEPOT_LNG, TIME_ZONE, Demo, DemoDriver, DemoShift
+from dev.server.seed.demo import (
+    DEPOT_LAT,
+    DEPOT_LNG,
+    TIME_ZONE,
+    UNPAID_BREAK_MINUTES,
+    Demo,
+    DemoDriver,
+    DemoShift,
+)
 from dev.server.seed.signatures import draw_signature
 from haulbook.core.clock import get_local_date
 from haulbook.core.context import Context, open_user_context
@@ -20,9 +28,10 @@ MINUTE = timedelta(minutes=1)
 POST_TRIP_DURATION = 14 * MINUTE
 
 # Steps are (activity, shortest minutes, longest minutes).
-LAWFUL_STEPS = [(DRIVE, 70, 100), (WORK, 15, 30), (DRIVE, 50, 80), (REST, 31, 40)]
+Step = tuple[Activity, int, int]
+FINAL_DRIVE_STEP = (DRIVE, 600, 600)
 LATE_BREAK_STEPS = [(DRIVE, 160, 165), (WORK, 30, 35), (DRIVE, 110, 115), (REST, 62, 70)]
-NO_BREAK_STEPS = [(DRIVE, 95, 100), (WORK, 20, 25), (DRIVE, 600, 600)]
+NO_BREAK_STEPS = [(DRIVE, 95, 100), (WORK, 20, 25)]
 
 # Rest falls due after 315 minutes of work.
 MINUTES_WORKED_BY_DRIVER = {"Tom Walker": 225, "Liam O’Connor": 295}
@@ -64,19 +73,29 @@ def _write_diary(context: Context, driver: DemoDriver) -> None:
         _move_first_boundary(context, *entries, reason=random.choice(CORRECTION_REASONS))
 
 
+def _plan_lawful_steps(shift: DemoShift) -> list[Step]:
+    """Split the work into three runs, with half of the unpaid break between each pair."""
+    planned_minutes = (shift.planned_end - shift.planned_start) // MINUTE
+    run_minutes = (planned_minutes - UNPAID_BREAK_MINUTES) // 3
+    drive = (DRIVE, run_minutes // 2 - 25, run_minutes // 2 - 5)
+    run = [drive, (WORK, 15, 25), drive]
+    rest = (REST, UNPAID_BREAK_MINUTES // 2, UNPAID_BREAK_MINUTES // 2 + 2)
+    return [*run, rest, *run, rest, *run]
+
+
 def _plan_changes(
     now: datetime, driver_name: str, shift: DemoShift, shifts_ago: int, random: Random
 ) -> list[Change]:
-    start, first_steps = shift.planned_start, []
+    start, steps = shift.planned_start, _plan_lawful_steps(shift)
     if shift.closed_at is None and driver_name in MINUTES_WORKED_BY_DRIVER:
-        start, first_steps = now - MINUTES_WORKED_BY_DRIVER[driver_name] * MINUTE, NO_BREAK_STEPS
+        start, steps = now - MINUTES_WORKED_BY_DRIVER[driver_name] * MINUTE, NO_BREAK_STEPS
     elif LATE_BREAK_SHIFTS_AGO_BY_DRIVER.get(driver_name) == shifts_ago:
-        first_steps = LATE_BREAK_STEPS
+        steps = LATE_BREAK_STEPS
 
     changes = [(WORK, start)]
     instant = shift.planned_start + random.randint(25, 35) * MINUTE
     last_start = shift.closed_at - 2 * POST_TRIP_DURATION if shift.closed_at else now
-    for activity, shortest_minutes, longest_minutes in chain(first_steps, cycle(LAWFUL_STEPS)):
+    for activity, shortest_minutes, longest_minutes in [*steps, FINAL_DRIVE_STEP]:
         if instant >= last_start:
             break
         changes.append((activity, instant))

@@ -4,11 +4,12 @@ from datetime import datetime, timedelta
 from random import Random
 from uuid import uuid4
 
-from dev.server.seed.demo import Demo, DemoDriver, DemoShift
+from dev.server.seed.demo import TIME_ZONE, Demo, DemoDriver, DemoShift
 from dev.server.seed.drivers import Scenario
 from dev.server.seed.faults import FAULTS, Fault
 from dev.server.seed.walk_arounds import sign_walk_around
 from dev.server.seed.workshop import sign_off_fault
+from haulbook.core.clock import get_day_start, get_local_date
 from haulbook.core.context import open_user_context
 from haulbook.inspections.models import InspectionKind
 from haulbook.shifts.schemas import ShiftClose, ShiftStart
@@ -17,6 +18,9 @@ from haulbook.sync.service import record_sync_time
 
 VERY_QUICK_DURATION = timedelta(seconds=38)
 POST_TRIP_SKIP_REASON = "Yard lights were out"
+# These drivers finished one of last week's shifts late, which flags their pay.
+OVERRUN_DRIVER_NAMES = ("Tom Walker", "Ben Tuala")
+OVERRUN = timedelta(hours=1)
 
 
 def work_shifts(demo: Demo, driver: DemoDriver) -> None:
@@ -25,6 +29,7 @@ def work_shifts(demo: Demo, driver: DemoDriver) -> None:
     regos = {vehicle.rego for vehicle in driver.vehicles}
     odometer_km = driver.profile.odometer_km
     shifts = [shift for shift in driver.shifts if shift.day_offset <= 0]
+    overrun_shift = _find_overrun_shift(driver, demo.now)
 
     for index, shift in enumerate(shifts):
         shifts_ago = len(shifts) - 1 - index
@@ -38,7 +43,9 @@ def work_shifts(demo: Demo, driver: DemoDriver) -> None:
         shift.start_odometer_km = odometer_km
         _start_shift(demo, driver, shift, faults, signed_at, duration)
 
-        closed_at = shift.planned_end + timedelta(minutes=random.randint(-20, 25))
+        closed_at = shift.planned_end + timedelta(minutes=random.randint(-5, 8))
+        if shift is overrun_shift:
+            closed_at += OVERRUN
         if shift.started_at is None or closed_at > demo.now:
             return
         odometer_km += shift.distance_km
@@ -54,6 +61,14 @@ def work_shifts(demo: Demo, driver: DemoDriver) -> None:
         shift.closed_at = closed_at
         for fault in faults:
             sign_off_fault(demo, fault, now=closed_at + timedelta(hours=2))
+
+
+def _find_overrun_shift(driver: DemoDriver, now: datetime) -> DemoShift | None:
+    if driver.profile.name not in OVERRUN_DRIVER_NAMES:
+        return None
+    today = get_local_date(now, TIME_ZONE)
+    last_monday = get_day_start(today - timedelta(days=today.weekday(), weeks=1), TIME_ZONE)
+    return next(shift for shift in driver.shifts if shift.planned_start >= last_monday)
 
 
 def _start_shift(

@@ -3,23 +3,15 @@
 from datetime import date, timedelta
 from decimal import Decimal
 
-from sqlalchemy import update
-
 from dev.server.seed.demo import HISTORY_DAYS, TIME_ZONE, Demo
 from haulbook.core.clock import get_day_start, get_local_date
 from haulbook.core.context import Context, open_user_context
-from haulbook.diary.queries import list_effective_entries
 from haulbook.pay import schemas
 from haulbook.pay.queries import get_payroll
 from haulbook.pay.rates import add_rate
 from haulbook.pay.service import approve_lines, build_period, flag_line
-from haulbook.pay.work_days import list_work_days
-from haulbook.shifts.models import Shift
 
 WEEK = timedelta(weeks=1)
-ROSTER_STEP = timedelta(minutes=15)
-OVERRUN = timedelta(hours=1)
-OVERRUN_DRIVER_NAMES = ("Tom Walker", "Ben Tuala")
 OWN_HOURLY_BY_DRIVER = {"Wayne Fletcher": "44.50", "Harpreet Singh": "42.75"}
 QUERIED_DRIVER_NAME = "Harpreet Singh"
 LAST_WEEK_APPROVED_COUNT = 5
@@ -31,8 +23,6 @@ def seed_pay(demo: Demo) -> None:
     rates_added_at = demo.now - timedelta(days=HISTORY_DAYS + 3)
     with open_user_context(demo.resources, demo.admin_id, now=rates_added_at) as context:
         _add_rates(context, demo, rise_date=last_monday - WEEK)
-    with open_user_context(demo.resources, demo.manager_id, now=demo.now) as context:
-        _fit_roster_to_diaries(context, demo, last_monday)
 
     for monday in (last_monday - 2 * WEEK, last_monday - WEEK):
         approved_at = get_day_start(monday + WEEK, TIME_ZONE) + timedelta(hours=34)
@@ -57,30 +47,6 @@ def _add_rates(context: Context, demo: Demo, *, rise_date: date) -> None:
         if hourly := OWN_HOURLY_BY_DRIVER.get(driver.profile.name):
             changes = {"driver_id": driver.id, "hourly": Decimal(hourly)}
             add_rate(context, rate.model_copy(update=changes))
-
-
-def _fit_roster_to_diaries(context: Context, demo: Demo, last_monday: date) -> None:
-    """Roster closed shifts without their breaks, which would otherwise flag every line."""
-    since = demo.now - timedelta(days=HISTORY_DAYS + 2)
-    entries = list_effective_entries(context, [driver.id for driver in demo.drivers], since=since)
-    changes = []
-    for driver in demo.drivers:
-        worked_by_start = {
-            day.intervals[0].start: timedelta(seconds=sum(each.seconds for each in day.intervals))
-            for day in list_work_days(entries[driver.id], time_zone=TIME_ZONE, now=demo.now)
-        }
-        overrun = OVERRUN if driver.profile.name in OVERRUN_DRIVER_NAMES else timedelta()
-        remainder = timedelta()
-        for shift in driver.shifts:
-            if shift.closed_at is None or shift.planned_start not in worked_by_start:
-                continue
-            worked = worked_by_start[shift.planned_start] + remainder
-            rostered = round(worked / ROSTER_STEP) * ROSTER_STEP
-            remainder = worked - rostered
-            if get_local_date(shift.planned_start, TIME_ZONE) >= last_monday:
-                rostered, overrun = rostered - overrun, timedelta()
-            changes.append({"id": shift.id, "planned_end": shift.planned_start + rostered})
-    context.session.execute(update(Shift), changes)
 
 
 def _review_last_week(context: Context, period: schemas.PayPeriod) -> None:

@@ -2,7 +2,15 @@ from datetime import UTC, datetime, time, timedelta
 from random import Random
 from zoneinfo import ZoneInfo
 
-from dev.server.seed.demo import HISTORY_DAYS, ROSTER_DAYS, TIME_ZONE, Demo, DemoDriver, DemoShift
+from dev.server.seed.demo import (
+    HISTORY_DAYS,
+    ROSTER_DAYS,
+    TIME_ZONE,
+    UNPAID_BREAK_MINUTES,
+    Demo,
+    DemoDriver,
+    DemoShift,
+)
 from dev.server.seed.drivers import DriverProfile, Scenario
 from haulbook.core.context import Context, open_user_context
 from haulbook.shifts.planning import plan_shift
@@ -10,6 +18,8 @@ from haulbook.shifts.schemas import ShiftPlan
 
 SHIFT_HOURS = (8, 8.5, 9, 9, 9.5, 10, 10.5, 11)
 SATURDAY = 5
+# Less than the vehicles' sum, because a trailer overlaps its prime mover.
+SEMI_TRAILER_LENGTH_M = 19
 
 
 def plan_roster(demo: Demo, driver: DemoDriver) -> None:
@@ -44,6 +54,8 @@ def _plan_driver_shifts(context: Context, driver: DemoDriver, now: datetime) -> 
             trailer_ids=trailer_ids,
             planned_start=start,
             planned_end=end,
+            unpaid_break_minutes=UNPAID_BREAK_MINUTES,
+            length_m=SEMI_TRAILER_LENGTH_M if trailer_ids else None,
         )
         distance_km = round(hours * km_per_hour * random.uniform(0.85, 1.15))
         shift_id = plan_shift(context, plan).id
