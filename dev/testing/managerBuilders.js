@@ -100,6 +100,7 @@ export function buildShiftDetail(overrides) {
   const vehicle = buildVehicleSummary();
   return {
     ...buildShift({ vehicle }),
+    unpaidBreakMinutes: null,
     plannedVehicles: [vehicle],
     uses: [],
     inspections: [],

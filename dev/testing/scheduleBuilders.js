@@ -20,6 +20,7 @@ export function buildScheduledShift(overrides) {
     vehicles: [buildVehicleSummary()],
     start: '2027-03-01T06:00:00+11:00',
     end: '2027-03-01T15:00:00+11:00',
+    unpaidBreakMinutes: null,
     lengthM: null,
     grossMassKg: null,
     runSheet: {

@@ -23,6 +23,14 @@ test('today and a major defect', async ({ openDemoPhone }) => {
   await phone.fill('Work done', 'Replaced the brake hose and tested for leaks');
   await phone.fill('Cost (optional)', '385.00');
   await captureScreen(phone, 'manager-record-repair', 'Work done');
+  await phone.fill('Repaired by', '');
+  await phone.tap('Sign off repair');
+  await captureState(phone, 'manager-record-repair-errors', 'Say who did the repair');
+  await phone.fill('Repaired by', 'Eastern Creek workshop');
+  await phone.drawSignature();
+  await phone.goOffline();
+  await phone.tap('Sign off repair');
+  await captureState(phone, 'manager-record-repair-failed', /signal/);
 });
 
 test('alerts', async ({ openDemoPhone }) => {
@@ -141,4 +149,15 @@ test('nothing to act on', async ({ server, openDemoPhone }) => {
   await captureState(phone, 'manager-today-all-clear', 'All clear');
   await phone.openTab('Alerts');
   await captureState(phone, 'manager-no-alerts', 'No alerts');
+  await phone.openTab('More');
+  for (const [rowName, stateName, expectedText] of [
+    ['Inspections', 'manager-no-inspections', 'are kept here'],
+    ['Defects', 'manager-no-defects', 'are listed here'],
+    ['Run-sheets', 'manager-no-run-sheets', 'Open the schedule'],
+    ['Reports', 'manager-no-reports', 'No reports'],
+  ]) {
+    await phone.tap(rowName);
+    await captureState(phone, stateName, expectedText);
+    await phone.tap('Back');
+  }
 });

@@ -21,6 +21,9 @@ test('the day’s run-sheets', async ({ openDemoPhone }) => {
   await phone.tap(/Aisha Rahman.* delivered/);
   await phone.tap(/Refused by the receiver/);
   await captureState(phone, 'manager-stop-failed', /Could not deliver/);
+  await phone.tap('Rebook');
+  await phone.tap('Tomorrow');
+  await captureState(phone, 'manager-rebook-stop', /\d stops$/);
 });
 
 test('a run-sheet and a proof of delivery', async ({ openDemoPhone }) => {
@@ -37,7 +40,7 @@ test('a run-sheet and a proof of delivery', async ({ openDemoPhone }) => {
     phone.tap(/Proof of delivery/),
   );
   const documentPage = await phone.openDocument(() => phone.tap('Share PDF'));
-  await captureDocument(documentPage, 'proof-of-delivery-pdf');
+  await captureDocument(documentPage, 'manager-proof-of-delivery-pdf');
 });
 
 test('reordering stops', async ({ openDemoPhone }) => {
@@ -68,6 +71,8 @@ test('the stop form', async ({ openDemoPhone }) => {
   await phone.tap('Discard');
   await phone.tap('Add stop');
   await captureScreen(phone, 'manager-stop-form', 'Find this address');
+  await phone.tap('Save stop');
+  await captureState(phone, 'manager-stop-form-errors', 'Enter the address');
   await phone.tap(/Choose a saved site/);
   await captureState(phone, 'manager-saved-sites', 'Botany Freight Store');
 });

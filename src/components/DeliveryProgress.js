@@ -12,10 +12,18 @@ const STATUS_STYLES = {
   failed: { icon: 'alert-circle-outline', tone: 'danger' },
 };
 
-const RECORD_STATUS_LABELS = {
+const DRIVER_WORDING = {
   queued: 'Waiting to send',
   sent: 'The office has it',
   failed: 'Not accepted',
+  offline:
+    'No signal. The office has not been told yet. This sends as soon as you are back in range.',
+};
+
+const OFFICE_WORDING = {
+  ...DRIVER_WORDING,
+  sent: 'Sent',
+  offline: 'No signal. No one has been told yet. This sends as soon as you are back in range.',
 };
 
 function getPhotoProgress(item) {
@@ -27,18 +35,15 @@ function getPhotoProgress(item) {
 /** Shows how far an outbox item has got, on the screen that follows signing. */
 export function DeliveryProgress({ item }) {
   const navigation = useNavigation();
-  const { timeZone } = useUser();
+  const { role, timeZone } = useUser();
   const { isOnline } = useConnection();
+  const wording = role === 'driver' ? DRIVER_WORDING : OFFICE_WORDING;
   const photoProgress = getPhotoProgress(item);
 
   return (
     <>
       {item.status === 'queued' && !isOnline ? (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          message="No signal. The office has not been told yet. This sends as soon as you are back in range."
-        />
+        <Banner tone="warning" icon="cloud-off-outline" message={wording.offline} />
       ) : null}
       {item.status === 'failed' ? (
         <Banner
@@ -56,7 +61,7 @@ export function DeliveryProgress({ item }) {
         <ListRow
           {...STATUS_STYLES[item.status]}
           title={item.summary.title}
-          subtitle={RECORD_STATUS_LABELS[item.status]}
+          subtitle={wording[item.status]}
         />
         {item.photos.length > 0 ? (
           <ListRow

@@ -1,12 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useCall } from '../hooks/useCall';
-import { Avatar, Button, Card, ListRow, Row, Touchable } from './ui';
+import { Avatar, Button, Card, IconButton, ListRow, Row, Touchable, useIsNarrow } from './ui';
+
+function CallButton({ driver }) {
+  const call = useCall();
+  const isNarrow = useIsNarrow();
+  const label = `Call ${driver.name}`;
+  const props = { icon: 'phone-outline', variant: 'secondary', onPress: () => call(driver.phone) };
+  if (isNarrow) return <IconButton label={label} {...props} />;
+  return <Button label="Call" aria-label={label} size="small" {...props} />;
+}
 
 /** For managers: opens the driver's record, with a Call button when there is a number. */
 export function DriverContactCard({ driver }) {
   const navigation = useNavigation();
-  const call = useCall();
   return (
     <Card>
       <Row gap="sm">
@@ -21,16 +29,7 @@ export function DriverContactCard({ driver }) {
             subtitle={driver.phone ?? 'No phone number'}
           />
         </Touchable>
-        {driver.phone ? (
-          <Button
-            label="Call"
-            aria-label={`Call ${driver.name}`}
-            icon="phone-outline"
-            variant="secondary"
-            size="small"
-            onPress={() => call(driver.phone)}
-          />
-        ) : null}
+        {driver.phone ? <CallButton driver={driver} /> : null}
       </Row>
     </Card>
   );

@@ -10,7 +10,7 @@ export function OutboxRow() {
     <ListRow
       icon="cloud-upload-outline"
       title="Unsent records"
-      subtitle={unsentCount > 0 ? formatCount(unsentCount, 'record') : 'The office has everything'}
+      subtitle={unsentCount > 0 ? formatCount(unsentCount, 'record') : 'Everything is sent'}
       onPress={() => navigation.navigate('Outbox')}
     />
   );

@@ -6,6 +6,11 @@ export function isRunSheetOpen({ shiftStatus }) {
   return shiftStatus === 'planned' || shiftStatus === 'active';
 }
 
+/** Whether the stop failed, or its shift ended without it. */
+export function canRebookStop({ status }, runSheet) {
+  return status === 'failed' || (status !== 'delivered' && !isRunSheetOpen(runSheet));
+}
+
 /** Returns the whole minutes between a window's end and the arrival, or now while one is awaited. */
 export function computeLateMinutes(stop, runSheet, nowMs) {
   const isAwaited = stop.status === 'pending' && isRunSheetOpen(runSheet);
@@ -40,6 +45,13 @@ export function sumProgress(runSheets) {
     deliveredCount: sum('deliveredCount'),
     failedCount: sum('failedCount'),
   };
+}
+
+/** @returns {{runSheet: object, stop: object}[]} */
+export function listFailedStops(runSheets) {
+  return runSheets.flatMap((runSheet) =>
+    runSheet.stops.filter(({ status }) => status === 'failed').map((stop) => ({ runSheet, stop })),
+  );
 }
 
 /** Sorts run-sheets with failed stops first and finished ones last, otherwise keeping their order. */

@@ -3,6 +3,7 @@ import { includesSearch } from './search';
 
 export const WEEK_DAY_COUNT = 7;
 
+const DRIVER_PROBLEM_CODES = ['driver_inactive', 'licence_expired', 'not_a_driver'];
 const AXIS_TIMES = ['00:00', '06:00', '12:00', '18:00'];
 
 /** Returns the Monday on or before dayKey. */
@@ -70,6 +71,10 @@ export function buildScheduleRows(schedule, view) {
   const rows = [...rowsById.values()];
   const hasProblem = (row) => row.shifts.some(({ problems }) => problems.length > 0);
   return [...rows.filter(hasProblem), ...rows.filter((row) => !hasProblem(row))];
+}
+
+export function isDriverProblem({ code }) {
+  return DRIVER_PROBLEM_CODES.includes(code);
 }
 
 /** Whether a driver or a vehicle matches search. */

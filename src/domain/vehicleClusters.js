@@ -1,8 +1,9 @@
 import Supercluster from 'supercluster';
 import { getZoom, TILE_SIZE } from './mapRegion';
 
-const CLUSTER_RADIUS = 56;
-// Here CLUSTER_RADIUS is about 110 m. Vehicles that are still clustered share one spot.
+// In points: the height of a marker with its rego, so that neither covers a neighbour's.
+const CLUSTER_RADIUS = 66;
+// Here CLUSTER_RADIUS is about 130 m. Vehicles that are still clustered share one spot.
 const MAX_ZOOM = 16;
 
 /** Indexes the vehicles that have a position. */
@@ -29,7 +30,8 @@ export function buildClusterIndex(liveVehicles) {
 export function listClusters(index, region, mapWidth) {
   const { lat, lng, latDelta, lngDelta } = region;
   const bounds = [lng - lngDelta, lat - latDelta, lng + lngDelta, lat + latDelta];
-  const zoom = Math.min(Math.round(getZoom(region, mapWidth)), MAX_ZOOM);
+  // Rounding up would leave markers closer on screen than CLUSTER_RADIUS.
+  const zoom = Math.min(Math.floor(getZoom(region, mapWidth)), MAX_ZOOM);
 
   return index.getClusters(bounds, zoom).map((feature) => {
     const { cluster: isCluster, cluster_id: clusterId } = feature.properties;

@@ -23,6 +23,14 @@ test('splits a cluster in the region that fits its members', () => {
   expect(clusterPositions(positions, fitRegion(positions))).toHaveLength(2);
 });
 
+test.each([0.1, 0.13, 0.17])('clusters vehicles 60 pt apart on a map %p° wide', (lngDelta) => {
+  const neighbour = { ...DEPOT, lng: DEPOT.lng + (lngDelta * 60) / MAP_WIDTH };
+
+  const clusters = clusterPositions([DEPOT, neighbour], { ...DEPOT, latDelta: lngDelta, lngDelta });
+
+  expect(clusters).toHaveLength(1);
+});
+
 test('keeps vehicles at one spot clustered at the closest zoom', () => {
   const clusters = clusterPositions([DEPOT, DEPOT], { ...DEPOT, latDelta: 1e-4, lngDelta: 1e-4 });
 

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useDevice } from '../context/DeviceContext';
 import { getAlertCounts, getRejectedItem, listAlerts, setAlertStatus } from '../services/alerts';
+import { MINUTE_MS } from '../utils/time';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 import { usePagedQuery } from './usePagedQuery';
@@ -29,7 +31,14 @@ export function useAnnounceCriticalAlerts() {
 }
 
 export function useAlertList(filters) {
-  return usePagedQuery({ resource: 'alerts', listPage: listAlerts, params: filters });
+  // A dead connection sends no event, so only a failed request can show that the list is stale.
+  const refetchInterval = useIsFocused() && MINUTE_MS;
+  return usePagedQuery({
+    resource: 'alerts',
+    listPage: listAlerts,
+    params: filters,
+    refetchInterval,
+  });
 }
 
 export function useSetAlertStatus() {

@@ -9,13 +9,20 @@ import { useAccount } from '../context/AccountContext';
  * @param {string} options.resource The server event's resource name, which refreshes the list.
  * @param {(client: object, params: object) => Promise<object>} options.listPage A service function.
  */
-export function usePagedQuery({ resource, listName = 'list', listPage, params = {} }) {
+export function usePagedQuery({
+  resource,
+  listName = 'list',
+  listPage,
+  params = {},
+  refetchInterval,
+}) {
   const { client } = useAccount();
   const query = useInfiniteQuery({
     queryKey: [resource, listName, params],
     queryFn: ({ pageParam }) => listPage(client, { ...params, cursor: pageParam }),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
+    refetchInterval,
     placeholderData: keepPreviousData,
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);

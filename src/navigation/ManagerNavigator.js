@@ -1,5 +1,6 @@
 import { useUser } from '../context/AccountContext';
 import { useAnnounceCriticalAlerts, useOpenAlertCount } from '../hooks/useAlerts';
+import { useRefetchOnSignalLoss } from '../hooks/useRefetchOnSignalLoss';
 import { AlertsScreen } from '../screens/manager/alerts/AlertsScreen';
 import { LiveMapScreen } from '../screens/manager/map/LiveMapScreen';
 import { ManagerMoreScreen } from '../screens/manager/more/ManagerMoreScreen';
@@ -30,6 +31,7 @@ const renderTabBar = (props) => <TabBar variant="docked" {...props} />;
 function ManagerTabs() {
   const openAlertCount = useOpenAlertCount();
   useAnnounceCriticalAlerts();
+  useRefetchOnSignalLoss();
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
       <Tabs.Screen

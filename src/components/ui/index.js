@@ -10,6 +10,7 @@ export { ChipRow } from './ChipRow';
 export { ChipScroller } from './ChipScroller';
 export { DateField } from './DateField';
 export { DetailRow } from './DetailRow';
+export { DetailSkeleton } from './DetailSkeleton';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';

@@ -5,6 +5,7 @@ import {
   Banner,
   Card,
   DetailRow,
+  DetailSkeleton,
   Divider,
   Header,
   ListCard,
@@ -110,7 +111,9 @@ export function PodScreen({ navigation, route }) {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>{() => <PodDetails pod={pod} />}</QueryState>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {() => <PodDetails pod={pod} />}
+      </QueryState>
     </Screen>
   );
 }

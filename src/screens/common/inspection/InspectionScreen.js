@@ -6,6 +6,7 @@ import {
   Banner,
   Card,
   DetailRow,
+  DetailSkeleton,
   Header,
   ListCard,
   ListRow,
@@ -15,6 +16,7 @@ import {
   Section,
   Stack,
   Text,
+  useIsNarrow,
 } from '../../../components/ui';
 import { VehicleLinkRow } from '../../../components/VehicleLinkRow';
 import { useUser } from '../../../context/AccountContext';
@@ -84,6 +86,7 @@ function InspectionDetails({ inspection }) {
             <ListRow
               key={item.code}
               icon={getChecklistItemIcon(item.code)}
+              tone={item.result === 'defect' ? getItemResultBadge(item).tone : undefined}
               title={item.label}
               trailing={<Pill {...getItemResultBadge(item)} />}
             />
@@ -144,11 +147,12 @@ export function InspectionScreen({ navigation, route }) {
   const query = useInspection(route.params.inspectionId);
   const shareInspection = useShareInspection();
   const runWithErrorDialog = useRunWithErrorDialog();
+  const isNarrow = useIsNarrow();
   const inspection = query.data;
 
   const header = inspection ? (
     <Header
-      title={`${INSPECTION_KIND_LABELS[inspection.kind]} inspection`}
+      title={`${INSPECTION_KIND_LABELS[inspection.kind]}${isNarrow ? '' : ' inspection'}`}
       subtitle={joinDetails(inspection.vehicle.rego, describeVehicle(inspection.vehicle))}
       onBack={navigation.goBack}
       trailing={
@@ -165,7 +169,9 @@ export function InspectionScreen({ navigation, route }) {
 
   return (
     <Screen header={header} onRefresh={query.refetch}>
-      <QueryState query={query}>{() => <InspectionDetails inspection={inspection} />}</QueryState>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {() => <InspectionDetails inspection={inspection} />}
+      </QueryState>
     </Screen>
   );
 }

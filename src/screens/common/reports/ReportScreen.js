@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   DetailRow,
+  DetailSkeleton,
   Header,
   ListCard,
   ListRow,
@@ -88,7 +89,7 @@ export function ReportScreen({ navigation, route }) {
         )
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {() => (
           <>
             <AccountOfEvent report={report} />

@@ -10,6 +10,7 @@ import {
   Text,
   Touchable,
   useConfirm,
+  useIsNarrow,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useSetAlertStatus } from '../../../hooks/useAlerts';
@@ -61,6 +62,7 @@ export function AlertCard({ alert }) {
   const navigation = useNavigation();
   const { timeZone } = useUser();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const isResolved = alert.status === 'resolved';
   const severity = ALERT_SEVERITY_BADGES[alert.severity];
   const tone = isResolved ? 'neutral' : severity.tone;
@@ -70,7 +72,7 @@ export function AlertCard({ alert }) {
       <Stack>
         <Touchable onPress={() => navigation.navigate(...getAlertRoute(alert, timeZone))}>
           <Row align="flex-start">
-            <IconTile icon={ALERT_KINDS[alert.kind].icon} tone={tone} />
+            {isNarrow ? null : <IconTile icon={ALERT_KINDS[alert.kind].icon} tone={tone} />}
             <Stack gap="xs" style={styles.details}>
               <Text variant="bodyStrong">{alert.title}</Text>
               <Text variant="meta" numberOfLines={4}>

@@ -5,6 +5,7 @@ import {
   Button,
   Card,
   DetailRow,
+  DetailSkeleton,
   Header,
   ListCard,
   ListRow,
@@ -111,7 +112,9 @@ export function RejectedItemScreen({ navigation, route }) {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>{(item) => <RejectedItemDetails item={item} />}</QueryState>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {(item) => <RejectedItemDetails item={item} />}
+      </QueryState>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   Button,
+  DetailSkeleton,
   Header,
   ListCard,
   ListRow,
@@ -136,7 +137,9 @@ export function DefectScreen({ navigation, route }) {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>{() => <DefectDetails defect={defect} />}</QueryState>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {() => <DefectDetails defect={defect} />}
+      </QueryState>
     </Screen>
   );
 }

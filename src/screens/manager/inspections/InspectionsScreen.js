@@ -20,7 +20,7 @@ const OUTCOME_OPTIONS = [
   { value: 'major', label: 'Major' },
   { value: 'minor', label: 'Minor' },
   { value: 'flagged', label: 'Flagged' },
-  { value: 'clear', label: 'Clear' },
+  { value: 'clear', label: 'No defects' },
 ];
 
 const KIND_OPTIONS = Object.entries(INSPECTION_KIND_LABELS).map(([value, label]) => ({

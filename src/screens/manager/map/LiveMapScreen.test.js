@@ -72,7 +72,7 @@ test('marks a vehicle stale by the timer while offline', async () => {
 
   await advanceTime(30_000);
 
-  expect(screen.getByText('Stale · 10 min')).toBeVisible();
+  expect(await findMarker('XB18RD, Stale · 10 min')).toHaveTextContent(/Stale/);
 });
 
 test.each(['positions', 'vehicles', 'fatigue'])(

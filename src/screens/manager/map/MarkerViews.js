@@ -9,23 +9,11 @@ const DISC_SIZE = 38;
 const HALO_SIZE = 48;
 const LABEL_HEIGHT = 18;
 
-function MarkerLabel({ text }) {
-  const styles = useStyles(createStyles);
-  return (
-    <View style={[styles.label, text && styles.filledLabel]}>
-      <Text variant="caption" allowFontScaling={false} style={styles.labelText}>
-        {text}
-      </Text>
-    </View>
-  );
-}
-
-/** The space for staleLabel is always kept, so that the disc is at the view's centre. */
 export const VehicleMarkerView = memo(function VehicleMarkerView({
   rego,
   status,
   headingDeg,
-  staleLabel,
+  isStale,
   isSelected,
 }) {
   const styles = useStyles(createStyles);
@@ -34,18 +22,32 @@ export const VehicleMarkerView = memo(function VehicleMarkerView({
   const hasHeading = headingDeg !== null;
   return (
     <View collapsable={false} style={styles.marker}>
-      <MarkerLabel text={staleLabel} />
       <View style={[styles.halo, isSelected && styles.selectedHalo]}>
-        <View style={[styles.disc, { backgroundColor: colors.tones[tone].dot }]}>
+        <View
+          style={[
+            styles.disc,
+            isStale && styles.staleDisc,
+            { backgroundColor: colors.tones[tone].dot },
+          ]}
+        >
           <Icon
             name={hasHeading ? 'navigation' : icon}
             size={19}
             color={colors.onAccent}
             style={hasHeading && { transform: [{ rotate: `${headingDeg}deg` }] }}
           />
+          {isStale ? (
+            <Text variant="caption" allowFontScaling={false} style={styles.staleText}>
+              Stale
+            </Text>
+          ) : null}
         </View>
       </View>
-      <MarkerLabel text={rego} />
+      <View style={styles.label}>
+        <Text variant="caption" allowFontScaling={false} style={styles.labelText}>
+          {rego}
+        </Text>
+      </View>
     </View>
   );
 });
@@ -72,8 +74,14 @@ export const ClusterMarkerView = memo(function ClusterMarkerView({ count, hasPro
 const CENTRED_CIRCLE = { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill };
 
 const createStyles = (colors) => ({
-  marker: { alignItems: 'center' },
-  halo: { ...CENTRED_CIRCLE, minWidth: HALO_SIZE, height: HALO_SIZE },
+  // The padding balances the label, so that the disc is at the view's centre.
+  marker: { alignItems: 'center', paddingTop: LABEL_HEIGHT },
+  halo: {
+    ...CENTRED_CIRCLE,
+    minWidth: HALO_SIZE,
+    height: HALO_SIZE,
+    paddingHorizontal: (HALO_SIZE - DISC_SIZE) / 2,
+  },
   selectedHalo: { backgroundColor: colors.primary },
   disc: {
     ...CENTRED_CIRCLE,
@@ -83,6 +91,8 @@ const createStyles = (colors) => ({
     borderColor: colors.card,
     boxShadow: `0 1px 4px ${colors.scrim}`,
   },
+  staleDisc: { flexDirection: 'row', gap: 2, paddingLeft: spacing.xs, paddingRight: 6 },
+  staleText: { color: colors.onAccent },
   clusterDisc: { paddingHorizontal: spacing.xs, backgroundColor: colors.primaryFill },
   badge: {
     ...CENTRED_CIRCLE,
@@ -93,7 +103,12 @@ const createStyles = (colors) => ({
     height: 18,
     backgroundColor: colors.tones.danger.dot,
   },
-  label: { height: LABEL_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.xs },
-  filledLabel: { borderRadius: radii.plate, backgroundColor: colors.card },
+  label: {
+    height: LABEL_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.plate,
+    backgroundColor: colors.card,
+  },
   labelText: { fontFamily: fontFamilies.mono },
 });

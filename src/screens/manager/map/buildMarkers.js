@@ -5,10 +5,10 @@ import { ClusterMarkerView, VehicleMarkerView } from './MarkerViews';
 const Z_INDEXES = { vehicle: 1, cluster: 2, selected: 3 };
 
 function buildVehicleMarker(liveVehicle, { isSelected }) {
-  const { id, vehicle, position, status } = liveVehicle;
+  const { id, isStale, vehicle, position, status } = liveVehicle;
   const staleLabel = describeStaleness(liveVehicle);
   const headingDeg = status === 'drive' ? position.headingDeg : null;
-  const viewProps = { rego: vehicle.rego, status, headingDeg, staleLabel, isSelected };
+  const viewProps = { rego: vehicle.rego, status, headingDeg, isStale, isSelected };
   const statusLabel = status !== 'stale' && LIVE_STATUS_BADGES[status].label;
   return {
     id,

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { DriverContactCard } from '../../../components/DriverContactCard';
 import {
   Button,
   Card,
+  DetailSkeleton,
   EmptyState,
   Header,
   ListCard,
@@ -27,6 +29,7 @@ import { formatWeight } from '../../../utils/stopLabels';
 import { describeCurrentStop } from './dispatchLabels';
 import { PlannedDistanceSheet } from './PlannedDistanceSheet';
 import { ProgressCard } from './ProgressCard';
+import { RebookStopSheet } from './RebookStopSheet';
 import { ReorderStopsSheet } from './ReorderStopsSheet';
 import { StopSheet } from './StopSheet';
 import { StopTimeline } from './StopTimeline';
@@ -70,9 +73,15 @@ function PlanRows({ runSheet }) {
 
 function StopsSection({ runSheet }) {
   const [selectedStopId, setSelectedStopId] = useState(null);
+  const [rebookedStop, setRebookedStop] = useState(null);
   const [isReordering, setIsReordering] = useState(false);
   const selectedStop = runSheet.stops.find(({ id }) => id === selectedStopId);
   const canReorder = isRunSheetOpen(runSheet) && runSheet.stops.length > 1;
+
+  function rebookSelectedStop() {
+    setRebookedStop(selectedStop);
+    setSelectedStopId(null);
+  }
 
   return (
     <Section
@@ -84,8 +93,12 @@ function StopsSection({ runSheet }) {
         <StopSheet
           stop={selectedStop}
           runSheet={runSheet}
+          onRebook={rebookSelectedStop}
           onClose={() => setSelectedStopId(null)}
         />
+      ) : null}
+      {rebookedStop ? (
+        <RebookStopSheet stop={rebookedStop} onClose={() => setRebookedStop(null)} />
       ) : null}
       {isReordering ? (
         <ReorderStopsSheet runSheet={runSheet} onClose={() => setIsReordering(false)} />
@@ -95,8 +108,9 @@ function StopsSection({ runSheet }) {
 }
 
 function RunSheetDetails({ runSheet }) {
+  const navigation = useNavigation();
   const { timeZone } = useUser();
-  const { driver, plannedEnd, plannedStart, progress, stops } = runSheet;
+  const { driver, plannedEnd, plannedStart, progress, shiftId, stops } = runSheet;
   const shiftTimes = plannedStart && formatTimeRange(plannedStart, plannedEnd, timeZone);
 
   return (
@@ -117,7 +131,11 @@ function RunSheetDetails({ runSheet }) {
           />
         </Card>
       )}
-      <Section title={joinDetails('Shift', shiftTimes)} isCompact>
+      <Section
+        title={joinDetails('Shift', shiftTimes)}
+        isCompact
+        action={{ label: 'Open shift', onPress: () => navigation.navigate('Shift', { shiftId }) }}
+      >
         <PlanRows runSheet={runSheet} />
         <DriverContactCard driver={driver} />
       </Section>
@@ -153,7 +171,9 @@ export function ShiftRunSheetScreen({ navigation, route }) {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>{() => <RunSheetDetails runSheet={runSheet} />}</QueryState>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {() => <RunSheetDetails runSheet={runSheet} />}
+      </QueryState>
     </Screen>
   );
 }

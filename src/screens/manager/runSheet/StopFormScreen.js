@@ -67,15 +67,17 @@ function LoadFields({ control }) {
   );
 }
 
-function StopForm({ navigation, runSheet, stopId, isNew, onAddAnother }) {
+function StopForm({ navigation, runSheet, stopId, isNew, rebookedStop, onAddAnother }) {
   const { timeZone } = useUser();
   const { toast } = useDevice();
   const { addStop, updateStop } = useRunSheetActions();
   const locateStop = useLocateStop();
   const stop = runSheet.stops.find(({ id }) => id === stopId);
+  // The missed window does not carry over to a rebooked stop.
+  const initialStop = rebookedStop ? { ...rebookedStop, windowStart: null, windowEnd: null } : stop;
   const form = useForm({
     resolver: zodResolver(stopFormSchema),
-    defaultValues: buildStopFormValues({ stop, runSheet, timeZone }),
+    defaultValues: buildStopFormValues({ stop: initialStop, runSheet, timeZone }),
   });
   const markSaved = useDiscardGuard(form.formState.isDirty);
 
@@ -85,7 +87,7 @@ function StopForm({ navigation, runSheet, stopId, isNew, onAddAnother }) {
     if (isNew) await addStop(runSheet.shiftId, { ...input, id: stopId });
     else await updateStop(stopId, input);
     markSaved();
-    toast.show(isNew ? `${input.siteName} added` : 'Stop saved');
+    toast.show(isNew ? `${input.siteName} added for ${runSheet.driver.name}` : 'Stop saved');
     onSaved();
   }
 
@@ -107,7 +109,7 @@ function StopForm({ navigation, runSheet, stopId, isNew, onAddAnother }) {
           {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
           <Stack gap="xs">
             <Button label="Save stop" onPress={saveAndClose.submit} />
-            {isNew ? (
+            {isNew && !rebookedStop ? (
               <Button
                 label="Save and add another"
                 variant="text"
@@ -130,8 +132,9 @@ function StopForm({ navigation, runSheet, stopId, isNew, onAddAnother }) {
   );
 }
 
+/** params is {shiftId} with a stopId to edit, a rebookedStop to copy, or neither to add one. */
 export function StopFormScreen({ navigation, route }) {
-  const { shiftId, stopId } = route.params;
+  const { shiftId, stopId, rebookedStop } = route.params;
   const query = useShiftRunSheet(shiftId);
   const [newStopId, setNewStopId] = useState(createId);
 
@@ -149,6 +152,7 @@ export function StopFormScreen({ navigation, route }) {
       runSheet={query.data}
       stopId={stopId ?? newStopId}
       isNew={!stopId}
+      rebookedStop={rebookedStop}
       onAddAnother={() => setNewStopId(createId())}
     />
   );

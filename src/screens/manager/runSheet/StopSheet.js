@@ -14,7 +14,7 @@ import {
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useDevice } from '../../../context/DeviceContext';
-import { isRunSheetOpen } from '../../../domain/dispatch';
+import { canRebookStop, isRunSheetOpen } from '../../../domain/dispatch';
 import { isStopCompleted } from '../../../domain/runSheet';
 import { useCall } from '../../../hooks/useCall';
 import { useNow } from '../../../hooks/useClock';
@@ -65,12 +65,19 @@ function StopActions({ stop, runSheet, onClose }) {
   );
 }
 
-export function StopSheet({ stop, runSheet, onClose }) {
+export function StopSheet({ stop, runSheet, onRebook, onClose }) {
   const navigation = useNavigation();
   const { timeZone } = useUser();
   const call = useCall();
   const badges = [STOP_STATUS_BADGES[stop.status], ...listStopBadges(stop, runSheet, useNow())];
-  const isEditable = isRunSheetOpen(runSheet) && !isStopCompleted(stop);
+
+  function renderFooter() {
+    if (canRebookStop(stop, runSheet)) {
+      return <Button label="Rebook" icon="calendar-refresh-outline" onPress={onRebook} />;
+    }
+    const isEditable = isRunSheetOpen(runSheet) && !isStopCompleted(stop);
+    return isEditable ? <StopActions stop={stop} runSheet={runSheet} onClose={onClose} /> : null;
+  }
 
   return (
     <Sheet
@@ -78,7 +85,7 @@ export function StopSheet({ stop, runSheet, onClose }) {
       onClose={onClose}
       title={stop.siteName}
       subtitle={joinDetails(`Stop ${stop.seq}`, stop.address)}
-      footer={isEditable ? <StopActions stop={stop} runSheet={runSheet} onClose={onClose} /> : null}
+      footer={renderFooter()}
     >
       <Row gap="sm" wrap>
         {badges.map((badge) => (

@@ -9,7 +9,9 @@ import {
   buildRunSheet,
   buildStop,
 } from '../../../../dev/testing/runSheetBuilders';
+import { buildSchedule, buildScheduledShift } from '../../../../dev/testing/scheduleBuilders';
 
+const ADD_ROUTE = 'POST /runsheets/{id}/stops';
 const DISTANCE_ROUTE = 'PUT /runsheets/{id}/distance';
 const ORDER_ROUTE = 'PUT /runsheets/{id}/order';
 const FAILURE = {
@@ -122,4 +124,37 @@ test('takes the distance from the truck route', async () => {
 
   expect(await screen.findByText('486 km planned')).toBeOnTheScreen();
   expect(api.listRequests('POST /runsheets/{id}/route')).toHaveLength(1);
+});
+
+test('opens a failed stop’s run-sheet from Today', async () => {
+  const runSheet = buildRunSheet({ stops: [buildStop(FAILURE)] });
+  await renderManagerToday({
+    'GET /runsheets': { items: [runSheet] },
+    'GET /runsheets/{id}': runSheet,
+  });
+
+  await press('View: 1 delivery failed');
+
+  expect(await screen.findByText('5:40 am · Gate locked')).toBeOnTheScreen();
+});
+
+test('rebooks a failed stop on another shift, without its window', async () => {
+  const stop = buildStop(FAILURE);
+  const shift = buildScheduledShift({ driver: buildPerson({ name: 'Tom Walker' }) });
+  const runSheet = buildRunSheet({ id: shift.id, driver: shift.driver, stops: [] });
+  const { api } = await renderManagerRunSheet(buildRunSheet({ stops: [stop] }), {
+    'GET /schedule': buildSchedule({ shifts: [shift] }),
+    [ADD_ROUTE]: runSheet,
+  });
+  await press(/Gate locked/);
+  await press('Rebook');
+  api.on('GET /runsheets/{id}', runSheet);
+  await press(/Tom Walker/);
+
+  await press('Save stop');
+
+  const { address, siteName, weightKg } = stop;
+  expect(api.listRequests(ADD_ROUTE)).toMatchObject([
+    { body: { address, siteName, weightKg, windowStart: null } },
+  ]);
 });

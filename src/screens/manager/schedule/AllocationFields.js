@@ -28,11 +28,11 @@ function ChoiceRow({ kind, subject, icon, onPress }) {
 }
 
 /** The driver, truck and trailers. period decides which of them the pickers show as free. */
-export function AllocationFields({ control, period }) {
+export function AllocationFields({ control, period, initialPickerKind = null }) {
   const driver = useController({ control, name: 'driver' });
   const truck = useController({ control, name: 'truck' });
   const { field: trailers } = useController({ control, name: 'trailers' });
-  const [pickerKind, setPickerKind] = useState(null);
+  const [pickerKind, setPickerKind] = useState(initialPickerKind);
 
   function selectSubject(subject) {
     if (pickerKind === 'driver') driver.field.onChange(subject);

@@ -12,6 +12,7 @@ import {
   Row,
   Screen,
   Section,
+  Stack,
   Text,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
@@ -21,6 +22,8 @@ import {
   buildShiftSchema,
   buildShiftValues,
   getPlannedPeriod,
+  isTrip,
+  moveToNextDay,
 } from '../../../domain/shiftForm';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -68,12 +71,12 @@ function DimensionFields({ control }) {
   );
 }
 
-function ShiftForm({ title, defaultValues, editedShiftId }) {
+function ShiftForm({ title, defaultValues, editedShiftId, initialPickerKind }) {
   const navigation = useNavigation();
   const { timeZone } = useUser();
   const { toast } = useDevice();
   const { createShift, updateShift } = useScheduleActions();
-  const [shiftId] = useState(() => editedShiftId ?? createId());
+  const [shiftId, setShiftId] = useState(() => editedShiftId ?? createId());
   const [schema] = useState(() => buildShiftSchema(timeZone));
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { control } = form;
@@ -84,15 +87,23 @@ function ShiftForm({ title, defaultValues, editedShiftId }) {
   const { refusals = [], warnings = [] } = check.data ?? {};
   const markSaved = useDiscardGuard(form.formState.isDirty);
 
-  const { submit, errorMessage } = useFormSubmit(form, async (validPlan) => {
+  const saveAndClose = useFormSubmit(form, async (validPlan) => {
     await (editedShiftId ? updateShift : createShift)(shiftId, validPlan);
     markSaved();
     toast.show(editedShiftId ? 'Shift saved' : 'Shift added');
     navigation.goBack();
   });
+  const saveAndRepeat = useFormSubmit(form, async (validPlan) => {
+    await createShift(shiftId, validPlan);
+    toast.show(`${formatWeekday(values.dayKey)} added`);
+    setShiftId(createId());
+    form.reset(moveToNextDay(form.getValues()));
+  });
+  const errorMessage = saveAndClose.errorMessage ?? saveAndRepeat.errorMessage;
 
   // The footer stays in view, so one refusal at a time leaves room for the form.
   const [refusal] = refusals;
+  const canRepeat = !editedShiftId && !refusal && !isTrip(period);
   return (
     <Screen
       header={
@@ -105,16 +116,25 @@ function ShiftForm({ title, defaultValues, editedShiftId }) {
           {warnings.map((warning) => (
             <Banner key={warning.message} {...getProblemBanner(warning)} />
           ))}
-          <Button
-            label={warnings.length > 0 ? 'Save anyway' : 'Save shift'}
-            isDisabled={Boolean(refusal)}
-            onPress={submit}
-          />
+          <Stack gap="xs">
+            <Button
+              label={warnings.length > 0 ? 'Save anyway' : 'Save shift'}
+              isDisabled={Boolean(refusal)}
+              onPress={saveAndClose.submit}
+            />
+            {canRepeat ? (
+              <Button
+                label="Save and repeat next day"
+                variant="text"
+                onPress={saveAndRepeat.submit}
+              />
+            ) : null}
+          </Stack>
         </>
       }
     >
       <ShiftTimeFields control={control} values={values} period={period} />
-      <AllocationFields control={control} period={period} />
+      <AllocationFields control={control} period={period} initialPickerKind={initialPickerKind} />
       <DimensionFields control={control} />
     </Screen>
   );
@@ -129,7 +149,7 @@ function PendingForm({ title, query }) {
   );
 }
 
-function EditShiftForm({ shiftId }) {
+function EditShiftForm({ shiftId, pickerKind }) {
   const { timeZone } = useUser();
   const query = useScheduledShift(shiftId);
   // A form keeps its first values, so it must not start from a cached shift that has since changed.
@@ -137,7 +157,14 @@ function EditShiftForm({ shiftId }) {
   if (!hasLoaded && query.data && !query.isFetching) setHasLoaded(true);
   if (!hasLoaded) return <PendingForm title="Edit shift" query={{ ...query, data: undefined }} />;
   const defaultValues = buildShiftValues(query.data, timeZone);
-  return <ShiftForm title="Edit shift" defaultValues={defaultValues} editedShiftId={shiftId} />;
+  return (
+    <ShiftForm
+      title="Edit shift"
+      defaultValues={defaultValues}
+      editedShiftId={shiftId}
+      initialPickerKind={pickerKind}
+    />
+  );
 }
 
 function NewShiftForm({ dayKey, driverId, vehicleId }) {
@@ -153,9 +180,12 @@ function NewShiftForm({ dayKey, driverId, vehicleId }) {
   return <ShiftForm title="New shift" defaultValues={defaultValues} />;
 }
 
-/** params is {shiftId} to edit a shift, or any of {dayKey, driverId, vehicleId} to add one. */
+/**
+ * params is {shiftId, pickerKind?} to edit a shift, with that picker open, or any of
+ * {dayKey, driverId, vehicleId} to add one.
+ */
 export function ShiftFormScreen({ route: { params = {} } }) {
-  return params.shiftId ? <EditShiftForm shiftId={params.shiftId} /> : <NewShiftForm {...params} />;
+  return params.shiftId ? <EditShiftForm {...params} /> : <NewShiftForm {...params} />;
 }
 
 const styles = StyleSheet.create({ half: { flex: 1 } });

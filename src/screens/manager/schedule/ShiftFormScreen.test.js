@@ -68,3 +68,25 @@ test('retries a lost save with the same id', async () => {
   const [first, second] = api.listRequests(CREATE_ROUTE);
   expect(second.body.id).toBe(first.body.id);
 });
+
+test('suggests an unpaid break and shows the hours that pay expects', async () => {
+  await fillFreeDriversShift();
+
+  expect(screen.getByLabelText('Unpaid breaks')).toHaveDisplayValue('30');
+  expect(screen.getByText('Pay expects 8 h 30 min of work')).toBeOnTheScreen();
+});
+
+test('repeats a shift on the next day under a new id', async () => {
+  const { api } = await fillFreeDriversShift();
+
+  await press('Save and repeat next day');
+  await press('Save shift');
+
+  const [first, second] = api.listRequests(CREATE_ROUTE).map(({ body }) => body);
+  expect(second.id).not.toBe(first.id);
+  expect(second.plan).toEqual({
+    ...first.plan,
+    plannedStart: '2027-03-01T19:00:00.000Z',
+    plannedEnd: '2027-03-02T04:00:00.000Z',
+  });
+});

@@ -1,14 +1,39 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { DateField, FormDateField, FormTimeField, Row } from '../../../components/ui';
-import { findPeriodError, getEndDayKey } from '../../../domain/shiftForm';
-import { formatDuration } from '../../../utils/format';
-import { toEpochMs } from '../../../utils/time';
+import { DateField, FormDateField, FormTimeField, Row, TextField } from '../../../components/ui';
+import {
+  findBreakError,
+  findPeriodError,
+  getBreakText,
+  getEndDayKey,
+  getPeriodMinutes,
+} from '../../../domain/shiftForm';
+import { formatMinutes } from '../../../utils/format';
+
+function BreakField({ control, values, period }) {
+  const { ref, onChange } = useController({ control, name: 'breakText' }).field;
+  const text = getBreakText(values, period);
+  const hasValidPeriod = !findPeriodError(period);
+  const error = hasValidPeriod ? findBreakError(text, period) : null;
+  const paidMinutes = getPeriodMinutes(period) - Number(text);
+
+  return (
+    <TextField
+      ref={ref}
+      label="Unpaid breaks"
+      suffix="min"
+      inputMode="numeric"
+      value={text}
+      onChangeText={onChange}
+      error={error}
+      hint={hasValidPeriod && !error ? `Pay expects ${formatMinutes(paidMinutes)} of work` : null}
+    />
+  );
+}
 
 export function ShiftTimeFields({ control, values, period }) {
   const { field: endDayField } = useController({ control, name: 'endDayKey' });
   const error = findPeriodError(period);
-  const durationMs = toEpochMs(period.plannedEnd) - toEpochMs(period.plannedStart);
 
   return (
     <>
@@ -29,10 +54,11 @@ export function ShiftTimeFields({ control, values, period }) {
           control={control}
           name="endTime"
           label="Finish time"
-          hint={error ? null : `${formatDuration(durationMs)} shift`}
+          hint={error ? null : `${formatMinutes(getPeriodMinutes(period))} shift`}
           style={styles.time}
         />
       </Row>
+      <BreakField control={control} values={values} period={period} />
     </>
   );
 }

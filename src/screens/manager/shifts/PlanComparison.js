@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Row, Stack, Text } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useNow } from '../../../hooks/useClock';
-import { formatDuration, formatRecentTime } from '../../../utils/format';
+import { formatDuration, formatMinutes, formatRecentTime } from '../../../utils/format';
 import { toEpochMs } from '../../../utils/time';
 
 function formatSpan(start, end) {
@@ -57,6 +57,11 @@ export function PlanComparison({ shift }) {
             </Text>
           </Row>
         ))}
+        {shift.unpaidBreakMinutes ? (
+          <Text variant="meta" color="secondary">
+            The plan includes {formatMinutes(shift.unpaidBreakMinutes)} of unpaid breaks.
+          </Text>
+        ) : null}
       </Stack>
     </Card>
   );

@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { DriverContactCard } from '../../../components/DriverContactCard';
 import { InspectionRow } from '../../../components/InspectionRow';
 import {
   Banner,
   Button,
+  DetailSkeleton,
   Header,
   ListCard,
   ListRow,
   Pill,
   QueryState,
+  Row,
   Screen,
   Section,
 } from '../../../components/ui';
@@ -17,6 +20,7 @@ import { VehicleLinkRow } from '../../../components/VehicleLinkRow';
 import { useUser } from '../../../context/AccountContext';
 import { isOutOfService } from '../../../domain/vehicle';
 import { useShift } from '../../../hooks/useShifts';
+import { spacing } from '../../../theme/tokens';
 import {
   formatKm,
   formatTime,
@@ -85,6 +89,26 @@ function ShiftBanners({ shift }) {
   );
 }
 
+function InspectionsSection({ inspections }) {
+  return (
+    <Section title="Inspections" isCompact>
+      <ListCard>
+        {inspections.map((inspection) => (
+          <InspectionRow key={inspection.id} inspection={inspection} />
+        ))}
+        {inspections.length === 0 ? (
+          <ListRow
+            icon="clipboard-outline"
+            tone="neutral"
+            title="No pre-trip yet"
+            subtitle="The shift cannot start until the driver signs one."
+          />
+        ) : null}
+      </ListCard>
+    </Section>
+  );
+}
+
 function ShiftDetails({ shift }) {
   const { timeZone } = useUser();
   const { inspections, plannedVehicles, uses } = shift;
@@ -116,23 +140,27 @@ function ShiftDetails({ shift }) {
           ))}
         </ListCard>
       </Section>
-      <Section title="Inspections" isCompact>
-        <ListCard>
-          {inspections.map((inspection) => (
-            <InspectionRow key={inspection.id} inspection={inspection} />
-          ))}
-          {inspections.length === 0 ? (
-            <ListRow
-              icon="clipboard-outline"
-              tone="neutral"
-              title="No pre-trip yet"
-              subtitle="The shift cannot start until the driver signs one."
-            />
-          ) : null}
-        </ListCard>
-      </Section>
+      {inspections.length > 0 || shift.status === 'planned' ? (
+        <InspectionsSection inspections={inspections} />
+      ) : null}
       {shift.status === 'planned' ? <CancelShiftCard shift={shift} /> : null}
     </>
+  );
+}
+
+function PlannedShiftActions({ shiftId }) {
+  const navigation = useNavigation();
+  const openForm = (params) => navigation.navigate('ShiftForm', { shiftId, ...params });
+  return (
+    <Row>
+      <Button
+        label="Swap driver"
+        variant="secondary"
+        style={styles.action}
+        onPress={() => openForm({ pickerKind: 'driver' })}
+      />
+      <Button label="Edit shift" style={styles.action} onPress={() => openForm()} />
+    </Row>
   );
 }
 
@@ -147,13 +175,7 @@ export function ShiftScreen({ navigation, route }) {
   const [isClosing, setIsClosing] = useState(false);
   const shift = query.data;
   const footersByStatus = {
-    planned: (
-      <Button
-        label="Edit shift"
-        icon="pencil-outline"
-        onPress={() => navigation.navigate('ShiftForm', { shiftId: shift.id })}
-      />
-    ),
+    planned: <PlannedShiftActions shiftId={route.params.shiftId} />,
     active: <Button label="Close shift" variant="secondary" onPress={() => setIsClosing(true)} />,
   };
 
@@ -170,10 +192,14 @@ export function ShiftScreen({ navigation, route }) {
       footer={footersByStatus[shift?.status]}
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>{() => <ShiftDetails shift={shift} />}</QueryState>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {() => <ShiftDetails shift={shift} />}
+      </QueryState>
       {shift ? (
         <CloseShiftSheet shift={shift} isOpen={isClosing} onClose={() => setIsClosing(false)} />
       ) : null}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, paddingHorizontal: spacing.sm } });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildPerson } from '../../../../dev/testing/builders';
 import { buildShiftDetail } from '../../../../dev/testing/managerBuilders';
 import { fill, press } from '../../../../dev/testing/renderApp';
 import { renderAlertSubject } from '../../../../dev/testing/renderManagerToday';
@@ -58,4 +59,29 @@ test('cancels a planned shift after a confirmation', async () => {
   await press('Yes, cancel it');
 
   expect(api.listRequests(CANCEL_ROUTE)).toHaveLength(1);
+});
+
+test('shows the unpaid breaks of the plan', async () => {
+  await renderShift({ unpaidBreakMinutes: 45 });
+
+  expect(await screen.findByText(/45 min of unpaid breaks/)).toBeOnTheScreen();
+});
+
+test('does not wait for the pre-trip of a cancelled shift', async () => {
+  await renderShift({ status: 'cancelled' });
+
+  await screen.findByText('Cancelled');
+
+  expect(screen.queryByText('No pre-trip yet')).toBeNull();
+});
+
+test('opens the free drivers from Swap driver', async () => {
+  const { api } = await renderShift();
+  const drivers = [{ driver: buildPerson({ name: 'Tom Walker' }), problem: null }];
+  api.on('GET /schedule/shifts/{id}', buildScheduledShift());
+  api.on('GET /schedule/availability', { drivers, vehicles: [] });
+
+  await press('Swap driver');
+
+  expect(await screen.findByRole('button', { name: /Tom Walker/ })).toBeOnTheScreen();
 });

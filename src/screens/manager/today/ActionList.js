@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListCard, ListRow } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
+import { listFailedStops } from '../../../domain/dispatch';
 import { useNow } from '../../../hooks/useClock';
 import { formatCount, formatRecentTime, joinDetails } from '../../../utils/format';
 import {
@@ -63,8 +64,28 @@ function FlaggedInspectionsRow({ inspections }) {
   );
 }
 
-function isAllClear(today) {
+function FailedStopsRow({ failures }) {
+  const navigation = useNavigation();
+  const [{ runSheet, stop }] = failures;
+  const isSingle = failures.length === 1;
+  const route = isSingle ? ['ShiftRunSheet', { shiftId: runSheet.shiftId }] : ['RunSheets'];
+  return (
+    <ActionRow
+      icon="package-variant-closed-remove"
+      title={`${formatCount(failures.length, 'delivery', 'deliveries')} failed`}
+      subtitle={
+        isSingle
+          ? joinDetails(stop.siteName, runSheet.driver.name)
+          : 'Call the sites, or rebook them'
+      }
+      onOpen={() => navigation.navigate(...route)}
+    />
+  );
+}
+
+function isAllClear(today, failures) {
   const problemLists = [
+    failures,
     today.outOfServiceVehicles,
     today.urgentAlerts,
     today.missingPreTrips,
@@ -74,11 +95,12 @@ function isAllClear(today) {
   return today.otherAlertCount === 0 && problemLists.every((list) => list.length === 0);
 }
 
-export function ActionList({ today }) {
+export function ActionList({ today, runSheets }) {
   const navigation = useNavigation();
   const { timeZone } = useUser();
   const now = useNow();
   const { flaggedInspections, missingPreTrips, otherAlertCount, skippedPostTrips } = today;
+  const failures = listFailedStops(runSheets);
   const formatDueTime = ({ dueAt }) => formatRecentTime(dueAt, now, timeZone);
 
   return (
@@ -98,6 +120,7 @@ export function ActionList({ today }) {
           describeProblem={(problem) => `due ${formatDueTime(problem)}`}
         />
       ) : null}
+      {failures.length > 0 ? <FailedStopsRow failures={failures} /> : null}
       {skippedPostTrips.length > 0 ? (
         <ShiftProblemsRow
           icon="clipboard-off-outline"
@@ -119,7 +142,7 @@ export function ActionList({ today }) {
           onOpen={() => navigation.navigate('Alerts')}
         />
       ) : null}
-      {isAllClear(today) ? (
+      {isAllClear(today, failures) ? (
         <ListRow
           icon="check-circle-outline"
           tone="success"

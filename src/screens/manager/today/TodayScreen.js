@@ -3,16 +3,15 @@ import { InspectionRow } from '../../../components/InspectionRow';
 import { OfflineSessionBanner } from '../../../components/OfflineSessionBanner';
 import {
   Card,
+  DetailSkeleton,
   EmptyState,
   Header,
   ListCard,
-  ListSkeleton,
   Pill,
   ProgressBar,
   QueryState,
   Screen,
   Section,
-  Skeleton,
   Stack,
   StatRow,
   Text,
@@ -26,8 +25,6 @@ import { SetupGuide } from '../../admin/setup/SetupGuide';
 import { ActionList } from './ActionList';
 import { DeliveriesSection } from './DeliveriesSection';
 
-const SUMMARY_HEIGHT = 136;
-
 function FleetSummary({ today }) {
   const navigation = useNavigation();
   const { preTripsExpected, preTripsSigned } = today;
@@ -38,7 +35,11 @@ function FleetSummary({ today }) {
       label: 'pre-trips',
       onPress: () => navigation.navigate('Inspections'),
     },
-    { value: today.onRoadCount, label: 'on the road' },
+    {
+      value: today.onRoadCount,
+      label: 'on the road',
+      onPress: () => navigation.navigate('LiveMap'),
+    },
     {
       value: today.outOfServiceCount,
       label: 'out of service',
@@ -87,13 +88,7 @@ export function TodayScreen({ navigation }) {
   const { operatorName } = useUser();
   const query = useToday();
   const runSheetsQuery = useDayRunSheets(useTodayKey());
-  // The first tab stays mounted, so this covers every manager screen.
-  const skeleton = (
-    <>
-      <Skeleton height={SUMMARY_HEIGHT} />
-      <ListSkeleton />
-    </>
-  );
+  const runSheets = runSheetsQuery.data ?? [];
 
   return (
     <Screen
@@ -102,7 +97,7 @@ export function TodayScreen({ navigation }) {
     >
       <OfflineSessionBanner />
       <SetupGuide />
-      <QueryState query={query} skeleton={skeleton}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(today) => (
           <>
             <FleetSummary today={today} />
@@ -110,9 +105,9 @@ export function TodayScreen({ navigation }) {
               title="To act on"
               action={{ label: 'All alerts', onPress: () => navigation.navigate('Alerts') }}
             >
-              <ActionList today={today} />
+              <ActionList today={today} runSheets={runSheets} />
             </Section>
-            <DeliveriesSection runSheets={runSheetsQuery.data ?? []} />
+            <DeliveriesSection runSheets={runSheets} />
             <Section
               title="Latest inspections"
               action={{ label: 'See all', onPress: () => navigation.navigate('Inspections') }}
