@@ -5616,6 +5616,8 @@ export interface components {
              * @description Actual once closed. An active shift ends no earlier than now.
              */
             end: string;
+            /** Unpaidbreakminutes */
+            unpaidBreakMinutes: number | null;
             /** Lengthm */
             lengthM: number | null;
             /** Grossmasskg */
@@ -5897,6 +5899,8 @@ export interface components {
             isPostTripSkipped: boolean;
             /** Posttripskipreason */
             postTripSkipReason: string | null;
+            /** Unpaidbreakminutes */
+            unpaidBreakMinutes: number | null;
             /** Plannedvehicles */
             plannedVehicles: components["schemas"]["VehicleSummary"][];
             /** Uses */
@@ -5937,6 +5941,11 @@ export interface components {
             lengthM?: number | null;
             /** Grossmasskg */
             grossMassKg?: number | null;
+            /**
+             * Unpaidbreakminutes
+             * @description The total of the breaks, which pay deducts from the roster.
+             */
+            unpaidBreakMinutes?: number | null;
         };
         /** ShiftStart */
         ShiftStart: {
