@@ -2,7 +2,7 @@ import datetime as dt
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, Numeric
+from sqlalchemy import CheckConstraint, Index, Numeric, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from haulbook.core.models import TenantModel, build_tenant_foreign_key
@@ -32,10 +32,19 @@ class ServiceRecord(TenantModel):
     # The schedule that applied when this service was done.
     due_km: Mapped[int | None]
     due_date: Mapped[dt.date | None]
+    # False for unscheduled work, and for history that was entered after a newer schedule.
+    has_set_schedule: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # The vehicle's odometer before this record raised it. Null when it did not.
+    replaced_odometer_km: Mapped[int | None]
     # Null when an integration recorded it.
     recorded_by_id: Mapped[UUID | None]
     recorded_by_name: Mapped[str]
     recorded_at: Mapped[dt.datetime]
+    corrected_at: Mapped[dt.datetime | None]
+
+    @property
+    def is_scheduled(self) -> bool:
+        return self.next_service_km is not None or self.next_service_date is not None
 
     @property
     def is_on_time(self) -> bool | None:

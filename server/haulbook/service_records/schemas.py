@@ -8,11 +8,9 @@ from pydantic import Field, model_validator
 from haulbook.core.schemas import Day, Note, OdometerKm, RequestSchema, Schema, ShortText
 
 
-class ServiceRecordCreate(RequestSchema):
+class ServiceDetails(RequestSchema):
     """With neither nextServiceKm nor nextServiceDate, the vehicle's next service is unchanged."""
 
-    id: UUID = Field(description="Chosen by the client, so that a retry adds no second record.")
-    vehicle_id: UUID
     date: Day
     odometer_km: OdometerKm | None = Field(default=None, description="Optional for a trailer.")
     work: Note
@@ -30,6 +28,11 @@ class ServiceRecordCreate(RequestSchema):
         return self
 
 
+class ServiceRecordCreate(ServiceDetails):
+    id: UUID = Field(description="Chosen by the client, so that a retry adds no second record.")
+    vehicle_id: UUID
+
+
 class ServiceRecord(Schema):
     id: UUID
     vehicle_id: UUID
@@ -45,3 +48,4 @@ class ServiceRecord(Schema):
     is_on_time: bool | None = Field(description="Null when nothing was due.")
     recorded_by_name: str
     recorded_at: dt.datetime
+    corrected_at: dt.datetime | None

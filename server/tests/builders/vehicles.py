@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from tests.builders.api import post_json
+from tests.builders.api import get_vehicle, post_json
 from tests.builders.fleet import ODOMETER_KM
 
 
@@ -34,3 +34,8 @@ def build_service_record(vehicle, **overrides):
 
 def add_service_record(manager_client, vehicle, **overrides):
     return post_json(manager_client, "/service-records", build_service_record(vehicle, **overrides))
+
+
+def get_next_service(client, vehicle):
+    details = get_vehicle(client, vehicle)
+    return details["nextServiceKm"], details["nextServiceDate"]

@@ -5,18 +5,7 @@ import pytest
 from tests.builders.api import get_error, get_json, get_vehicle, post_json
 from tests.builders.fleet import ODOMETER_KM
 from tests.builders.time import NOW
-from tests.builders.vehicles import add_service_record, build_service_record
-
-
-@pytest.fixture
-def vehicle(fleet):
-    fleet.update_row(fleet.rigid, next_service_km=100_500, next_service_date=date(2026, 3, 20))
-    return fleet.rigid
-
-
-def get_next_service(client, vehicle):
-    details = get_vehicle(client, vehicle)
-    return details["nextServiceKm"], details["nextServiceDate"]
+from tests.builders.vehicles import add_service_record, build_service_record, get_next_service
 
 
 def test_service_sets_the_next_service(vehicle, manager_client):

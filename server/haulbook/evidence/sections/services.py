@@ -2,7 +2,7 @@ from collections.abc import Iterator
 
 from haulbook.core.context import Context
 from haulbook.core.scoping import select_visible
-from haulbook.evidence.records import Record, Section, Tone, Week, format_day
+from haulbook.evidence.records import Record, Section, Tone, Week, format_day, format_instant
 from haulbook.service_records.models import ServiceRecord
 from haulbook.vehicles.models import Vehicle
 
@@ -40,6 +40,7 @@ def iterate_services(context: Context, week: Week) -> Iterator[Record]:
                 "Next due on": format_day(service.next_service_date),
                 "Next due at (km)": service.next_service_km,
                 "Recorded by": service.recorded_by_name,
+                "Corrected": format_instant(service.corrected_at, context.operator.timezone),
             },
         )
 
