@@ -38,6 +38,7 @@ export function buildServiceRecord({ vehicle, ...overrides }) {
     isOnTime: true,
     recordedByName: 'Dan Murphy',
     recordedAt: '2027-02-01T15:00:00+11:00',
+    correctedAt: null,
     ...overrides,
   };
 }

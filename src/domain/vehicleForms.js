@@ -47,9 +47,10 @@ export const vehicleSchema = z.object({
   telematicsId: buildOptionalSchema(buildShortTextSchema()),
 });
 
+const toText = (value) => String(value ?? '');
+
 /** Returns the form values for a vehicle, or blank ones to register a new one. */
 export function buildVehicleFormValues(vehicle = {}) {
-  const toText = (value) => String(value ?? '');
   return {
     rego: toText(vehicle.rego),
     type: vehicle.type ?? 'rigid',
@@ -65,6 +66,19 @@ export function buildVehicleFormValues(vehicle = {}) {
     nextServiceKm: toText(vehicle.nextServiceKm),
     nextServiceDate: vehicle.nextServiceDate ?? null,
     telematicsId: toText(vehicle.telematicsId),
+  };
+}
+
+/** Returns the form values for a service record. Pass only a date for a new one. */
+export function buildServiceFormValues(record) {
+  return {
+    date: record.date,
+    odometerKm: toText(record.odometerKm),
+    work: toText(record.work),
+    cost: toText(record.cost),
+    provider: toText(record.provider),
+    nextServiceKm: toText(record.nextServiceKm),
+    nextServiceDate: record.nextServiceDate ?? null,
   };
 }
 

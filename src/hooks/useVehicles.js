@@ -1,11 +1,13 @@
 import {
   addServiceRecord,
   archiveVehicle,
+  correctServiceRecord,
   getVehicle,
   getVehicleOverview,
   listVehicles,
   listVehicleTimeline,
   registerVehicle,
+  removeServiceRecord,
   restoreVehicle,
   saveOdometer,
   updateVehicle,
@@ -43,7 +45,9 @@ export function useVehicleActions() {
   return {
     addServiceRecord: useApiMutation(addServiceRecord, CHANGED_RESOURCES),
     archiveVehicle: useApiMutation(archiveVehicle, CHANGED_RESOURCES),
+    correctServiceRecord: useApiMutation(correctServiceRecord, CHANGED_RESOURCES),
     registerVehicle: useApiMutation(registerVehicle, CHANGED_RESOURCES),
+    removeServiceRecord: useApiMutation(removeServiceRecord, CHANGED_RESOURCES),
     restoreVehicle: useApiMutation(restoreVehicle, CHANGED_RESOURCES),
     saveOdometer: useApiMutation(saveOdometer, CHANGED_RESOURCES),
     updateVehicle: useApiMutation(updateVehicle, CHANGED_RESOURCES),

@@ -47,3 +47,12 @@ export function saveOdometer(client, vehicleId, reading) {
 export function addServiceRecord(client, record) {
   return client.post('/service-records', record);
 }
+
+/** @param {Schemas['ServiceDetails']} details */
+export function correctServiceRecord(client, recordId, details) {
+  return client.put(`/service-records/${recordId}`, details);
+}
+
+export function removeServiceRecord(client, recordId) {
+  return client.delete(`/service-records/${recordId}`);
+}

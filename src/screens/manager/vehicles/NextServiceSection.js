@@ -11,7 +11,7 @@ import { formatKm } from '../../../utils/format';
 const DISTANCE_INTERVALS_KM = [10_000, 20_000, 40_000];
 const TIME_INTERVALS_MONTHS = [3, 6, 12];
 
-export function NextServiceSection({ form, vehicle }) {
+export function NextServiceSection({ form, vehicle, isNew }) {
   const { control } = form;
   const values = useWatch({ control });
   const serviceKm = odometerSchema.safeParse(values.odometerKm).data ?? vehicle.odometerKm;
@@ -29,7 +29,7 @@ export function NextServiceSection({ form, vehicle }) {
 
   return (
     <Section title="Next service">
-      {currentLimits ? (
+      {isNew && currentLimits ? (
         <Text variant="meta" color="secondary">
           Current schedule: {currentLimits}. Leave this section blank to keep it.
         </Text>

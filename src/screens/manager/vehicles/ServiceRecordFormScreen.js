@@ -13,7 +13,7 @@ import {
 } from '../../../components/ui';
 import { useDevice } from '../../../context/DeviceContext';
 import { isPowered } from '../../../domain/vehicle';
-import { buildServiceRecordSchema } from '../../../domain/vehicleForms';
+import { buildServiceFormValues, buildServiceRecordSchema } from '../../../domain/vehicleForms';
 import { useConfirmOdometer } from '../../../hooks/useConfirmOdometer';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -24,25 +24,16 @@ import { createId } from '../../../utils/ids';
 import { describeVehicle } from '../../../utils/labels';
 import { NextServiceSection } from './NextServiceSection';
 
-const TITLE = 'Add service record';
-
-function ServiceRecordForm({ navigation, vehicle }) {
+/** Corrects record, or adds one when it is omitted. */
+function ServiceRecordForm({ navigation, title, vehicle, record }) {
   const { toast } = useDevice();
-  const { addServiceRecord } = useVehicleActions();
+  const { addServiceRecord, correctServiceRecord } = useVehicleActions();
   const confirmOdometer = useConfirmOdometer();
   const todayKey = useTodayKey();
-  const [recordId] = useState(createId);
+  const [newRecordId] = useState(createId);
   const form = useForm({
     resolver: zodResolver(buildServiceRecordSchema(vehicle)),
-    defaultValues: {
-      date: todayKey,
-      odometerKm: '',
-      work: '',
-      cost: '',
-      provider: '',
-      nextServiceKm: '',
-      nextServiceDate: null,
-    },
+    defaultValues: buildServiceFormValues(record ?? { date: todayKey }),
   });
   const { control } = form;
   const markSaved = useDiscardGuard(form.formState.isDirty);
@@ -51,9 +42,10 @@ function ServiceRecordForm({ navigation, vehicle }) {
     // A lower reading is normal for a past service, and never lowers the odometer.
     const isHigher = values.odometerKm > vehicle.odometerKm;
     if (isHigher && !(await confirmOdometer({ readingKm: values.odometerKm, vehicle }))) return;
-    await addServiceRecord({ ...values, id: recordId, vehicleId: vehicle.id });
+    if (record) await correctServiceRecord(record.id, values);
+    else await addServiceRecord({ ...values, id: newRecordId, vehicleId: vehicle.id });
     markSaved();
-    toast.show('Service record added');
+    toast.show(record ? 'Service record corrected' : 'Service record added');
     navigation.goBack();
   }
 
@@ -63,7 +55,7 @@ function ServiceRecordForm({ navigation, vehicle }) {
     <Screen
       header={
         <Header
-          title={TITLE}
+          title={title}
           subtitle={joinDetails(vehicle.rego, describeVehicle(vehicle))}
           onBack={navigation.goBack}
         />
@@ -75,6 +67,7 @@ function ServiceRecordForm({ navigation, vehicle }) {
         </>
       }
     >
+      {record ? <Banner message="What you change goes in the audit log with your name." /> : null}
       <FormDateField control={control} name="date" label="Service date" maximumDate={todayKey} />
       {isPowered(vehicle) ? <OdometerField control={control} vehicle={vehicle} /> : null}
       <FormTextField control={control} name="work" label="Work done" multiline />
@@ -85,16 +78,27 @@ function ServiceRecordForm({ navigation, vehicle }) {
         label="Provider (optional)"
         autoCapitalize="words"
       />
-      <NextServiceSection form={form} vehicle={vehicle} />
+      <NextServiceSection form={form} vehicle={vehicle} isNew={!record} />
     </Screen>
   );
 }
 
 export function ServiceRecordFormScreen({ navigation, route }) {
-  const query = useVehicle(route.params.vehicleId);
-  if (query.data) return <ServiceRecordForm navigation={navigation} vehicle={query.data} />;
+  const { vehicleId, record } = route.params;
+  const query = useVehicle(vehicleId);
+  const title = record ? 'Correct service record' : 'Add service record';
+  if (query.data) {
+    return (
+      <ServiceRecordForm
+        navigation={navigation}
+        title={title}
+        vehicle={query.data}
+        record={record}
+      />
+    );
+  }
   return (
-    <Screen header={<Header title={TITLE} onBack={navigation.goBack} />}>
+    <Screen header={<Header title={title} onBack={navigation.goBack} />}>
       <QueryState query={query} />
     </Screen>
   );

@@ -127,18 +127,34 @@ export function VehicleScreen({ navigation, route }) {
       items={timeline.items}
       renderItem={({ item }) => <TimelineRow entry={item} onOpenService={setServiceRecord} />}
       empty={
-        <EmptyState
-          illustration="wrench"
-          title="No records yet"
-          message="Services, inspections, defects, reports and camera events show here as they happen."
-        />
+        entryType ? (
+          <EmptyState
+            illustration="search"
+            title="None of these yet"
+            action={{
+              label: 'Show all records',
+              variant: 'secondary',
+              onPress: () => setEntryType(),
+            }}
+          />
+        ) : (
+          <EmptyState
+            illustration="wrench"
+            title="No records yet"
+            message="Services, inspections, defects, reports and camera events show here as they happen."
+          />
+        )
       }
     >
       {isOdometerOpen ? (
         <OdometerSheet vehicle={vehicle} onClose={() => setIsOdometerOpen(false)} />
       ) : null}
       {serviceRecord ? (
-        <ServiceRecordSheet record={serviceRecord} onClose={() => setServiceRecord(null)} />
+        <ServiceRecordSheet
+          record={serviceRecord}
+          isEditable={!vehicle.archivedAt}
+          onClose={() => setServiceRecord(null)}
+        />
       ) : null}
     </ListScreen>
   );

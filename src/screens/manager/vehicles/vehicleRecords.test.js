@@ -50,16 +50,6 @@ describe('a vehicle', () => {
     expect(await screen.findByText('With Mia Nguyen')).toBeVisible();
   });
 
-  test('opens a service record from the timeline', async () => {
-    const record = buildServiceRecord({ vehicle });
-    const entry = { type: 'service', id: record.id, occurredAt: record.recordedAt, record };
-    await renderVehicle({ vehicle, routes: { 'GET /vehicles/{id}/timeline': buildPage([entry]) } });
-
-    await press(/Oil and filters/);
-
-    expect(await screen.findByText('Eastern Creek Diesel')).toBeVisible();
-  });
-
   test('takes no new records once archived', async () => {
     await renderVehicle({ vehicle: buildVehicle({ archivedAt: '2027-02-01T00:00:00Z' }) });
 
@@ -127,5 +117,69 @@ describe('a new service record', () => {
     await waitFor(() => expect(api.listRequests(SERVICE_ROUTE)).toHaveLength(2));
     const [first, second] = api.listRequests(SERVICE_ROUTE);
     expect(second.body).toEqual(first.body);
+  });
+});
+
+describe('a saved service record', () => {
+  const CORRECTION_ROUTE = 'PUT /service-records/{id}';
+  const REMOVAL_ROUTE = 'DELETE /service-records/{id}';
+  const record = buildServiceRecord({ vehicle });
+  const entry = { type: 'service', id: record.id, occurredAt: record.recordedAt, record };
+
+  async function openRecord(vehicleOverrides) {
+    const app = await renderVehicle({
+      vehicle: { ...vehicle, ...vehicleOverrides },
+      routes: {
+        'GET /vehicles/{id}/timeline': buildPage([entry]),
+        [CORRECTION_ROUTE]: record,
+        [REMOVAL_ROUTE]: () => undefined,
+      },
+    });
+    await press(/Oil and filters/);
+    return app;
+  }
+
+  test('opens from the timeline', async () => {
+    await openRecord();
+
+    expect(await screen.findByText('Eastern Creek Diesel')).toBeVisible();
+  });
+
+  test('keeps its other details when one is corrected', async () => {
+    const { api } = await openRecord();
+    await press('Correct');
+    await screen.findByLabelText('Work done');
+    await fill('Cost', '84.05');
+
+    await press('Save service record');
+
+    await screen.findByText('History');
+    expect(api.listRequests(CORRECTION_ROUTE)[0].body).toEqual({
+      date: '2027-02-01',
+      odometerKm: 95_000,
+      work: 'Oil and filters',
+      cost: '84.05',
+      provider: 'Eastern Creek Diesel',
+      nextServiceKm: 120_000,
+      nextServiceDate: '2027-08-01',
+    });
+  });
+
+  test('leaves the timeline once it is removed', async () => {
+    const { api } = await openRecord();
+    await press('Remove');
+    api.on('GET /vehicles/{id}/timeline', buildPage());
+
+    await press('Remove record');
+
+    expect(await screen.findByText('No records yet')).toBeVisible();
+  });
+
+  test('is read-only on an archived vehicle', async () => {
+    await openRecord({ archivedAt: '2027-02-10T00:00:00Z' });
+
+    await screen.findByText('Eastern Creek Diesel');
+
+    expect(screen.queryByRole('button', { name: 'Correct' })).toBeNull();
   });
 });
