@@ -1,3 +1,4 @@
+import { LocateStopsCard } from '../../../components/LocateStopsCard';
 import {
   Banner,
   Button,
@@ -41,12 +42,19 @@ function FileProblem({ header, message, onShareTemplate, onChooseFile }) {
 
 function ImportResult({ header, labels, groups: { newRows, existingRows }, onDone }) {
   const hiddenCount = newRows.length - MAX_RESULT_ROW_COUNT;
+  const unlocatedShiftIds = newRows.flatMap((row) => row.unlocatedShiftId ?? []);
   return (
     <Screen header={header} footer={<Button label="Done" onPress={onDone} />}>
       <ResultHero
         title={`${formatCount(newRows.length, labels.noun)} imported`}
         message={newRows.length > 0 ? labels.outcome : null}
       />
+      {unlocatedShiftIds.length > 0 ? (
+        <LocateStopsCard
+          shiftIds={[...new Set(unlocatedShiftIds)]}
+          stopCount={unlocatedShiftIds.length}
+        />
+      ) : null}
       {newRows.length > 0 ? (
         <ListCard>
           {newRows.slice(0, MAX_RESULT_ROW_COUNT).map((row) => (
