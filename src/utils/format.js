@@ -149,3 +149,15 @@ export function formatList(names) {
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** "22 Feb" */
+export function formatDayAndMonth(dayKey) {
+  return formatDate(dayKey).replace(/ \d{4}$/, '');
+}
+
+/** "22 Feb – 21 Mar 2027" */
+export function formatDayRange({ from, to }) {
+  if (from === to) return formatDate(to);
+  const isSameYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${isSameYear ? formatDayAndMonth(from) : formatDate(from)} – ${formatDate(to)}`;
+}

@@ -29,11 +29,13 @@ export function AuditLogScreen({ navigation }) {
             value={filters.subjectTable}
             onChange={(subjectTable) => setFilters({ ...filters, subjectTable })}
           />
-          <ChipRow
-            options={actorOptions}
-            value={filters.actorId}
-            onChange={(actorId) => setFilters({ ...filters, actorId })}
-          />
+          {actorOptions.length > 1 ? (
+            <ChipRow
+              options={actorOptions}
+              value={filters.actorId}
+              onChange={(actorId) => setFilters({ ...filters, actorId })}
+            />
+          ) : null}
         </>
       }
       empty={

@@ -1,29 +1,49 @@
-import { formatDate, formatDateTime, formatList, formatMoney } from '../../../utils/format';
+import {
+  formatDate,
+  formatDateTime,
+  formatDayRange,
+  formatList,
+  formatMoney,
+} from '../../../utils/format';
 import { DEFECT_SEVERITY_BADGES, ROLE_LABELS, VEHICLE_TYPE_LABELS } from '../../../utils/labels';
 import { getTimeZoneLabel } from '../../../utils/timeZones';
+import { formatRate } from '../../../utils/payRateLabels';
 
-// Identifiers mean nothing to a reader, and the entry's sentence already names its record.
+// Identifiers mean nothing to a reader, and the entry's sentence already holds the other values.
 const ID_NAME_PATTERN = /^(driver|vehicle|trailer)Ids?$/;
-const HIDDEN_NAME_PATTERN = /Ids?$|^(condition|rego)$/;
+const HIDDEN_NAME_PATTERN = /Ids?$|^(condition|rego|siteName|firstDay|lastDay)$/;
 const UNIT_SUFFIX_PATTERN = /(^km|Km|Kg|M)$/;
 const DAY_PATTERN = /^\d{4}-\d\d-\d\d$/;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
 
 const LABELS_BY_NAME = {
+  actualKm: 'Distance',
+  effectiveFrom: 'Starts on',
   email: 'E-mail',
   fields: 'Changed',
+  hourly: 'Hourly rate',
+  isEnabled: 'Exchanges data',
   km: 'Odometer',
   licenceNo: 'Licence number',
+  nextServiceDate: 'Next service by',
+  nextServiceKm: 'Next service at',
+  overtimeAfterHours: 'Overtime after',
+  perKm: 'Distance rate',
   telematicsId: 'Telematics ID',
 };
 
 const FORMATTERS_BY_NAME = {
+  amount: formatMoney,
   cost: formatMoney,
   fields: (name) => getDetailLabel(name).toLowerCase(),
+  hourly: (dollars) => `${formatRate(dollars)}/h`,
+  overtimeAfterHours: (hours) => `${Number(hours)} h`,
+  overtimeMultiplier: (multiplier) => `${Number(multiplier)}×`,
+  perKm: (dollars) => `${formatRate(dollars)}/km`,
   role: (role) => ROLE_LABELS[role],
   severity: (severity) => DEFECT_SEVERITY_BADGES[severity]?.label,
   timeZone: getTimeZoneLabel,
-  type: (type) => VEHICLE_TYPE_LABELS[type],
+  type: (type) => VEHICLE_TYPE_LABELS[type] ?? capitalize(type),
 };
 
 const NUMBER_FORMAT = new Intl.NumberFormat('en-AU');
@@ -71,15 +91,16 @@ function listFields({ changes = {}, ...details }) {
   const otherFields = Object.entries(details).flatMap(([key, value]) => {
     const suffix = getPairSuffix(details, key);
     if (HIDDEN_NAME_PATTERN.test(key) || (suffix && key.startsWith('from'))) return [];
-    if (!suffix) return { name: key, to: value };
+    if (!suffix) return value === null ? [] : { name: key, to: value };
     return { name: uncapitalize(suffix), from: details[`from${suffix}`], to: value };
   });
   return [...changedFields, ...otherFields];
 }
 
 /** @returns {{label: string, before?: string, value: string}[]} before is set for a change. */
-export function listAuditDetails(details, timeZone) {
-  return listFields(details).map(({ name, from, to = null }) => ({
+export function listAuditDetails({ periodStart, periodEnd, ...details }, timeZone) {
+  const period = periodStart && formatDayRange({ from: periodStart, to: periodEnd });
+  return listFields({ ...(period && { period }), ...details }).map(({ name, from, to = null }) => ({
     label: getDetailLabel(name),
     before: from === undefined ? undefined : formatValue(name, from, timeZone),
     value: formatValue(name, to, timeZone),

@@ -19,6 +19,15 @@ test.each([
     { fields: ['email', 'licenceExpiry'] },
     { label: 'Changed', value: 'e-mail and licence expiry' },
   ],
+  [
+    { amount: '1704.55', note: null },
+    { label: 'Amount', value: '$1,704.55' },
+  ],
+  [{ perKm: '0.5125' }, { label: 'Distance rate', value: '$0.5125/km' }],
+  [
+    { periodEnd: '2027-02-28', periodStart: '2027-02-22' },
+    { label: 'Period', value: '22 Feb – 28 Feb 2027' },
+  ],
   [{ reason: '2027-99-99' }, { label: 'Reason', value: '2027-99-99' }],
 ])('formats %j', (details, expectedDetail) => {
   expect(listAuditDetails(details, TIME_ZONE)).toEqual([expectedDetail]);

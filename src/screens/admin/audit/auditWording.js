@@ -6,11 +6,18 @@ const SUBJECTS = {
   alerts: { label: 'Alerts', icon: 'bell-outline' },
   stops: { label: 'Stops', icon: 'map-marker-outline' },
   reports: { label: 'Reports', icon: 'alert-outline' },
+  pay_approvals: { label: 'Pay approvals', icon: 'cash-check' },
   pay_rates: { label: 'Pay rates', icon: 'cash-multiple' },
   evidence_exports: { label: 'Exports', icon: 'shield-check-outline' },
   integrations: { label: 'Integrations', icon: 'connection' },
   checklists: { label: 'Checklists', icon: 'format-list-checks' },
   operators: { label: 'Settings', icon: 'office-building-cog-outline' },
+};
+
+const UNFILTERED_SUBJECT_ICONS = {
+  pay_distances: 'map-marker-distance',
+  pay_flags: 'flag-outline',
+  sites: 'warehouse',
 };
 
 const PREDICATES_BY_ACTION = {
@@ -64,6 +71,8 @@ const PREDICATES_BY_ACTION = {
   'vehicle.odometer_saved': (rego) => `saved an odometer reading for ${rego}`,
   'vehicle.registered': (rego) => `registered ${rego}`,
   'vehicle.restored': (rego) => `restored ${rego} from the archive`,
+  'vehicle.service_corrected': (rego) => `corrected a service record of ${rego}`,
+  'vehicle.service_removed': (rego) => `removed a service record of ${rego}`,
   'vehicle.serviced': (rego) => `recorded a service of ${rego}`,
   'vehicle.updated': (rego) => `edited the details of ${rego}`,
 };
@@ -74,7 +83,7 @@ export const SUBJECT_OPTIONS = [
 ];
 
 export function getSubjectIcon(subjectTable) {
-  return SUBJECTS[subjectTable]?.icon ?? 'history';
+  return SUBJECTS[subjectTable]?.icon ?? UNFILTERED_SUBJECT_ICONS[subjectTable] ?? 'history';
 }
 
 /** Turns "run_sheet.stop_moved" into "moved the stop of the run sheet". */

@@ -7,9 +7,14 @@ import {
   useRequestEvidenceExport,
   useShareEvidenceExport,
 } from '../../../hooks/useEvidenceExports';
-import { formatCount, formatRelativeTime, formatWeekday, joinDetails } from '../../../utils/format';
+import {
+  formatCount,
+  formatDayRange,
+  formatRelativeTime,
+  formatWeekday,
+  joinDetails,
+} from '../../../utils/format';
 import { getDayKey } from '../../../utils/time';
-import { formatDayRange } from './kpis';
 
 const STATUS_ICONS = {
   queued: { icon: 'timer-sand', tone: 'primary' },
@@ -45,11 +50,8 @@ function ReadyDetails({ evidenceExport }) {
   return (
     <>
       <Text variant="meta" color="secondary">
-        {joinDetails(
-          formatCount(recordCount, 'record'),
-          formatFileSize(sizeBytes),
-          `Kept until ${formatWeekday(getDayKey(expiresAt, timeZone))}`,
-        )}
+        {joinDetails(formatCount(recordCount, 'record'), formatFileSize(sizeBytes))}
+        {`\nKept until ${formatWeekday(getDayKey(expiresAt, timeZone))}`}
       </Text>
       {pendingPhotoCount > 0 ? (
         <Banner

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Row, Text } from '../../../components/ui';
-import { formatDayRange } from './kpis';
+import { formatDayRange } from '../../../utils/format';
 
 export function PeriodStepper({ periods, period, onChange }) {
   const index = periods.indexOf(period);

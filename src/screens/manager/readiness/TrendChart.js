@@ -2,14 +2,15 @@ import { View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
 import { fontFamilies } from '../../../theme/tokens';
-import { formatDayAndMonth, formatKpiValue } from './kpis';
+import { formatDayAndMonth } from '../../../utils/format';
+import { formatKpiValue } from './kpis';
 
 const PLOT_TOP = 20;
 const PLOT_HEIGHT = 76;
 const BASELINE_Y = PLOT_TOP + PLOT_HEIGHT;
 const CHART_HEIGHT = BASELINE_Y + 22;
 const MIN_BAR_HEIGHT = 3;
-const MAX_BAR_WIDTH_PERCENT = 34;
+const MAX_BAR_WIDTH_PERCENT = 18;
 // With more periods than this, their labels would overlap.
 const MAX_FULLY_LABELLED_COUNT = 5;
 const DATE_LABEL_INTERVAL = 3;

@@ -1,4 +1,4 @@
-import { formatCount, formatDate, formatInteger } from '../../../utils/format';
+import { formatCount, formatInteger } from '../../../utils/format';
 
 const HOUR_MINUTES = 60;
 const DAY_MINUTES = 24 * HOUR_MINUTES;
@@ -17,7 +17,8 @@ function formatRepairTime(minutes) {
   return `${roundTo(minutes / DAY_MINUTES, 1)} days`;
 }
 
-const formatRate = (rate) => String(Number(rate.toPrecision(2)));
+const roundRate = (rate) => Number(rate.toPrecision(2));
+const toRatePer100Days = (ratePerDay) => roundRate(ratePerDay * 100);
 
 // roundValue gives the number that is shown, so that a change agrees with the two figures.
 const SHARE_UNIT = {
@@ -37,9 +38,9 @@ const REPAIR_TIME_UNIT = {
 
 const RATE_UNIT = {
   isHigherBetter: false,
-  roundValue: (rate) => Number(formatRate(rate)),
-  formatValue: formatRate,
-  formatChange: (rate, isUp) => `${isUp ? 'Up' : 'Down'} ${formatRate(rate)}`,
+  roundValue: toRatePer100Days,
+  formatValue: (ratePerDay) => String(toRatePer100Days(ratePerDay)),
+  formatChange: (rate, isUp) => `${isUp ? 'Up' : 'Down'} ${roundRate(rate)}`,
 };
 
 function describeShare({ numerator, denominator }, noun) {
@@ -84,7 +85,7 @@ export const KPIS = [
   {
     name: 'breaches',
     recordType: 'breaches',
-    title: 'Possible fatigue breaches per work day',
+    title: 'Possible fatigue breaches per 100 work days',
     shortTitle: 'Fatigue',
     icon: 'timer-alert-outline',
     unit: RATE_UNIT,
@@ -132,18 +133,6 @@ export function getChangeBadge({ name, unit }, period, previousPeriod) {
     icon: isUp ? 'arrow-top-right' : 'arrow-bottom-right',
     tone: isUp === unit.isHigherBetter ? 'success' : 'warning',
   };
-}
-
-/** "22 Feb" */
-export function formatDayAndMonth(dayKey) {
-  return formatDate(dayKey).replace(/ \d{4}$/, '');
-}
-
-/** "22 Feb – 21 Mar 2027" */
-export function formatDayRange({ from, to }) {
-  if (from === to) return formatDate(to);
-  const isSameYear = from.slice(0, 4) === to.slice(0, 4);
-  return `${isSameYear ? formatDayAndMonth(from) : formatDate(from)} – ${formatDate(to)}`;
 }
 
 /** Returns the period that starts on the day `from`, or else the current one. */

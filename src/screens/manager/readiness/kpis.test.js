@@ -10,7 +10,7 @@ test.each([
   ['preTrips', 1, '100%'],
   ['repairs', 90, '1.5 h'],
   ['repairs', 4320, '3 days'],
-  ['breaches', 1 / 2400, '0.00042'],
+  ['breaches', 1 / 2400, '0.042'],
 ])('formats %s of %s as %s', (name, value, expected) => {
   expect(formatKpiValue(getKpi(name), buildPeriodWith(name, value))).toBe(expected);
 });
@@ -18,7 +18,7 @@ test.each([
 test.each([
   ['preTrips', 0.9, 0.95, { label: 'Up 5 points', tone: 'success' }],
   ['repairs', 60, 180, { label: '2 h slower', tone: 'warning' }],
-  ['breaches', 0.05, 0.02, { label: 'Down 0.03', tone: 'success' }],
+  ['breaches', 0.05, 0.02, { label: 'Down 3', tone: 'success' }],
   ['services', 1, 1, { label: 'No change', tone: 'neutral' }],
 ])('describes the change in %s from %s to %s', (name, previousValue, value, expected) => {
   const periods = [buildPeriodWith(name, value), buildPeriodWith(name, previousValue)];
