@@ -86,6 +86,8 @@ export function ListScreen({
           onEndReached={loadNextPage}
           onEndReachedThreshold={0.5}
           refreshControl={refreshControl}
+          // A list with no control must still scroll from a keyboard.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           // The default keeps the old first row in place, which hides a newly added one above it.

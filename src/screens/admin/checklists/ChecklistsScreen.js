@@ -1,10 +1,28 @@
-import { Card, Header, Icon, QueryState, Row, Screen, Stack, Text } from '../../../components/ui';
+import {
+  Card,
+  Header,
+  Icon,
+  QueryState,
+  Row,
+  Screen,
+  Skeleton,
+  Stack,
+  Text,
+} from '../../../components/ui';
 import { VehicleDrawing } from '../../../components/vehicle';
 import { useUser } from '../../../context/AccountContext';
 import { useChecklists } from '../../../hooks/useChecklists';
 import { formatCount, formatDate, joinDetails } from '../../../utils/format';
 import { VEHICLE_TYPE_LABELS } from '../../../utils/labels';
 import { getDayKey } from '../../../utils/time';
+
+const SKELETON = (
+  <>
+    <Skeleton height={176} />
+    <Skeleton height={176} />
+    <Skeleton height={176} />
+  </>
+);
 
 function ChecklistCard({ checklist, onPress }) {
   const { timeZone } = useUser();
@@ -44,7 +62,7 @@ export function ChecklistsScreen({ navigation }) {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={SKELETON}>
         {({ items }) =>
           items.map((checklist) => (
             <ChecklistCard

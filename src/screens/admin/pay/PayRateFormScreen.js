@@ -21,8 +21,9 @@ import { RateDriverField } from './RateDriverField';
 
 const formatDecimal = (value) => (value === undefined ? '' : String(Number(value)));
 
+/** route.params holds the rate to edit, or optionally the baseRate whose terms a new one starts from. */
 export function PayRateFormScreen({ navigation, route }) {
-  const { rate, effectiveFrom } = route.params ?? {};
+  const { rate, baseRate = rate, effectiveFrom } = route.params ?? {};
   const { toast } = useDevice();
   const { saveRate, deleteRate } = usePayActions();
   const confirm = useConfirm();
@@ -33,10 +34,10 @@ export function PayRateFormScreen({ navigation, route }) {
     defaultValues: {
       driver: rate?.driver ?? null,
       effectiveFrom: rate?.effectiveFrom ?? effectiveFrom ?? todayKey,
-      hourly: formatDecimal(rate?.hourly),
-      perKm: formatDecimal(rate?.perKm),
-      overtimeAfterHours: formatDecimal(rate?.overtimeAfterHours),
-      overtimeMultiplier: formatDecimal(rate?.overtimeMultiplier),
+      hourly: formatDecimal(baseRate?.hourly),
+      perKm: formatDecimal(baseRate?.perKm),
+      overtimeAfterHours: formatDecimal(baseRate?.overtimeAfterHours),
+      overtimeMultiplier: formatDecimal(baseRate?.overtimeMultiplier),
     },
   });
   const { control } = form;

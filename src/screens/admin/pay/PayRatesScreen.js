@@ -55,7 +55,9 @@ export function PayRatesScreen({ navigation }) {
   const query = usePayRates();
   const rates = query.data?.items ?? [];
   const openRate = (rate) => navigation.navigate('PayRateForm', { rate });
-  const addRate = () => navigation.navigate('PayRateForm');
+  const defaultRates = rates.filter((rate) => !rate.driver);
+  const baseRate = findCurrentRate(defaultRates, useTodayKey());
+  const addRate = () => navigation.navigate('PayRateForm', { baseRate });
 
   function renderRates() {
     if (rates.length === 0) {
@@ -74,11 +76,7 @@ export function PayRatesScreen({ navigation }) {
           Each day is paid at the rate in force that day. A driver’s own rate comes before the rate
           for all drivers.
         </Text>
-        <RateSection
-          title="All drivers"
-          rates={rates.filter((rate) => !rate.driver)}
-          onOpen={openRate}
-        />
+        <RateSection title="All drivers" rates={defaultRates} onOpen={openRate} />
         {listDrivers(rates).map((driver) => (
           <RateSection
             key={driver.id}

@@ -30,6 +30,15 @@ test('saves a rate with its fractions of a cent', async () => {
   });
 });
 
+test('starts a new rate from the terms of the current one', async () => {
+  await renderAdminScreen(/Pay rates/, { 'GET /pay-rates': { items: [buildPayRate()] } });
+  await screen.findByText('Current');
+
+  await press('Add pay rate');
+
+  expect(await screen.findByLabelText('Hourly rate')).toHaveDisplayValue('40');
+});
+
 test('refuses overtime that pays less than ordinary time', async () => {
   await renderRateForm();
 

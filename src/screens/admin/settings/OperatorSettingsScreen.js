@@ -11,6 +11,7 @@ import {
   QueryState,
   Screen,
   Section,
+  StaleBanner,
   Text,
 } from '../../../components/ui';
 import { useDevice } from '../../../context/DeviceContext';
@@ -77,7 +78,8 @@ function toSettings({ name, timezone, officePhone, address, coordinates }) {
   };
 }
 
-function SettingsForm({ operator, header, onSaved }) {
+function SettingsForm({ query, header, onSaved }) {
+  const operator = query.data;
   const { toast } = useDevice();
   const now = useNow();
   const updateOperator = useUpdateOperator();
@@ -97,8 +99,16 @@ function SettingsForm({ operator, header, onSaved }) {
   });
 
   return (
-    <Screen header={header} footer={<Button label="Save settings" onPress={submit} />}>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+    <Screen
+      header={header}
+      footer={
+        <>
+          {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+          <Button label="Save settings" onPress={submit} />
+        </>
+      }
+    >
+      <StaleBanner query={query} />
       <FormTextField
         control={control}
         name="name"
@@ -145,7 +155,7 @@ export function OperatorSettingsScreen({ navigation }) {
   const header = <Header title="Operator settings" onBack={navigation.goBack} />;
 
   if (query.data) {
-    return <SettingsForm operator={query.data} header={header} onSaved={navigation.goBack} />;
+    return <SettingsForm query={query} header={header} onSaved={navigation.goBack} />;
   }
   return (
     <Screen header={header}>

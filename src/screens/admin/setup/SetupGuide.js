@@ -17,7 +17,7 @@ import { listSetupSteps } from './setupSteps';
 function CurrentStep({ step }) {
   const navigation = useNavigation();
   const isAdmin = useUser().role === 'admin';
-  const { icon, title, message, managerMessage = message, action } = step;
+  const { icon, title, message, managerMessage = message, action, importKind } = step;
 
   return (
     <Card tone="tint">
@@ -33,6 +33,13 @@ function CurrentStep({ step }) {
           <Button
             label={action.label}
             onPress={() => navigation.navigate(action.routeName, action.params)}
+          />
+        ) : null}
+        {isAdmin && importKind ? (
+          <Button
+            variant="text"
+            label="Import a spreadsheet"
+            onPress={() => navigation.navigate('Import', { kind: importKind })}
           />
         ) : null}
       </Stack>

@@ -14,6 +14,7 @@ export function listSetupSteps(progress) {
       message: 'Have its rego and odometer reading ready.',
       managerMessage: 'Only an admin can add vehicles. Ask yours to add a truck.',
       action: { label: 'Add a vehicle', routeName: 'VehicleForm' },
+      importKind: 'vehicles',
     },
     {
       key: 'driver',
@@ -23,6 +24,7 @@ export function listSetupSteps(progress) {
       message: 'Haulbook e-mails them a one-time password.',
       managerMessage: 'Only an admin can issue logins. Ask yours to add a driver.',
       action: { label: 'Add a driver', routeName: 'UserForm', params: { role: 'driver' } },
+      importKind: 'users',
     },
     {
       key: 'officePhone',

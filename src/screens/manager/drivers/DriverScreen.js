@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { LicenceRow } from '../../../components/account/LicenceRow';
 import { InspectionRow } from '../../../components/InspectionRow';
 import {
   Avatar,
@@ -7,7 +8,6 @@ import {
   Header,
   IconButton,
   ListCard,
-  ListRow,
   ListSkeleton,
   Pill,
   QueryState,
@@ -23,11 +23,9 @@ import { useNow } from '../../../hooks/useClock';
 import { useDriver, useDriverShifts } from '../../../hooks/useDrivers';
 import { useInspectionList } from '../../../hooks/useInspections';
 import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
-import { formatDate, joinDetails } from '../../../utils/format';
-import { ALERT_KINDS } from '../../../utils/labels';
 import { describeLastSync } from '../fatigue/describeDriverFatigue';
 import { DriverFatigueSummary } from '../fatigue/DriverFatigueSummary';
-import { getLicenceStatus, getShiftBadge } from './driverLabels';
+import { getShiftBadge } from './driverLabels';
 import { ClosedShiftRow, CurrentShiftRow, NextShiftRow } from './ShiftRows';
 
 const RECENT_INSPECTION_COUNT = 4;
@@ -51,18 +49,6 @@ function ProfileCard({ driver, shifts }) {
         </Stack>
       </Row>
     </Card>
-  );
-}
-
-function LicenceRow({ driver }) {
-  const { licenceNo, licenceExpiry } = driver;
-  return (
-    <ListRow
-      icon={ALERT_KINDS.licence.icon}
-      title={joinDetails('Licence', licenceNo)}
-      subtitle={licenceExpiry ? `Expiry ${formatDate(licenceExpiry)}` : 'No expiry date'}
-      trailing={<Pill {...getLicenceStatus(driver, useNow())} />}
-    />
   );
 }
 
@@ -91,7 +77,7 @@ export function DriverScreen({ navigation, route }) {
               <IconButton
                 icon="pencil-outline"
                 label="Edit driver"
-                onPress={() => navigation.navigate('User', { userId: driverId })}
+                onPress={() => navigation.navigate('UserForm', { userId: driverId })}
               />
             )
           }
@@ -107,7 +93,7 @@ export function DriverScreen({ navigation, route }) {
           <>
             <ProfileCard driver={driver} shifts={shifts} />
             <ListCard>
-              <LicenceRow driver={driver} />
+              <LicenceRow user={driver} />
               {shifts?.current ? <CurrentShiftRow shift={shifts.current} /> : null}
               {shifts ? <NextShiftRow shift={shifts.next} /> : null}
             </ListCard>

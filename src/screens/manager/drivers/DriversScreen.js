@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
   Avatar,
+  Button,
   ChipRow,
   EmptyState,
   Header,
@@ -56,6 +57,7 @@ export function DriversScreen({ navigation }) {
   const [isOnShift, setIsOnShift] = useState();
   const { query, items } = useDriverList({ search, isOnShift });
   useRefetchOnReturn(query.refetch);
+  const openForm = () => navigation.navigate('UserForm', { role: 'driver' });
 
   function clearFilters() {
     searchFieldProps.onChangeText('');
@@ -64,7 +66,13 @@ export function DriversScreen({ navigation }) {
 
   return (
     <ListScreen
-      header={<Header title="Drivers" onBack={navigation.goBack} />}
+      header={
+        <Header
+          title="Drivers"
+          onBack={navigation.goBack}
+          trailing={isAdmin && <Button size="small" icon="plus" label="Add" onPress={openForm} />}
+        />
+      }
       listHeader={
         <>
           <SearchField placeholder="Search name or licence" {...searchFieldProps} />
@@ -85,8 +93,8 @@ export function DriversScreen({ navigation }) {
           <EmptyState
             illustration="people"
             title="No drivers yet"
-            message="An admin adds drivers in Admin."
-            action={isAdmin && { label: 'Open Admin', onPress: () => navigation.navigate('Admin') }}
+            message={isAdmin ? 'Haulbook e-mails each one a password.' : 'Your admin can add them.'}
+            action={isAdmin && { label: 'Add a driver', icon: 'plus', onPress: openForm }}
           />
         )
       }

@@ -13,7 +13,7 @@ export function DriverFatigueRow({ summary, now, onPress }) {
     <Touchable onPress={onPress} style={styles.row}>
       <Avatar name={driver.name} />
       <Stack gap="xs" style={styles.labels}>
-        <Row gap="sm" justify="space-between">
+        <Row gap="xs" justify="space-between" wrap>
           <Text variant="bodyStrong">{driver.name}</Text>
           <Pill {...getDutyStatusBadge({ activity: state?.activity, isOnShift })} />
         </Row>

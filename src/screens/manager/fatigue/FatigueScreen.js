@@ -5,6 +5,7 @@ import {
   EmptyState,
   Header,
   ListScreen,
+  Skeleton,
   StatRow,
   Text,
 } from '../../../components/ui';
@@ -51,6 +52,7 @@ function DriverList({ header, viewChips, onOpenDiary }) {
       listHeader={
         <>
           {viewChips}
+          {query.isPending ? <Skeleton height={84} /> : null}
           {summaries.length > 0 ? <FleetTotals summaries={summaries} now={now} /> : null}
         </>
       }
@@ -59,6 +61,7 @@ function DriverList({ header, viewChips, onOpenDiary }) {
       )}
       empty={
         <EmptyState
+          illustration="people"
           title="No drivers yet"
           message="Each driver’s hours appear here once an admin adds them."
         />

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button, Card, Divider, Pill, Row, Stack, Text } from '../../../components/ui';
+import { spacing } from '../../../theme/tokens';
 import { formatMoney, formatWeekday, joinDetails } from '../../../utils/format';
 import { formatRate } from '../../../utils/payRateLabels';
 import { PayComparison } from './PayComparison';
@@ -89,17 +90,20 @@ export function PayDayCard({ day, onOpenDiary, onEnterDistance }) {
             {notes}
           </Text>
         ) : null}
-        <Row justify="space-between" gap="sm" wrap>
+        <Row gap="sm" wrap style={styles.actions}>
           <Button
             label="Open diary"
             aria-label={`Open diary for ${date}`}
-            variant="text"
+            variant="secondary"
+            size="small"
+            style={styles.action}
             onPress={onOpenDiary}
           />
           <Button
-            label={isDistanceNeeded ? 'Enter distance' : 'Correct distance'}
-            aria-label={`${isDistanceNeeded ? 'Enter' : 'Correct'} distance for ${date}`}
-            variant={isDistanceNeeded ? 'primary' : 'text'}
+            label={isDistanceNeeded ? 'Enter distance' : 'Edit distance'}
+            aria-label={`${isDistanceNeeded ? 'Enter' : 'Edit'} distance for ${date}`}
+            variant={isDistanceNeeded ? 'primary' : 'secondary'}
+            style={styles.action}
             size="small"
             onPress={onEnterDistance}
           />
@@ -109,4 +113,8 @@ export function PayDayCard({ day, onOpenDiary, onEnterDistance }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  actions: { marginTop: spacing.xs },
+  action: { flexGrow: 1 },
+});

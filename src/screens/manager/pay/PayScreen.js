@@ -6,6 +6,7 @@ import {
   IconButton,
   ListCard,
   ListScreen,
+  Skeleton,
   Stack,
   useIsNarrow,
 } from '../../../components/ui';
@@ -99,6 +100,7 @@ export function PayScreen({ navigation }) {
               firstDayKey={period.from}
             />
           ) : null}
+          {query.isPending ? <Skeleton height={150} /> : null}
           {lines.length > 0 ? <PayTotalsCard payroll={query.data} /> : null}
         </Stack>
       }

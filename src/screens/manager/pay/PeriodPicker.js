@@ -74,7 +74,7 @@ export function PeriodPicker({ period, onChange }) {
   }
 
   return (
-    <Stack gap="xs">
+    <Stack>
       <ChipRow options={KIND_OPTIONS} value={period.kind} onChange={selectKind} />
       <Row gap="sm">
         <IconButton
