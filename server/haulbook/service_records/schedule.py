@@ -91,7 +91,7 @@ def is_order_changed(context: Context, record: ServiceRecord, new_date: date) ->
     if new_date == record.date:
         return False
     passed_records = _select_other_scheduled_records(context, record).where(
-        ServiceRecord.date.between(*sorted([record.date, new_date]))
+        ServiceRecord.date.between(min(record.date, new_date), max(record.date, new_date))
     )
     return context.session.scalar(passed_records.limit(1)) is not None
 

@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "c3e58f1a94d2"
-down_revision = "6d41c09be2f7"
+down_revision = "8f3a52c7d1e4"
 
 
 def upgrade() -> None:
