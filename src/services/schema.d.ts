@@ -1708,6 +1708,24 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/service-records/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Correct Service Record */
+        put: operations["correct_service_record"];
+        post?: never;
+        /** Remove Service Record */
+        delete: operations["remove_service_record"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/shifts/start": {
         parameters: {
             query?: never;
@@ -5631,6 +5649,32 @@ export interface components {
          * @enum {string}
          */
         Scope: "operations" | "maintenance" | "telematics" | "cameras";
+        /**
+         * ServiceDetails
+         * @description With neither nextServiceKm nor nextServiceDate, the vehicle's next service is unchanged.
+         */
+        ServiceDetails: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Odometerkm
+             * @description Optional for a trailer.
+             */
+            odometerKm?: number | null;
+            /** Work */
+            work: string;
+            /** Cost */
+            cost: number | string;
+            /** Provider */
+            provider?: string | null;
+            /** Nextservicekm */
+            nextServiceKm?: number | null;
+            /** Nextservicedate */
+            nextServiceDate?: string | null;
+        };
         /** ServiceEntry */
         ServiceEntry: {
             /**
@@ -5733,23 +5777,11 @@ export interface components {
              * Format: date-time
              */
             recordedAt: string;
+            /** Correctedat */
+            correctedAt: string | null;
         };
-        /**
-         * ServiceRecordCreate
-         * @description With neither nextServiceKm nor nextServiceDate, the vehicle's next service is unchanged.
-         */
+        /** ServiceRecordCreate */
         ServiceRecordCreate: {
-            /**
-             * Id
-             * Format: uuid
-             * @description Chosen by the client, so that a retry adds no second record.
-             */
-            id: string;
-            /**
-             * Vehicleid
-             * Format: uuid
-             */
-            vehicleId: string;
             /**
              * Date
              * Format: date
@@ -5770,6 +5802,17 @@ export interface components {
             nextServiceKm?: number | null;
             /** Nextservicedate */
             nextServiceDate?: string | null;
+            /**
+             * Id
+             * Format: uuid
+             * @description Chosen by the client, so that a retry adds no second record.
+             */
+            id: string;
+            /**
+             * Vehicleid
+             * Format: uuid
+             */
+            vehicleId: string;
         };
         /**
          * SetupProgress
@@ -12815,6 +12858,106 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["ServiceRecord"];
                 };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    correct_service_record: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ServiceDetails"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ServiceRecord"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    remove_service_record: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Invalid input */
             422: {
