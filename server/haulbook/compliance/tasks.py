@@ -1,24 +1,7 @@
-from collections.abc import Sequence
-from datetime import timedelta
-from typing import TypeVar
-
-from sqlalchemy import ColumnElement
-
-from haulbook.alerts.models import Alert
-from haulbook.alerts.service import AlertCondition
-from haulbook.compliance import rules, service
-from haulbook.core.clock import get_local_date
+from haulbook.compliance.scans import refresh_due_licence_alerts, refresh_due_vehicle_alerts
 from haulbook.core.context import Context
 from haulbook.core.jobs import run_for_each_operator
 from haulbook.core.resources import Resources
-from haulbook.core.scoping import select_operator_rows
-from haulbook.users.models import User
-from haulbook.vehicles.models import Vehicle
-
-SubjectT = TypeVar("SubjectT", User, Vehicle)
-
-# A driver's calendar day can be ahead of the operator's.
-TIME_ZONE_MARGIN = timedelta(days=2)
 
 
 def scan_compliance(resources: Resources) -> None:
@@ -27,40 +10,5 @@ def scan_compliance(resources: Resources) -> None:
 
 
 def scan_operator(context: Context) -> None:
-    today = get_local_date(context.now, context.operator.timezone)
-    expiry_horizon = today + timedelta(days=rules.FIRST_EXPIRY_NOTICE_DAYS)
-    is_current = Vehicle.archived_at.is_(None)
-
-    is_licence_due = User.active & (User.licence_expiry <= expiry_horizon + TIME_ZONE_MARGIN)
-    for user in _lock_subjects(context, User, service.LICENCE_EXPIRY, is_licence_due):
-        service.refresh_licence_alert(context, user)
-
-    is_rego_due = is_current & (Vehicle.rego_expiry <= expiry_horizon)
-    for vehicle in _lock_subjects(context, Vehicle, service.REGO_EXPIRY, is_rego_due):
-        service.refresh_rego_alert(context, vehicle)
-
-    is_service_due = is_current & (
-        (Vehicle.next_service_km - Vehicle.odometer_km <= rules.SERVICE_DUE_DISTANCE_KM)
-        | (Vehicle.next_service_date <= today + timedelta(days=rules.SERVICE_DUE_DAYS))
-    )
-    for vehicle in _lock_subjects(context, Vehicle, service.SERVICE_DUE, is_service_due):
-        service.refresh_service_alert(context, vehicle)
-
-
-def _lock_subjects(
-    context: Context, model: type[SubjectT], condition: AlertCondition, is_due: ColumnElement[bool]
-) -> Sequence[SubjectT]:
-    """Lock the rows that match `is_due` or have an alert for `condition` that may have ended.
-
-    A row that a request holds is left to the next scan, so that the scan cannot deadlock.
-    """
-    alerted_ids = (
-        select_operator_rows(context, Alert)
-        .where(Alert.condition == condition.code, Alert.condition_ended_at.is_(None))
-        .with_only_columns(Alert.subject_id)
-    )
-    return context.session.scalars(
-        select_operator_rows(context, model)
-        .where(is_due | model.id.in_(alerted_ids))
-        .with_for_update(key_share=True, skip_locked=True)
-    ).all()
+    refresh_due_licence_alerts(context)
+    refresh_due_vehicle_alerts(context)

@@ -9,7 +9,7 @@ from haulbook.imports import cells
 from haulbook.imports.rows import Column, Row, find_earlier_row
 from haulbook.imports.service import Importer
 from haulbook.vehicles.models import Vehicle, VehicleType
-from haulbook.vehicles.registration import register_vehicle
+from haulbook.vehicles.registration import register_vehicles
 from haulbook.vehicles.schemas import RegoState, VehicleCreate
 
 TYPE_LABELS = {
@@ -82,6 +82,11 @@ def check_rows(context: Context, rows: Sequence[Row]) -> list[VehicleCreate]:
     # A current vehicle comes last, so it replaces an archived one with the same rego.
     statement = select_visible(context, Vehicle).order_by(Vehicle.archived_at.nulls_last())
     vehicles_by_rego = {vehicle.rego: vehicle for vehicle in context.session.scalars(statement)}
+    regos_by_telematics_id: dict[str | None, str] = {
+        vehicle.telematics_id: rego
+        for rego, vehicle in vehicles_by_rego.items()
+        if vehicle.telematics_id and vehicle.archived_at is None
+    }
     numbers_by_rego: dict[Hashable, int] = {}
     entries = []
     for row in rows:
@@ -95,14 +100,17 @@ def check_rows(context: Context, rows: Sequence[Row]) -> list[VehicleCreate]:
             row.mark_existing(vehicle, details)
             if vehicle.archived_at:
                 row.note = "This vehicle is archived. Restore it in Vehicles to use it."
+        elif owner := regos_by_telematics_id.get(details.telematics_id):
+            row.reject_cell("telematics_id", f"already belongs to {owner}. Check the ID.")
         else:
             entries.append(details)
+            if details.telematics_id:
+                regos_by_telematics_id[details.telematics_id] = details.rego
     return entries
 
 
 def save_entries(context: Context, entries: Sequence[VehicleCreate]) -> None:
-    for details in entries:
-        register_vehicle(context, details)
+    register_vehicles(context, entries)
 
 
 def _summarize_vehicle(details: VehicleCreate) -> str:

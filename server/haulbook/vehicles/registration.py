@@ -1,6 +1,6 @@
 """An admin's changes to the fleet."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from uuid import UUID
 
@@ -10,9 +10,11 @@ from sqlalchemy import exists, select
 from sqlalchemy.exc import IntegrityError
 
 from haulbook.audit.service import record_audit_entry
+from haulbook.compliance.scans import refresh_due_vehicle_alerts
 from haulbook.compliance.service import refresh_vehicle_alerts
 from haulbook.core.context import Context
 from haulbook.core.errors import ConflictError
+from haulbook.core.filters import match_ids
 from haulbook.core.models import JsonObject
 from haulbook.events.service import queue_all_drivers_change, queue_change
 from haulbook.inspections.models import Inspection
@@ -23,11 +25,19 @@ from haulbook.vehicles.service import lock_vehicles
 
 
 def register_vehicle(context: Context, details: VehicleCreate) -> Vehicle:
-    vehicle = Vehicle(**details.model_dump(), operator_id=context.operator.id)
-    with _refuse_duplicates(context, details.rego, details.telematics_id):
-        context.session.add(vehicle)
-    _record_change(context, "vehicle.registered", vehicle)
+    [vehicle] = register_vehicles(context, [details])
     return vehicle
+
+
+def register_vehicles(context: Context, entries: Sequence[VehicleCreate]) -> list[Vehicle]:
+    vehicles = [Vehicle(**each.model_dump(), operator_id=context.operator.id) for each in entries]
+    with _refuse_duplicates(context):
+        context.session.add_all(vehicles)
+    for vehicle in vehicles:
+        record_audit_entry(context, "vehicle.registered", vehicle, details={"rego": vehicle.rego})
+    refresh_due_vehicle_alerts(context, match_ids(Vehicle.id, [each.id for each in vehicles]))
+    _queue_fleet_change(context)
+    return vehicles
 
 
 def update_vehicle(context: Context, vehicle_id: UUID, details: VehicleUpdate) -> Vehicle:
@@ -42,7 +52,7 @@ def update_vehicle(context: Context, vehicle_id: UUID, details: VehicleUpdate) -
         to_camel(name): {"from": getattr(vehicle, name), "to": value}
         for name, value in changes.items()
     }
-    with _refuse_duplicates(context, details.rego, details.telematics_id):
+    with _refuse_duplicates(context):
         for name, value in changes.items():
             setattr(vehicle, name, value)
     _record_change(context, "vehicle.updated", vehicle, {"changes": audited_changes})
@@ -66,7 +76,7 @@ def restore_vehicle(context: Context, vehicle_id: UUID) -> Vehicle:
     [vehicle] = lock_vehicles(context, [vehicle_id])
     if vehicle.archived_at is None:
         return vehicle
-    with _refuse_duplicates(context, vehicle.rego, vehicle.telematics_id):
+    with _refuse_duplicates(context):
         vehicle.archived_at = None
     _record_change(context, "vehicle.restored", vehicle)
     return vehicle
@@ -83,18 +93,19 @@ def _check_type_can_change(context: Context, vehicle: Vehicle) -> None:
 
 
 @contextmanager
-def _refuse_duplicates(context: Context, rego: str, telematics_id: str | None) -> Iterator[None]:
+def _refuse_duplicates(context: Context) -> Iterator[None]:
     try:
         with context.session.begin_nested():
             yield
     except IntegrityError as error:
         if not isinstance(error.orig, UniqueViolation):
             raise
+        key_detail = error.orig.diag.message_detail
         if error.orig.diag.constraint_name == "uq_vehicles_telematics_id":
             raise ConflictError(
-                "telematics_id_taken", f"Another vehicle has telematicsId {telematics_id}"
+                "telematics_id_taken", f"Another vehicle has this telematicsId. {key_detail}"
             ) from error
-        raise ConflictError("rego_taken", f"Another vehicle has rego {rego}") from error
+        raise ConflictError("rego_taken", f"Another vehicle has this rego. {key_detail}") from error
 
 
 def _record_change(
@@ -102,5 +113,9 @@ def _record_change(
 ) -> None:
     record_audit_entry(context, action, vehicle, details={"rego": vehicle.rego, **(details or {})})
     refresh_vehicle_alerts(context, vehicle)
+    _queue_fleet_change(context)
+
+
+def _queue_fleet_change(context: Context) -> None:
     queue_change(context, "vehicles", "shifts", "today")
     queue_all_drivers_change(context, "driverOverview")

@@ -1,5 +1,5 @@
 from haulbook.imports.table import MAX_FILE_BYTES
-from tests.builders.api import get_error, get_json
+from tests.builders.api import get_error, get_json, list_alert_conditions
 from tests.builders.imports import (
     VEHICLE_HEADER,
     build_upload,
@@ -7,6 +7,7 @@ from tests.builders.imports import (
     list_statuses,
     post_file,
 )
+from tests.builders.statements import record_statements
 from tests.builders.time import NOW
 
 ROW = "ab-12-cd,Rigid,Isuzu,FRR"
@@ -93,3 +94,36 @@ def test_file_at_the_byte_limit_is_read(admin_client):
     report = post_file(admin_client, "vehicles/preview", "a" * MAX_FILE_BYTES)
 
     assert "no row of headings" in report["fileError"]
+
+
+def test_repeated_telematics_id_is_an_error(admin_client):
+    header = f"{VEHICLE_HEADER},IMEI"
+
+    report = post_file(admin_client, "vehicles", header, f"{ROW},T1", "EF34GH,Rigid,Isuzu,FRR,T1")
+
+    assert list_errors(report) == [(3, "IMEI", "“T1” already belongs to AB12CD. Check the ID.")]
+
+
+def test_telematics_id_of_a_registered_vehicle_is_an_error(admin_client, fleet):
+    fleet.update_row(fleet.rigid, telematics_id="T1")
+
+    report = post_file(admin_client, "vehicles", f"{VEHICLE_HEADER},IMEI", f"{ROW},T1")
+
+    assert list_errors(report) == [(2, "IMEI", "“T1” already belongs to XB18RD. Check the ID.")]
+
+
+def test_imported_vehicle_with_an_expired_rego_raises_an_alert(admin_client):
+    post_file(admin_client, "vehicles", f"{VEHICLE_HEADER},Rego expiry", f"{ROW},01/03/2026")
+
+    assert list_alert_conditions(admin_client) == ["rego_expiry"]
+
+
+def test_statement_count_does_not_grow_with_the_rows(admin_client, resources):
+    rows = [f"NEW{index},Rigid,Isuzu,FRR" for index in range(20)]
+
+    with record_statements(resources.engine) as one_row_statements:
+        post_file(admin_client, "vehicles", VEHICLE_HEADER, ROW)
+    with record_statements(resources.engine) as many_row_statements:
+        post_file(admin_client, "vehicles", VEHICLE_HEADER, *rows)
+
+    assert len(many_row_statements) == len(one_row_statements)
