@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from datetime import date
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from haulbook.audit.service import record_audit_entry
 from haulbook.core.context import Context
@@ -20,7 +20,8 @@ from haulbook.users.models import User
 def approve_lines(context: Context, request: schemas.PayApprovalCreate) -> None:
     """Approve every line, or none."""
     fingerprints = {line.driver_id: line.fingerprint for line in request.lines}
-    for line in list_lines(context, _lock_drivers(context, fingerprints), request):
+    drivers = _lock_drivers(context, fingerprints)
+    for line in list_lines(context, drivers, request):
         if line.blockers:
             raise ConflictError(line.blockers[0], f"The line of {line.driver.id} is incomplete")
         if line.fingerprint != fingerprints[line.driver.id]:
@@ -83,6 +84,8 @@ def _build_record_fields(
     context: Context, line: schemas.PayLine, *, note: str | None
 ) -> dict[str, Any]:
     return {
+        # Known before the flush, so that all records and their audit entries are inserted together.
+        "id": uuid4(),
         "operator_id": context.operator.id,
         "driver_id": line.driver.id,
         "period_start": line.period_start,
@@ -96,7 +99,6 @@ def _build_record_fields(
 
 def _save_record(context: Context, record: PayRecord, action: str, **details: object) -> None:
     context.session.add(record)
-    context.session.flush()
     period = {"periodStart": record.period_start, "periodEnd": record.period_end}
     record_audit_entry(context, action, record, details={**period, "note": record.note, **details})
     queue_change(context, "pay")

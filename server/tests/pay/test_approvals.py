@@ -15,6 +15,7 @@ from tests.builders.pay import (
     get_line,
     record_work,
 )
+from tests.builders.statements import record_statements
 from tests.builders.time import NOW
 
 pytestmark = pytest.mark.usefixtures("default_rate_id")
@@ -177,3 +178,13 @@ def test_approval_is_retained_for_seven_years(fleet, manager_client, monday_entr
         )
 
     assert timedelta() <= retain_until - NOW.replace(year=NOW.year + 7) <= timedelta(days=1)
+
+
+def test_lines_are_inserted_together(fleet, manager_client, monday_entry_id):
+    record_work(fleet, 0, 6, 14, driver=fleet.other_driver)
+    lines = get_json(manager_client, "/payroll", **build_period())["lines"]
+
+    with record_statements(fleet.resources.engine) as statements:
+        manager_client.post("/payroll/approvals", json=build_approval(*lines))
+
+    assert sum(each.startswith("INSERT INTO pay_approvals") for each in statements) == 1
