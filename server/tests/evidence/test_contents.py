@@ -111,6 +111,18 @@ def test_diary_day_shows_its_confirmation(driver_client, manager_client):
     assert (day["Status"], day["Confirmed"]) == ("Confirmed", "10/03/2026 09:00 AEDT")
 
 
+def test_diaries_follow_each_drivers_days(
+    fleet, driver_client, other_driver_client, manager_client
+):
+    fleet.update_row(fleet.other_driver, base_time_zone="Australia/Perth")
+    for client in (driver_client, other_driver_client):
+        sync_changes(client, ("work", -8 * 60))
+
+    days = read_csv(build_archive(manager_client, "2026-03-10"), "diaries")
+
+    assert [day["Driver"] for day in days] == [fleet.driver.name]
+
+
 def test_range_follows_the_operators_days(fleet, driver_client, manager_client):
     submit_report(driver_client, fleet.rigid, occurredAt=format_time(hours=-9, minutes=-1))
     submit_report(driver_client, fleet.rigid, occurredAt=format_time(hours=-9))

@@ -1,5 +1,5 @@
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from uuid import UUID
@@ -12,6 +12,7 @@ from haulbook.core.scoping import select_visible
 from haulbook.diary.models import Activity, DiaryConfirmation, DiaryEntry
 from haulbook.diary.queries import ENTRY_ORDER, describe_entry, list_effective_entries
 from haulbook.evidence.records import (
+    BATCH_SIZE,
     Record,
     Row,
     Section,
@@ -32,40 +33,50 @@ class DiaryDay:
 
 def iterate_diary_days(context: Context, week: Week) -> Iterator[Record]:
     users = context.session.scalars(select_visible(context, User).order_by(User.name, User.id))
-    for driver in users.all():
-        since = get_day_start(week.from_day, driver.time_zone)
-        until = get_day_end(week.to_day, driver.time_zone)
-        days: dict[date, DiaryDay] = defaultdict(DiaryDay)
-        for entry in _list_entries(context, driver, since, until):
-            days[get_local_date(entry.start, driver.time_zone)].entries.append(entry)
-        for confirmation in _list_confirmations(context, driver, week):
-            days[confirmation.day].confirmations.append(confirmation)
-        if not days:
-            continue
-        effective_entries = list_effective_entries(context, [driver.id], since=since, until=until)
-        ends = {entry.id: entry.end for entry in effective_entries[driver.id]}
-        for day in sorted(days):
-            yield _describe_day(driver, day, days[day], ends)
+    for drivers in users.partitions(BATCH_SIZE):
+        yield from _iterate_batch(context, drivers, week)
+
+
+def _iterate_batch(context: Context, drivers: Sequence[User], week: Week) -> Iterator[Record]:
+    time_zones = {driver.id: driver.time_zone for driver in drivers}
+    since = min(get_day_start(week.from_day, zone) for zone in time_zones.values())
+    until = max(get_day_end(week.to_day, zone) for zone in time_zones.values())
+    days: dict[UUID, dict[date, DiaryDay]] = defaultdict(lambda: defaultdict(DiaryDay))
+    for entry in _list_entries(context, time_zones.keys(), since, until):
+        day = get_local_date(entry.start, time_zones[entry.driver_id])
+        if week.from_day <= day <= week.to_day:
+            days[entry.driver_id][day].entries.append(entry)
+    for confirmation in _list_confirmations(context, time_zones.keys(), week):
+        days[confirmation.driver_id][confirmation.day].confirmations.append(confirmation)
+    effective_entries = list_effective_entries(context, days.keys(), since=since, until=until)
+    ends = {entry.id: entry.end for entries in effective_entries.values() for entry in entries}
+    for driver in drivers:
+        for day, diary_day in sorted(days[driver.id].items()):
+            yield _describe_day(driver, day, diary_day, ends)
 
 
 def _list_entries(
-    context: Context, driver: User, since: datetime, until: datetime
+    context: Context, driver_ids: Collection[UUID], since: datetime, until: datetime
 ) -> Iterator[DiaryEntry]:
     return context.session.scalars(
         select_visible(context, DiaryEntry)
         .where(
-            DiaryEntry.driver_id == driver.id, DiaryEntry.start >= since, DiaryEntry.start < until
+            DiaryEntry.driver_id.in_(driver_ids),
+            DiaryEntry.start >= since,
+            DiaryEntry.start < until,
         )
         .order_by(*ENTRY_ORDER)
         .options(selectinload(DiaryEntry.annotations))
     )
 
 
-def _list_confirmations(context: Context, driver: User, week: Week) -> Iterator[DiaryConfirmation]:
+def _list_confirmations(
+    context: Context, driver_ids: Collection[UUID], week: Week
+) -> Iterator[DiaryConfirmation]:
     return context.session.scalars(
         select_visible(context, DiaryConfirmation)
         .where(
-            DiaryConfirmation.driver_id == driver.id,
+            DiaryConfirmation.driver_id.in_(driver_ids),
             DiaryConfirmation.day.between(week.from_day, week.to_day),
         )
         .order_by(DiaryConfirmation.confirmed_at)
