@@ -1,12 +1,11 @@
 """The records behind each KPI. A figure and its drill-down read the same subquery."""
 
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
     Date,
-    DateTime,
     Integer,
     ScalarSelect,
     SQLColumnExpression,
@@ -32,6 +31,7 @@ from haulbook.inspections.models import Inspection, InspectionKind
 from haulbook.readiness.periods import DayRange
 from haulbook.service_records.models import ServiceRecord
 from haulbook.shifts.models import Shift, VehicleUse
+from haulbook.users.local_days import get_driver_day, get_driver_day_start
 from haulbook.users.models import User
 from haulbook.vehicles.models import Vehicle
 
@@ -45,7 +45,7 @@ SqlValue = SQLColumnExpression[Any]
 
 def select_shifts(context: Context, days: DayRange) -> Subquery:
     """Select the shifts that started in `days`."""
-    day = _get_driver_day(context, Shift.started_at)
+    day = get_driver_day(context, Shift.started_at)
     shifts = (
         select_visible(context, Shift)
         .join(User, User.id == Shift.driver_id)
@@ -144,7 +144,7 @@ def select_breaches(context: Context, days: DayRange) -> Subquery:
 
 def select_work_days(context: Context, days: DayRange) -> Subquery:
     """Select each driver's calendar days on which a work or drive entry starts."""
-    day = _get_driver_day(context, DiaryEntry.start)
+    day = get_driver_day(context, DiaryEntry.start)
     work_days = (
         select_visible(context, DiaryEntry)
         .join(User, User.id == DiaryEntry.driver_id)
@@ -163,7 +163,7 @@ def select_work_days(context: Context, days: DayRange) -> Subquery:
         DiaryConfirmation.day == work_days.c.day,
         _is_within(DiaryConfirmation.day, days),
     )
-    has_ended = work_days.c.day < _get_driver_day(context, literal(context.now))
+    has_ended = work_days.c.day < get_driver_day(context, literal(context.now))
     return (
         select(
             work_days,
@@ -187,12 +187,12 @@ def _select_missed_pre_trip_day(context: Context) -> ScalarSelect[date]:
 
     The day on which a vehicle joins the shift is skipped, because the pre-trip gate covers it.
     """
-    first_day = _get_driver_day(context, VehicleUse.started_at)
-    second_day_start = _get_driver_day_start(context, first_day + 1)
+    first_day = get_driver_day(context, VehicleUse.started_at)
+    second_day_start = get_driver_day_start(context, first_day + 1)
     use_end = func.coalesce(VehicleUse.ended_at, context.now)
-    day = _get_driver_day(context, DiaryEntry.start)
+    day = get_driver_day(context, DiaryEntry.start)
     valid_from = func.least(
-        _get_driver_day_start(context, day), DiaryEntry.start - PRE_TRIP_CARRY_OVER
+        get_driver_day_start(context, day), DiaryEntry.start - PRE_TRIP_CARRY_OVER
     )
     has_pre_trip = (
         exists()
@@ -201,7 +201,7 @@ def _select_missed_pre_trip_day(context: Context) -> ScalarSelect[date]:
             Inspection.vehicle_id == VehicleUse.vehicle_id,
             Inspection.kind == InspectionKind.PRE,
             Inspection.signed_at >= valid_from,
-            Inspection.signed_at < _get_driver_day_start(context, day + 1),
+            Inspection.signed_at < get_driver_day_start(context, day + 1),
         )
         .correlate_except(Inspection)
     )
@@ -236,15 +236,3 @@ def is_near_days(context: Context, instant: SqlValue, days: DayRange) -> ColumnE
         get_day_start(days.from_day, time_zone) - TIME_ZONE_MARGIN,
         get_day_end(days.to_day, time_zone) + TIME_ZONE_MARGIN,
     )
-
-
-def _get_driver_time_zone(context: Context) -> SqlValue:
-    return func.coalesce(User.base_time_zone, context.operator.timezone)
-
-
-def _get_driver_day(context: Context, instant: SqlValue) -> ColumnElement[date]:
-    return cast(func.timezone(_get_driver_time_zone(context), instant), Date)
-
-
-def _get_driver_day_start(context: Context, day: SqlValue) -> ColumnElement[datetime]:
-    return func.timezone(_get_driver_time_zone(context), cast(day, DateTime))

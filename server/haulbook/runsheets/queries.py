@@ -7,14 +7,16 @@ from sqlalchemy import ColumnElement, exists
 
 from haulbook.core.clock import get_day_end, get_day_start, get_local_date
 from haulbook.core.context import Context
+from haulbook.core.filters import match_ids
 from haulbook.core.scoping import select_visible
 from haulbook.deliveries.models import LoadSheet, Pod
 from haulbook.runsheets import schemas
 from haulbook.runsheets.models import SHIFT_START, RunSheet, Stop, StopStatus
-from haulbook.runsheets.stops import compute_progress, list_stops_by_shift
+from haulbook.runsheets.stops import list_stops_by_shift, summarize_run_sheets
 from haulbook.shifts.models import Shift, ShiftStatus
 from haulbook.shifts.queries import load_shift, select_shifts
 from haulbook.uploads.service import get_photos_by_id
+from haulbook.users.local_days import get_driver_day
 from haulbook.users.models import Role
 
 OFFLINE_HORIZON = timedelta(days=7)
@@ -39,13 +41,14 @@ def list_run_sheets(context: Context, day: date | None) -> list[schemas.RunSheet
     return _build_run_sheets(context, _list_day_shifts(context, day or today))
 
 
-def _list_day_shifts(context: Context, day: date) -> list[Shift]:
+def _list_day_shifts(context: Context, day: date) -> Sequence[Shift]:
     time_zone = context.operator.timezone
     is_near_day = SHIFT_START.between(
         get_day_start(day, time_zone) - MAX_TIME_ZONE_DIFFERENCE,
         get_day_end(day, time_zone) + MAX_TIME_ZONE_DIFFERENCE,
     )
-    return [shift for shift in _list_shifts(context, is_near_day) if _get_date(shift) == day]
+    starts_on_day = Shift.driver.has(get_driver_day(context, SHIFT_START) == day)
+    return _list_shifts(context, is_near_day & starts_on_day)
 
 
 def _list_offline_shifts(context: Context, today: date) -> Sequence[Shift]:
@@ -80,9 +83,10 @@ def _get_date(shift: Shift) -> date:
 def _build_run_sheets(context: Context, shifts: Sequence[Shift]) -> list[schemas.RunSheet]:
     shift_ids = [shift.id for shift in shifts]
     stops_by_shift = list_stops_by_shift(context, shift_ids)
+    progress_by_shift = summarize_run_sheets(context, shift_ids)
     load_sheets = _get_latest_load_sheets(context, shift_ids)
     pods = _list_pods_by_stop(context, shift_ids)
-    statement = select_visible(context, RunSheet).where(RunSheet.id.in_(shift_ids))
+    statement = select_visible(context, RunSheet).where(match_ids(RunSheet.id, shift_ids))
     rows = {row.id: row for row in context.session.scalars(statement)}
 
     run_sheets = []
@@ -99,7 +103,7 @@ def _build_run_sheets(context: Context, shifts: Sequence[Shift]) -> list[schemas
             "vehicles": shift.vehicles,
             "planned_km": row.planned_km if row else None,
             "planned_km_source": row.planned_km_source if row else None,
-            "progress": compute_progress(stops),
+            "progress": progress_by_shift[shift.id],
             "stops": [
                 schemas.Stop(
                     **dict(schemas.StopSummary.model_validate(stop)),
@@ -119,7 +123,7 @@ def _get_latest_load_sheets(
     captures = context.session.scalars(
         select_visible(context, LoadSheet)
         .join(Stop, Stop.id == LoadSheet.stop_id)
-        .where(Stop.run_sheet_id.in_(shift_ids))
+        .where(match_ids(Stop.run_sheet_id, shift_ids))
         .order_by(LoadSheet.captured_at, LoadSheet.received_at)
     )
     latest_by_stop = {capture.stop_id: capture for capture in captures}
@@ -145,7 +149,7 @@ def _list_pods_by_stop(
     pods = context.session.scalars(
         select_visible(context, Pod)
         .join(Stop, Stop.id == Pod.stop_id)
-        .where(Stop.run_sheet_id.in_(shift_ids))
+        .where(match_ids(Stop.run_sheet_id, shift_ids))
         .order_by(Pod.captured_at)
     )
     pods_by_stop = defaultdict(list)

@@ -1,25 +1,26 @@
 """Reads of stops that planning, deliveries, the schedule and the live map share."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, Select, func
+from sqlalchemy.dialects.postgresql import distinct_on
+
 from haulbook.core.context import Context
+from haulbook.core.filters import match_ids
 from haulbook.core.scoping import select_operator_rows, select_visible
 from haulbook.runsheets.models import Stop, StopStatus
-from haulbook.runsheets.schemas import RunSheetProgress, StopDetails
+from haulbook.runsheets.schemas import RunSheetProgress, StopDetails, StopSummary
 from haulbook.shifts.models import Shift
+
+EMPTY_PROGRESS = RunSheetProgress(
+    stop_count=0, completed_count=0, delivered_count=0, failed_count=0, current_stop=None
+)
 
 
 def list_stops_by_shift(context: Context, shift_ids: Collection[UUID]) -> dict[UUID, list[Stop]]:
     """Return the ordered stops of each shift. A shift that the actor may not read has none."""
-    stops = context.session.scalars(
-        select_visible(context, Shift)
-        .with_only_columns(Stop)
-        .join(Shift, Shift.id == Stop.run_sheet_id)
-        .where(Stop.run_sheet_id.in_(shift_ids), Stop.seq.is_not(None))
-        .order_by(Stop.seq)
-        .execution_options(populate_existing=True)
-    )
+    stops = context.session.scalars(_select_listed_stops(context, shift_ids).order_by(Stop.seq))
     stops_by_shift: dict[UUID, list[Stop]] = {shift_id: [] for shift_id in shift_ids}
     for stop in stops:
         stops_by_shift[stop.run_sheet_id].append(stop)
@@ -29,28 +30,39 @@ def list_stops_by_shift(context: Context, shift_ids: Collection[UUID]) -> dict[U
 def summarize_run_sheets(
     context: Context, shift_ids: Collection[UUID]
 ) -> dict[UUID, RunSheetProgress]:
-    """Return the progress of every shift in `shift_ids`, in one query."""
-    stops_by_shift = list_stops_by_shift(context, shift_ids)
-    return {shift_id: compute_progress(stops) for shift_id, stops in stops_by_shift.items()}
+    """Return the progress of every shift in `shift_ids`, in one query.
 
+    The current stop is the one last arrived at, or else the first that is pending.
+    """
 
-def compute_progress(stops: Sequence[Stop]) -> RunSheetProgress:
-    """The current stop is the one last arrived at, or else the first that is pending."""
-    statuses = [stop.status for stop in stops]
-    open_stops = [stop for stop in stops if not stop.status.is_completed]
-    arrival_times = {stop: stop.arrived_at for stop in open_stops if stop.arrived_at}
-    first_open_stop = open_stops[0] if open_stops else None
-    return RunSheetProgress.model_validate(
-        {
-            "stop_count": len(stops),
-            "completed_count": len(stops) - len(open_stops),
-            "delivered_count": statuses.count(StopStatus.DELIVERED),
-            "failed_count": statuses.count(StopStatus.FAILED),
-            "current_stop": max(
-                arrival_times, key=lambda stop: arrival_times[stop], default=first_open_stop
-            ),
-        }
+    def count_stops(*statuses: StopStatus) -> ColumnElement[int]:
+        return func.count().filter(Stop.status.in_(statuses)).over(partition_by=Stop.run_sheet_id)
+
+    rows = context.session.execute(
+        _select_listed_stops(context, shift_ids)
+        .add_columns(
+            count_stops(*StopStatus),
+            count_stops(StopStatus.DELIVERED),
+            count_stops(StopStatus.FAILED),
+        )
+        .ext(distinct_on(Stop.run_sheet_id))
+        .order_by(
+            Stop.run_sheet_id,
+            Stop.status.in_([status for status in StopStatus if status.is_completed]),
+            Stop.arrived_at.desc().nulls_last(),
+            Stop.seq,
+        )
     )
+    progress_by_shift = dict.fromkeys(shift_ids, EMPTY_PROGRESS)
+    for stop, stop_count, delivered_count, failed_count in rows:
+        progress_by_shift[stop.run_sheet_id] = RunSheetProgress(
+            stop_count=stop_count,
+            completed_count=delivered_count + failed_count,
+            delivered_count=delivered_count,
+            failed_count=failed_count,
+            current_stop=None if stop.status.is_completed else StopSummary.model_validate(stop),
+        )
+    return progress_by_shift
 
 
 def get_stop_details(stop: Stop, revision: int | None = None) -> StopDetails:
@@ -72,3 +84,13 @@ def find_external_stops(
         )
     )
     return {stop.external_reference: stop for stop in stops}
+
+
+def _select_listed_stops(context: Context, shift_ids: Collection[UUID]) -> Select[Stop]:
+    return (
+        select_visible(context, Shift)
+        .with_only_columns(Stop)
+        .join_from(Stop, Shift, Shift.id == Stop.run_sheet_id)
+        .where(match_ids(Stop.run_sheet_id, shift_ids), Stop.seq.is_not(None))
+        .execution_options(populate_existing=True)
+    )

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from haulbook.core.context import Context
 from haulbook.core.errors import ConflictError, InvalidInputError, NotFoundError
+from haulbook.core.filters import match_ids
 from haulbook.core.scoping import get_visible, select_visible
 from haulbook.events.service import queue_change
 from haulbook.uploads.images import THUMBNAIL_MEDIA_TYPE, decode_photo
@@ -30,7 +31,7 @@ def declare_photos(context: Context, references: Sequence[PhotoReference]) -> li
 
 
 def get_photos_by_id(context: Context, photo_ids: Iterable[UUID]) -> dict[UUID, Photo]:
-    statement = select_visible(context, Photo).where(Photo.id.in_(photo_ids))
+    statement = select_visible(context, Photo).where(match_ids(Photo.id, photo_ids))
     return {photo.id: photo for photo in context.session.scalars(statement)}
 
 

@@ -106,3 +106,9 @@ def test_summary_covers_only_visible_shifts(reader, stop_count, fleet, stops):
         summaries = summarize_run_sheets(context, shift_ids)
 
     assert [summaries[shift_id].stop_count for shift_id in shift_ids] == [stop_count, 0]
+
+
+def test_finished_run_sheet_has_no_current_stop(stop, driver_client):
+    deliver_stop(driver_client, stop)
+
+    assert get_run_sheet(driver_client, stop)["progress"]["currentStop"] is None
