@@ -2,7 +2,7 @@ import { EmptyState, Header, QueryState, Screen } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useDriverRunSheets } from '../../../hooks/useDriverRunSheets';
 import { formatTimeRange } from '../../../utils/format';
-import { StopTimeline } from './StopTimeline';
+import { StopTimelineScreen } from './StopTimelineScreen';
 
 /** A run-sheet other than the current one, such as tomorrow's. */
 export function OtherRunSheetScreen({ navigation, route }) {
@@ -13,19 +13,13 @@ export function OtherRunSheetScreen({ navigation, route }) {
     runSheet?.plannedStart &&
     `Shift ${formatTimeRange(runSheet.plannedStart, runSheet.plannedEnd, timeZone)}`;
 
+  const header = <Header title="Run-sheet" subtitle={subtitle} onBack={navigation.goBack} />;
+
+  if (runSheet) return <StopTimelineScreen header={header} query={query} runSheet={runSheet} />;
   return (
-    <Screen
-      header={<Header title="Run-sheet" subtitle={subtitle} onBack={navigation.goBack} />}
-      onRefresh={query.refetch}
-    >
+    <Screen header={header} onRefresh={query.refetch}>
       <QueryState query={query}>
-        {() =>
-          runSheet ? (
-            <StopTimeline runSheet={runSheet} />
-          ) : (
-            <EmptyState illustration="map" title="The office removed this run-sheet" />
-          )
-        }
+        {() => <EmptyState illustration="map" title="The office removed this run-sheet" />}
       </QueryState>
     </Screen>
   );

@@ -16,7 +16,7 @@ import {
 import { useCurrentRunSheet, useDriverRunSheets } from '../../../hooks/useDriverRunSheets';
 import { formatCount, formatRelativeDay, joinDetails } from '../../../utils/format';
 import { RunSheetNotices } from './RunSheetNotices';
-import { StopTimeline } from './StopTimeline';
+import { StopTimelineScreen } from './StopTimelineScreen';
 
 const SKELETON_CARD_HEIGHTS = [148, 84, 84, 84];
 
@@ -57,36 +57,15 @@ function OtherRunSheets({ title, runSheets, todayKey }) {
   );
 }
 
-function RunSheets({ runSheets }) {
-  const navigation = useNavigation();
+export function RunSheetScreen({ navigation }) {
+  const query = useDriverRunSheets();
   const { shift, runSheet, todayKey } = useCurrentRunSheet();
-  const otherRunSheets = runSheets.filter(({ id }) => id !== runSheet?.id);
+  const otherRunSheets = query.data?.filter(({ id }) => id !== runSheet?.id) ?? [];
   const isUpcoming = ({ shiftStatus, date }) => shiftStatus === 'planned' && date >= todayKey;
 
-  return (
+  const header = <Header title="Run-sheet" trailing={<SyncStatusPill />} />;
+  const otherSections = (
     <>
-      <RunSheetNotices />
-      {runSheet && shift?.status === 'planned' && shift.id === runSheet.id ? (
-        <Banner
-          icon="clipboard-check-outline"
-          message="Start your shift before you drive."
-          action={{ label: 'Go to Home', onPress: () => navigation.navigate('Home') }}
-        />
-      ) : null}
-      {runSheet ? (
-        <StopTimeline runSheet={runSheet} isCurrent />
-      ) : (
-        <EmptyState
-          illustration="map"
-          title="No run-sheet today"
-          message="Stops appear here as soon as the office adds them to your shift."
-          action={{
-            label: 'See my roster',
-            variant: 'secondary',
-            onPress: () => navigation.navigate('Roster'),
-          }}
-        />
-      )}
       <OtherRunSheets
         title="Coming up"
         runSheets={otherRunSheets.filter(isUpcoming)}
@@ -99,17 +78,50 @@ function RunSheets({ runSheets }) {
       />
     </>
   );
-}
 
-export function RunSheetScreen() {
-  const query = useDriverRunSheets();
+  if (runSheet) {
+    return (
+      <StopTimelineScreen
+        header={header}
+        query={query}
+        runSheet={runSheet}
+        isCurrent
+        leading={
+          <>
+            <RunSheetNotices />
+            {shift?.status === 'planned' && shift.id === runSheet.id ? (
+              <Banner
+                icon="clipboard-check-outline"
+                message="Start your shift before you drive."
+                action={{ label: 'Go to Home', onPress: () => navigation.navigate('Home') }}
+              />
+            ) : null}
+          </>
+        }
+        trailing={otherRunSheets.length > 0 ? otherSections : null}
+      />
+    );
+  }
+
   return (
-    <Screen
-      header={<Header title="Run-sheet" trailing={<SyncStatusPill />} />}
-      onRefresh={query.refetch}
-    >
+    <Screen header={header} onRefresh={query.refetch}>
       <QueryState query={query} skeleton={<TimelineSkeleton />}>
-        {(runSheets) => <RunSheets runSheets={runSheets} />}
+        {() => (
+          <>
+            <RunSheetNotices />
+            <EmptyState
+              illustration="map"
+              title="No run-sheet today"
+              message="Stops appear here as soon as the office adds them to your shift."
+              action={{
+                label: 'See my roster',
+                variant: 'secondary',
+                onPress: () => navigation.navigate('Roster'),
+              }}
+            />
+            {otherSections}
+          </>
+        )}
       </QueryState>
     </Screen>
   );
