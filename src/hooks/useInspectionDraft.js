@@ -6,18 +6,35 @@ import { joinDetails } from '../utils/format';
 import { INSPECTION_KIND_LABELS } from '../utils/labels';
 import { useClock } from './useClock';
 import { useActivityActions } from './useDiaryActions';
-import { useLocalValue, useSetLocalValue } from './useLocalValue';
-import { useOutboxItem } from './useOutbox';
+import { useSetLocalValue } from './useLocalValue';
+import { useStore } from './useStore';
 
 const DRAFT_NAME = 'inspection-draft';
 export const OPEN_FAULT_NAME = 'inspection-open-fault';
 
-/** Returns the unsigned walk-around, or null, and its setter. */
-export function useInspectionDraft() {
-  const [draft, setDraft] = useLocalValue(DRAFT_NAME);
+function readDraft({ localValues, outbox }) {
+  const draft = localValues.getState()[DRAFT_NAME] ?? null;
   // The app can be killed between storing the signed record and removing its draft.
-  const isSigned = Boolean(useOutboxItem(draft?.id));
-  return [isSigned ? null : draft, setDraft];
+  return draft && outbox.getState().items.some(({ id }) => id === draft.id) ? null : draft;
+}
+
+/** Re-renders only when selector's result changes, which must not be a new object. */
+export function useDraftSelector(selector) {
+  const account = useAccount();
+  const select = () => selector(readDraft(account));
+  useStore(account.outbox, select);
+  return useStore(account.localValues, select);
+}
+
+/** Returns the unsigned walk-around, or null, and its setter. Every answer re-renders the caller. */
+export function useInspectionDraft() {
+  return [useDraftSelector((draft) => draft), useSetLocalValue(DRAFT_NAME)];
+}
+
+/** Returns a getter and the setter of the draft, for handlers, without subscribing to it. */
+export function useDraftAccess() {
+  const account = useAccount();
+  return { getDraft: () => readDraft(account), setDraft: useSetLocalValue(DRAFT_NAME) };
 }
 
 export function useInspectionActions() {

@@ -1,4 +1,4 @@
-import { useId, useState } from 'react';
+import { memo, useId, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useStyles, useTheme } from '../../context/ThemeContext';
@@ -40,6 +40,21 @@ function EdgeFade({ x, width, height }) {
   );
 }
 
+// Memoised, because the markers over it change with every answer.
+const Drawing = memo(function Drawing({ layout, activeIndex, left, scale, viewWidth }) {
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height={DIAGRAM_HEIGHT}
+      viewBox={`${left} 0 ${viewWidth / scale} ${DIAGRAM_HEIGHT / scale}`}
+    >
+      <Combination layout={layout} activeIndex={activeIndex} />
+      <EdgeFade x={left} width={viewWidth / scale} height={DIAGRAM_HEIGHT / scale} />
+    </Svg>
+  );
+});
+
 function Marker({ marker, x, y, onPress }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
@@ -71,7 +86,7 @@ function Marker({ marker, x, y, onPress }) {
 export function VehicleDiagram({ types, activeIndex = 0, markers, onMarkerPress }) {
   const styles = useStyles(createStyles);
   const [viewWidth, setViewWidth] = useState(UNMEASURED_WIDTH);
-  const layout = layOutCombination(types);
+  const layout = useMemo(() => layOutCombination(types), [types]);
   const activeUnit = layout.units[activeIndex];
   if (!activeUnit) return null;
 
@@ -82,15 +97,13 @@ export function VehicleDiagram({ types, activeIndex = 0, markers, onMarkerPress 
 
   return (
     <View onLayout={handleLayout} style={styles.diagram}>
-      <Svg
-        aria-hidden
-        width="100%"
-        height={DIAGRAM_HEIGHT}
-        viewBox={`${left} 0 ${viewWidth / scale} ${DIAGRAM_HEIGHT / scale}`}
-      >
-        <Combination layout={layout} activeIndex={activeIndex} />
-        <EdgeFade x={left} width={viewWidth / scale} height={DIAGRAM_HEIGHT / scale} />
-      </Svg>
+      <Drawing
+        layout={layout}
+        activeIndex={activeIndex}
+        left={left}
+        scale={scale}
+        viewWidth={viewWidth}
+      />
       {markers
         .filter(({ code }) => Object.hasOwn(activeUnit.markers, code))
         .map((marker) => {

@@ -5,7 +5,7 @@ import { isDraftFor } from '../../../domain/inspectionDraft';
 import { getInspectionTarget } from '../../../domain/shift';
 import { useAssignmentState, useDriverOverview } from '../../../hooks/useDriverOverview';
 import { useDriverRunSheets } from '../../../hooks/useDriverRunSheets';
-import { useInspectionDraft } from '../../../hooks/useInspectionDraft';
+import { useDraftSelector } from '../../../hooks/useInspectionDraft';
 import { DutyPanel } from '../fatigue/DutyPanel';
 import { RestRequiredNotice } from '../fatigue/FatigueNotices';
 import { NotificationNotice } from '../fatigue/NotificationNotice';
@@ -35,16 +35,17 @@ function HomeSkeleton() {
 
 function HomeContent({ overview }) {
   const { assignment, gate } = useAssignmentState(overview);
-  const [draft] = useInspectionDraft();
   const { isActive, swap, vehicles } = assignment;
   const isAtGate = Boolean(swap) || (!isActive && vehicles.length > 0);
   const isUnderWay = isActive && !swap;
   const preTripTarget = getInspectionTarget({ overview, assignment, kind: 'pre' });
-  const isGateDraft =
-    draft !== null &&
-    isAtGate &&
-    gate.status === 'pre_trip_missing' &&
-    isDraftFor(draft, { kind: 'pre', ...preTripTarget });
+  const isGateDraft = useDraftSelector(
+    (draft) =>
+      draft !== null &&
+      isAtGate &&
+      gate.status === 'pre_trip_missing' &&
+      isDraftFor(draft, { kind: 'pre', ...preTripTarget }),
+  );
 
   return (
     <>
@@ -52,7 +53,7 @@ function HomeContent({ overview }) {
       {isActive ? null : <Greeting shift={assignment.shift} />}
       <DutyPanel isOnShift={isActive} />
       {isActive ? null : <RestRequiredNotice />}
-      {draft && !isGateDraft ? <DraftCard draft={draft} /> : null}
+      {isGateDraft ? null : <DraftCard />}
       {isAtGate ? (
         <PreTripGateCard
           overview={overview}

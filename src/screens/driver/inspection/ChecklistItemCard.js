@@ -11,44 +11,48 @@ const RESULT_OPTIONS = [
 
 const RESULT_TONES = { pass: 'success', defect: 'danger', na: 'neutral' };
 
-/** Memoised so that an answer re-renders only the rows that it changes. */
-export const ChecklistItemCard = memo(function ChecklistItemCard({
-  item,
-  answer,
-  hasKnownDefect,
-  isCurrent,
-  onAnswer,
-  onMeasure,
-}) {
+// Apart from the card, so that moving the highlight to the next item does not re-render its content.
+const ItemQuestion = memo(function ItemQuestion({ item, answer, hasKnownDefect, onAnswer }) {
   const isDefect = answer?.result === 'defect';
   const knownDefectPill = hasKnownDefect ? <Pill label="Known defect" tone="warning" /> : null;
   return (
+    <Stack>
+      <ListRow
+        isPadded={false}
+        icon={getChecklistItemIcon(item.code)}
+        tone={RESULT_TONES[answer?.result]}
+        title={item.label}
+        subtitle={
+          isDefect
+            ? joinDetails(answer.note, formatCount(answer.photos.length, 'photo'))
+            : item.guidance
+        }
+        trailing={
+          isDefect ? <Pill {...DEFECT_SEVERITY_BADGES[answer.severity]} /> : knownDefectPill
+        }
+      />
+      <SegmentedChoice
+        label={item.label}
+        options={RESULT_OPTIONS}
+        value={answer?.result}
+        onChange={(result) => onAnswer({ code: item.code, result, answer })}
+      />
+    </Stack>
+  );
+});
+
+/** Memoised so that an answer re-renders only the rows that it changes. */
+export const ChecklistItemCard = memo(function ChecklistItemCard({
+  isCurrent,
+  onMeasure,
+  ...questionProps
+}) {
+  return (
     <Card
       isHighlighted={isCurrent}
-      onLayout={(event) => onMeasure(item.code, event.nativeEvent.layout.y)}
+      onLayout={(event) => onMeasure(questionProps.item.code, event.nativeEvent.layout.y)}
     >
-      <Stack>
-        <ListRow
-          isPadded={false}
-          icon={getChecklistItemIcon(item.code)}
-          tone={RESULT_TONES[answer?.result]}
-          title={item.label}
-          subtitle={
-            isDefect
-              ? joinDetails(answer.note, formatCount(answer.photos.length, 'photo'))
-              : item.guidance
-          }
-          trailing={
-            isDefect ? <Pill {...DEFECT_SEVERITY_BADGES[answer.severity]} /> : knownDefectPill
-          }
-        />
-        <SegmentedChoice
-          label={item.label}
-          options={RESULT_OPTIONS}
-          value={answer?.result}
-          onChange={(result) => onAnswer({ code: item.code, result, answer })}
-        />
-      </Stack>
+      <ItemQuestion {...questionProps} />
     </Card>
   );
 });

@@ -17,7 +17,6 @@ import {
   Text,
 } from '../../../components/ui';
 import { useAssignment, useDriverOverview } from '../../../hooks/useDriverOverview';
-import { useInspectionDraft } from '../../../hooks/useInspectionDraft';
 import { useInspectionHistory } from '../../../hooks/useInspections';
 import { DraftCard } from './DraftCard';
 import { useOpenInspection } from './useOpenInspection';
@@ -67,7 +66,6 @@ function KindChoice({ overview }) {
 export function InspectScreen({ navigation }) {
   const overviewQuery = useDriverOverview();
   const { query, items } = useInspectionHistory();
-  const [draft] = useInspectionDraft();
 
   return (
     <ListScreen
@@ -77,7 +75,7 @@ export function InspectScreen({ navigation }) {
       renderItem={({ item }) => <InspectionRow inspection={item} />}
       listHeader={
         <>
-          {draft ? <DraftCard draft={draft} /> : null}
+          <DraftCard />
           {overviewQuery.data ? (
             <KindChoice overview={overviewQuery.data} />
           ) : (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import {
   Button,
   Card,
@@ -20,10 +21,14 @@ function describeRepair({ note, repairWork, status }) {
   return `Reported: ${note}\n${repairWork ? `${outcome}: ${repairWork}` : outcome}`;
 }
 
+function isDefectNoted(section, { itemCode }) {
+  return section.answers[itemCode]?.result === 'defect';
+}
+
 function KnownDefectCard({ section, defect, onRepeat }) {
   const { itemCode, itemLabel, note, deferredUntil, severity } = defect;
   const badge = DEFECT_SEVERITY_BADGES[severity];
-  const isNoted = section.answers[itemCode]?.result === 'defect';
+  const isNoted = isDefectNoted(section, defect);
   const isOnChecklist = section.checklist.items.some((item) => item.code === itemCode);
   return (
     <Card>
@@ -49,8 +54,16 @@ function KnownDefectCard({ section, defect, onRepeat }) {
   );
 }
 
+// Within one vehicle's checklist, the handlers and the rest of the section are constant.
+function areSectionsShownAlike({ section: previous }, { section: next }) {
+  return (
+    previous.repairReviews === next.repairReviews &&
+    next.knownDefects.every((each) => isDefectNoted(previous, each) === isDefectNoted(next, each))
+  );
+}
+
 /** The defects and repairs that the vehicle already had, shown ahead of its checklist. */
-export function KnownDefects({ section, onRepeat, onReview }) {
+export const KnownDefects = memo(function KnownDefects({ section, onRepeat, onReview }) {
   const { knownDefects, repairReviews, repairs } = section;
 
   return (
@@ -70,7 +83,13 @@ export function KnownDefects({ section, onRepeat, onReview }) {
                   label={`${repair.itemLabel} repair`}
                   options={REVIEW_OPTIONS}
                   value={repairReviews[repair.id]?.outcome}
-                  onChange={(outcome) => onReview(repair, outcome)}
+                  onChange={(outcome) =>
+                    onReview({
+                      defectId: repair.id,
+                      outcome,
+                      previousReview: repairReviews[repair.id],
+                    })
+                  }
                 />
               </Stack>
             </Card>
@@ -92,4 +111,4 @@ export function KnownDefects({ section, onRepeat, onReview }) {
       {repairs.length + knownDefects.length > 0 ? <Section title="Checklist" isCompact /> : null}
     </>
   );
-}
+}, areSectionsShownAlike);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Button,
@@ -24,7 +25,7 @@ import { useItemScroll } from './useItemScroll';
 // On a shorter phone the diagram scrolls away, to leave room for the questions.
 const MIN_PINNED_DIAGRAM_WINDOW_HEIGHT = 740;
 
-function DiscardDraftButton() {
+const DiscardDraftButton = memo(function DiscardDraftButton() {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { discardDraft } = useInspectionActions();
@@ -44,7 +45,7 @@ function DiscardDraftButton() {
   }
 
   return <Button label="Discard inspection" variant="text" onPress={handlePress} />;
-}
+});
 
 function VehicleChecklist({ draft, onSelectVehicle }) {
   const navigation = useNavigation();
@@ -58,6 +59,7 @@ function VehicleChecklist({ draft, onSelectVehicle }) {
   const { answeredCount, totalCount } = getProgress(section);
   const { answerItem, repeatDefect, reviewRepair } = useAnswerActions(activeIndex);
   const { scrollRef, recordOffset, scrollToItem } = useItemScroll(currentCode);
+  const [vehicleTypes] = useState(() => sections.map(({ vehicle }) => vehicle.type));
   const isRepairUnanswered = section.repairs.some(({ id }) => !section.repairReviews[id]);
   const isDiagramPinned = height / fontScale >= MIN_PINNED_DIAGRAM_WINDOW_HEIGHT;
 
@@ -86,7 +88,7 @@ function VehicleChecklist({ draft, onSelectVehicle }) {
   const diagram = (
     <Card style={styles.diagramCard}>
       <VehicleDiagram
-        types={sections.map(({ vehicle }) => vehicle.type)}
+        types={vehicleTypes}
         activeIndex={activeIndex}
         markers={section.checklist.items.map(({ code, label }) => ({
           code,
@@ -156,7 +158,7 @@ export function WalkAroundScreen() {
   if (!draft) return null;
   return (
     <VehicleChecklist
-      key={draft.activeIndex}
+      key={`${draft.id}/${draft.activeIndex}`}
       draft={draft}
       onSelectVehicle={(activeIndex) => setDraft((current) => ({ ...current, activeIndex }))}
     />

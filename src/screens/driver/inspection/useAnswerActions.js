@@ -1,13 +1,13 @@
 import { useCallback } from 'react';
 import { useConfirm } from '../../../components/ui';
 import { setAnswer, setRepairReview } from '../../../domain/inspectionDraft';
-import { OPEN_FAULT_NAME, useInspectionDraft } from '../../../hooks/useInspectionDraft';
+import { OPEN_FAULT_NAME, useDraftAccess } from '../../../hooks/useInspectionDraft';
 import { useSetLocalValue } from '../../../hooks/useLocalValue';
 
-/** Returns the handlers for one vehicle's questions. answerItem is stable across answers. */
+/** Returns the handlers for one vehicle's questions. They are stable across answers. */
 export function useAnswerActions(sectionIndex) {
   const confirm = useConfirm();
-  const [draft, setDraft] = useInspectionDraft();
+  const { setDraft } = useDraftAccess();
   const setOpenFault = useSetLocalValue(OPEN_FAULT_NAME);
 
   const answerItem = useCallback(
@@ -32,20 +32,22 @@ export function useAnswerActions(sectionIndex) {
     [confirm, sectionIndex, setDraft, setOpenFault],
   );
 
-  return {
-    answerItem,
+  const repeatDefect = useCallback(
+    ({ itemCode, severity, note }) =>
+      setOpenFault({ sectionIndex, code: itemCode, severity, note, photos: [] }),
+    [sectionIndex, setOpenFault],
+  );
 
-    repeatDefect({ itemCode, severity, note }) {
-      return setOpenFault({ sectionIndex, code: itemCode, severity, note, photos: [] });
-    },
-
-    reviewRepair({ id: defectId }, outcome) {
+  const reviewRepair = useCallback(
+    ({ defectId, outcome, previousReview }) => {
       if (outcome === 'disputed') {
-        const note = draft.sections[sectionIndex].repairReviews[defectId]?.note ?? '';
-        return setOpenFault({ sectionIndex, defectId, note });
+        return setOpenFault({ sectionIndex, defectId, note: previousReview?.note ?? '' });
       }
       const review = { outcome, note: null };
       return setDraft((current) => setRepairReview(current, { sectionIndex, defectId, review }));
     },
-  };
+    [sectionIndex, setDraft, setOpenFault],
+  );
+
+  return { answerItem, repeatDefect, reviewRepair };
 }

@@ -3,7 +3,7 @@ import { useConfirm } from '../../../components/ui';
 import { isDraftFor, isDraftStale, restartDraft } from '../../../domain/inspectionDraft';
 import { getInspectionTarget } from '../../../domain/shift';
 import { useClock } from '../../../hooks/useClock';
-import { useInspectionDraft } from '../../../hooks/useInspectionDraft';
+import { useDraftAccess } from '../../../hooks/useInspectionDraft';
 import { formatList } from '../../../utils/format';
 import { INSPECTION_KIND_LABELS } from '../../../utils/labels';
 
@@ -11,10 +11,10 @@ import { INSPECTION_KIND_LABELS } from '../../../utils/labels';
 export function useRestartStaleDraft() {
   const clock = useClock();
   const confirm = useConfirm();
-  const [draft, setDraft] = useInspectionDraft();
+  const { getDraft, setDraft } = useDraftAccess();
 
   return async () => {
-    if (!isDraftStale(draft, clock.now())) return false;
+    if (!isDraftStale(getDraft(), clock.now())) return false;
     await confirm({
       icon: 'history',
       tone: 'warning',
@@ -43,9 +43,9 @@ export function useOpenInspection({ overview, assignment }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const resumeDraft = useResumeDraft();
-  const [draft] = useInspectionDraft();
+  const { getDraft } = useDraftAccess();
 
-  function confirmReplacingDraft() {
+  function confirmReplacingDraft(draft) {
     const kindLabel = INSPECTION_KIND_LABELS[draft.kind].toLowerCase();
     const regos = formatList(draft.sections.map((section) => section.vehicle.rego));
     return confirm({
@@ -59,9 +59,10 @@ export function useOpenInspection({ overview, assignment }) {
   }
 
   return async (kind) => {
+    const draft = getDraft();
     const target = getInspectionTarget({ overview, assignment, kind });
     if (draft && isDraftFor(draft, { kind, ...target })) return resumeDraft();
-    if (draft && !(await confirmReplacingDraft())) return;
+    if (draft && !(await confirmReplacingDraft(draft))) return;
     navigation.navigate(target.vehicles.length > 0 ? 'InspectionSetup' : 'ChooseVehicles', {
       kind,
     });
