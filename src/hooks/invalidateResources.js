@@ -1,6 +1,8 @@
-/** Refetches the queries whose key starts with a resource, or whose meta.relatedResources lists one. */
+/** Returns whether a query's key starts with a resource, or its meta.relatedResources lists one. */
+export function isAffectedBy({ queryKey, meta }, resources) {
+  return [queryKey[0], ...(meta?.relatedResources ?? [])].some((name) => resources.includes(name));
+}
+
 export function invalidateResources(queryClient, resources) {
-  const isAffected = ({ queryKey, meta }) =>
-    [queryKey[0], ...(meta?.relatedResources ?? [])].some((name) => resources.includes(name));
-  return queryClient.invalidateQueries({ predicate: isAffected });
+  return queryClient.invalidateQueries({ predicate: (query) => isAffectedBy(query, resources) });
 }

@@ -1,13 +1,14 @@
 import { getDriverFatigue, getFleetFatigue, listBreaches } from '../services/fatigue';
 import { MINUTE_MS } from '../utils/time';
 import { useApiQuery } from './useApiQuery';
+import { useFleetQuery } from './useFleetQuery';
 import { usePagedQuery } from './usePagedQuery';
 
 // Time remaining and the time of the last sync change without a server event.
 const POLLING_OPTIONS = { refetchInterval: MINUTE_MS };
 
 export function useFleetFatigue() {
-  return useApiQuery(['fatigue', 'drivers'], getFleetFatigue, POLLING_OPTIONS);
+  return useFleetQuery(['fatigue', 'drivers'], getFleetFatigue, POLLING_OPTIONS);
 }
 
 export function useDriverFatigue(driverId) {

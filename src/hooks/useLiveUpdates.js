@@ -4,7 +4,7 @@ import { useAccount } from '../context/AccountContext';
 import { useRuntime } from '../context/AuthContext';
 import { useDevice } from '../context/DeviceContext';
 import { subscribeToEvents } from '../services/events';
-import { invalidateResources } from './invalidateResources';
+import { createEventRefetcher } from './createEventRefetcher';
 import { useConnection } from './useConnection';
 import { useIsForeground } from './useIsForeground';
 import { useStore } from './useStore';
@@ -28,6 +28,7 @@ export function useLiveUpdates() {
 
   useEffect(() => {
     if (!isLinkUp || !isForeground) return undefined;
+    const refetchResources = createEventRefetcher(queryClient);
     return subscribeToEvents({
       network,
       credentials,
@@ -36,7 +37,7 @@ export function useLiveUpdates() {
         checkIn();
       },
       onChange(resources) {
-        invalidateResources(queryClient, resources);
+        refetchResources(resources);
         if (resources.includes('users')) reloadUser();
       },
     });

@@ -9,6 +9,7 @@ import {
 import { getRunSheet, listRunSheets } from '../services/runSheets';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
+import { useFleetQuery } from './useFleetQuery';
 
 const CHANGED_RESOURCES = ['runsheets', 'shifts', 'sites'];
 
@@ -17,7 +18,7 @@ export function useShiftRunSheet(shiftId) {
 }
 
 export function useDayRunSheets(date) {
-  return useApiQuery(['runsheets', 'day', date], (client) => listRunSheets(client, { date }));
+  return useFleetQuery(['runsheets', 'day', date], (client) => listRunSheets(client, { date }));
 }
 
 export function useRunSheetActions() {

@@ -12,6 +12,7 @@ import {
 } from '../services/schedule';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
+import { useFleetQuery } from './useFleetQuery';
 
 const CHANGED_RESOURCES = ['defects', 'drivers', 'runsheets', 'shifts', 'today', 'vehicles'];
 
@@ -19,7 +20,7 @@ const CHANGED_RESOURCES = ['defects', 'drivers', 'runsheets', 'shifts', 'today',
 const UNCACHED = { gcTime: 0 };
 
 export function useSchedule(dayKey) {
-  return useApiQuery(['shifts', 'schedule', dayKey], (client) => getSchedule(client, dayKey));
+  return useFleetQuery(['shifts', 'schedule', dayKey], (client) => getSchedule(client, dayKey));
 }
 
 export function useScheduledShift(shiftId) {

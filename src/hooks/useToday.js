@@ -1,8 +1,8 @@
 import { getToday } from '../services/today';
 import { MINUTE_MS } from '../utils/time';
-import { useApiQuery } from './useApiQuery';
+import { useFleetQuery } from './useFleetQuery';
 
 export function useToday() {
   // A pre-trip becomes overdue through time alone, which no server event reports.
-  return useApiQuery(['today'], getToday, { refetchInterval: MINUTE_MS });
+  return useFleetQuery(['today'], getToday, { refetchInterval: MINUTE_MS });
 }
