@@ -15,20 +15,27 @@ function serializePeriod(entries, startMs, endMs) {
     .join(';');
 }
 
+/** Returns whether an entry, or the one that it replaced, starts before endMs. */
+function canAffectTimeBefore(entries, entry, endMs) {
+  const original = entry.correctsId && entries.find(({ id }) => id === entry.correctsId);
+  return [entry, original].some((each) => each && Date.parse(each.start) < endMs);
+}
+
 /** Returns a day's confirmation and whether its work and rest have changed since, or null. */
 export function getDayConfirmation(diary, dayKey, timeZone) {
   const confirmation = diary.confirmations.findLast(({ date }) => date === dayKey);
   if (!confirmation) return null;
 
   const confirmedAtMs = Date.parse(confirmation.confirmedAt);
-  const confirmedEntries = diary.entries.filter(
-    (entry) => Date.parse(entry.recordedAt) <= confirmedAtMs,
-  );
+  const isConfirmed = (entry) => Date.parse(entry.recordedAt) <= confirmedAtMs;
   const startMs = getInstant(dayKey, '00:00', timeZone);
   const endMs = getInstant(addDaysToKey(dayKey, 1), '00:00', timeZone);
+  const { entries } = diary;
+  // The first test spares almost every day the two sorts of the second.
   const isChangedSince =
-    serializePeriod(confirmedEntries, startMs, endMs) !==
-    serializePeriod(diary.entries, startMs, endMs);
+    entries.some((entry) => !isConfirmed(entry) && canAffectTimeBefore(entries, entry, endMs)) &&
+    serializePeriod(entries.filter(isConfirmed), startMs, endMs) !==
+      serializePeriod(entries, startMs, endMs);
   return { ...confirmation, isChangedSince };
 }
 
