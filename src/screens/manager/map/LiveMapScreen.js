@@ -2,13 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PagedListCard } from '../../../components/PagedListCard';
 import {
   Banner,
   ChipRow,
   EmptyState,
   Header,
   IconButton,
-  ListCard,
   ListScreen,
   QueryState,
   Row,
@@ -173,11 +173,12 @@ function LiveFleet({ query, liveVehicles }) {
         title={`${formatCount(spotVehicles.length, 'truck')} here`}
         onClose={() => setSpotIds([])}
       >
-        <ListCard>
-          {spotVehicles.map((item) => (
+        <PagedListCard
+          items={spotVehicles}
+          renderRow={(item) => (
             <LiveVehicleRow key={item.id} liveVehicle={item} onPress={selectVehicle} />
-          ))}
-        </ListCard>
+          )}
+        />
       </Sheet>
     </View>
   );

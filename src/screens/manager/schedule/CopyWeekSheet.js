@@ -1,14 +1,5 @@
-import { useState } from 'react';
-import {
-  Banner,
-  Button,
-  ListCard,
-  ListRow,
-  QueryState,
-  Section,
-  Sheet,
-  Text,
-} from '../../../components/ui';
+import { PagedListCard } from '../../../components/PagedListCard';
+import { Banner, Button, ListRow, QueryState, Section, Sheet, Text } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useDevice } from '../../../context/DeviceContext';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
@@ -16,8 +7,6 @@ import { useScheduleActions, useWeekCopyPreview } from '../../../hooks/useSchedu
 import { formatCount, formatWeekday, joinDetails } from '../../../utils/format';
 import { getDayKey } from '../../../utils/time';
 import { formatWeek } from './scheduleLabels';
-
-const SKIPPED_PAGE_SIZE = 20;
 
 // These need no action, so they are counted instead of listed.
 const COUNTED_REASONS = {
@@ -27,7 +16,6 @@ const COUNTED_REASONS = {
 
 function SkippedShifts({ skipped }) {
   const { timeZone } = useUser();
-  const [shownCount, setShownCount] = useState(SKIPPED_PAGE_SIZE);
   const refused = skipped.filter(({ problem }) => !COUNTED_REASONS[problem.code]);
   const counts = Object.entries(COUNTED_REASONS)
     .map(([code, reason]) => ({
@@ -38,8 +26,8 @@ function SkippedShifts({ skipped }) {
 
   return (
     <Section title={`${skipped.length} skipped`} isCompact>
-      <ListCard>
-        {counts.map(({ count, icon, text }) => (
+      <PagedListCard
+        leadingRows={counts.map(({ count, icon, text }) => (
           <ListRow
             key={text}
             icon={icon}
@@ -47,7 +35,8 @@ function SkippedShifts({ skipped }) {
             title={`${formatCount(count, 'shift')} ${text}`}
           />
         ))}
-        {refused.slice(0, shownCount).map(({ driver, plannedStart, problem, sourceShiftId }) => (
+        items={refused}
+        renderRow={({ driver, plannedStart, problem, sourceShiftId }) => (
           <ListRow
             key={sourceShiftId}
             icon="calendar-remove-outline"
@@ -55,15 +44,8 @@ function SkippedShifts({ skipped }) {
             title={joinDetails(driver.name, formatWeekday(getDayKey(plannedStart, timeZone)))}
             subtitle={problem.message}
           />
-        ))}
-      </ListCard>
-      {refused.length > shownCount ? (
-        <Button
-          variant="secondary"
-          label="Show more"
-          onPress={() => setShownCount(shownCount + SKIPPED_PAGE_SIZE)}
-        />
-      ) : null}
+        )}
+      />
     </Section>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ListCard, Sheet } from '../../../components/ui';
+import { PagedListCard } from '../../../components/PagedListCard';
+import { Sheet } from '../../../components/ui';
 import { joinDetails } from '../../../utils/format';
 import { ActionRow } from './ActionRow';
 
@@ -27,8 +28,9 @@ export function ShiftProblemsRow({ icon, title, summary, problems, describeProbl
     <>
       <ActionRow icon={icon} title={title} subtitle={summary} onOpen={() => setIsSheetOpen(true)} />
       <Sheet isOpen={isSheetOpen} title={title} onClose={() => setIsSheetOpen(false)}>
-        <ListCard>
-          {problems.map((problem) => (
+        <PagedListCard
+          items={problems}
+          renderRow={(problem) => (
             <ActionRow
               key={problem.shiftId}
               icon={icon}
@@ -37,8 +39,8 @@ export function ShiftProblemsRow({ icon, title, summary, problems, describeProbl
               driver={problem.driver}
               onOpen={() => openShift(problem)}
             />
-          ))}
-        </ListCard>
+          )}
+        />
       </Sheet>
     </>
   );
