@@ -104,3 +104,19 @@ test('a skipped post-trip is recorded with its reason', async ({ server, openPho
       { isPostTripSkipped: true, postTripSkipReason: 'Truck went straight to the workshop' },
     ]);
 });
+
+test('Home returns to its top when a swap begins', async ({ server, openPhone }) => {
+  const { users } = await server.createFleet({ shifts: [{ driver: 'mia', stops: 1 }] });
+  const phone = await openPhone(users.mia);
+  await steps.startShift(phone);
+  await phone.getControl('My roster').scrollIntoViewIfNeeded();
+
+  await phone.tap('Swap vehicle');
+  await phone.tap(/XQ72LM/, 'checkbox');
+  await phone.tap('Continue');
+  await phone.fill('End odometer', '99120');
+  await phone.tap('Continue to pre-trip');
+  await phone.tap('Back');
+
+  await expect(phone.page.getByRole('timer')).toBeInViewport({ ratio: 1 });
+});

@@ -1,5 +1,5 @@
 const { movePhone } = require('../support/navigationSteps');
-const { captureState, test } = require('./capture');
+const { captureScreen, captureState, test } = require('./capture');
 
 function refuseNextRoute(phone, server, status, json) {
   const headers = { 'Access-Control-Allow-Origin': '*' };
@@ -17,7 +17,7 @@ test('a drive to the current stop', async ({ openDemoPhone }) => {
   await captureState(phone, 'driver-navigation-steps', 'Merge onto Hume Motorway');
   await phone.getControl('Close').click({ position: { x: 10, y: 10 } });
   await movePhone(phone, -34.774, 149.7046);
-  await captureState(phone, 'driver-navigation', 'Turn left onto Finlay Road');
+  await captureScreen(phone, 'driver-navigation', 'Turn left onto Finlay Road');
   await phone.goOffline();
   await movePhone(phone, -34.7732, 149.7066);
   await captureState(phone, 'driver-navigation-off-route', 'Off route');

@@ -28,6 +28,7 @@ test('the diary and its changes, offline', async ({ openDemoPhone, advanceTime }
   await phone.tap(/Correct this entry/);
   await phone.pick(/^End time/, '11:10');
   await phone.tap('Forgot to tap');
+  await phone.page.mouse.wheel(0, -400);
   await captureScreen(phone, 'driver-diary-correction', 'Save correction');
   await phone.tap('Save correction');
   await phone.getText('Original').scrollIntoViewIfNeeded();

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import { sizes, spacing } from '../../theme/tokens';
 import { describeDayZone } from '../../utils/diaryLabels';
@@ -42,15 +42,15 @@ export function DayStepper({ day, minDayKey, onChangeDay }) {
         onPress={() => setIsPickerOpen(true)}
         style={styles.title}
       >
-        <View style={styles.labels}>
+        <Row style={styles.day}>
           <Text variant="bodyStrong" align="center">
             {title}
           </Text>
-          <Text variant="caption" color="secondary" align="center">
-            {zone}
-          </Text>
-        </View>
-        <Icon name="menu-down" size={20} color="secondary" />
+          <Icon name="menu-down" size={20} color="secondary" />
+        </Row>
+        <Text variant="caption" color="secondary" align="center">
+          {zone}
+        </Text>
       </Touchable>
       <IconButton
         variant="plain"
@@ -79,10 +79,9 @@ const styles = StyleSheet.create({
   row: { gap: 0, margin: -spacing.md },
   title: {
     flex: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
   },
-  labels: { flexShrink: 1 },
+  day: { gap: 0, maxWidth: '100%' },
 });

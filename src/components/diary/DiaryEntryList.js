@@ -27,7 +27,11 @@ export function DiaryEntryList({ diary, dayKey, onPressEntry, onPressGap }) {
           icon="timer-outline"
           tone="neutral"
           title={day.isToday ? 'No entries yet today' : 'No entries on this day'}
-          subtitle={GAP_EXPLANATIONS[day.blocks[0]?.kind]}
+          subtitle={
+            day.isToday && onPressEntry
+              ? 'Tap Work, Drive or Rest to begin'
+              : GAP_EXPLANATIONS[day.blocks[0]?.kind]
+          }
         />
       </ListCard>
     );

@@ -8,6 +8,7 @@ import {
   Row,
   Stack,
   useConfirm,
+  useIsNarrow,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { countPhotos, hasFailure } from '../../../domain/outboxItem';
@@ -81,13 +82,14 @@ function DiaryFailureActions({ item }) {
 export function OutboxItemCard({ item, isBlocked }) {
   const Actions = isRefusedDiaryEntry(item) ? DiaryFailureActions : FailureActions;
   const { timeZone } = useUser();
+  const isNarrow = useIsNarrow();
   const createdAt = formatRelativeTime(item.createdAt, useNow(), timeZone);
   return (
     <Card>
       <Stack>
         <ListRow
           isPadded={false}
-          icon={item.summary.icon}
+          icon={isNarrow ? null : item.summary.icon}
           title={item.summary.title}
           subtitle={[item.summary.subtitle, createdAt].filter(Boolean).join('\n')}
           trailing={<Pill {...getBadge(item, isBlocked)} />}

@@ -74,7 +74,7 @@ function UnsentRecordsBanner({ onReview }) {
   if (unsentItems.length === 0) return null;
   const message =
     failedCount > 0
-      ? `${formatCount(failedCount, 'record')} could not be sent. Retry or discard before you delete.`
+      ? `${formatCount(failedCount, 'record')} could not be sent. Try again or remove before you delete.`
       : `${formatCount(unsentItems.length, 'unsent record')} will be sent first.`;
   return (
     <Banner tone="warning" message={message} action={{ label: 'Review', onPress: onReview }} />

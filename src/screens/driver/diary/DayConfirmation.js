@@ -6,7 +6,8 @@ import { useDiaryDay } from '../../../hooks/useDiaryDay';
 /** Shows the day's signature, and offers signing until the day is confirmed as it stands. */
 export function DayConfirmation({ diary, dayKey }) {
   const navigation = useNavigation();
-  const { confirmation } = useDiaryDay(diary, dayKey);
+  const { confirmation, isToday, rows } = useDiaryDay(diary, dayKey);
+  if (isToday && rows.length === 0 && !confirmation) return null;
   return (
     <>
       {confirmation ? <DiaryConfirmationCard diary={diary} dayKey={dayKey} /> : null}

@@ -3,11 +3,14 @@ import { DiaryDayCard, DiaryEntryList, DiaryLegalNotice } from '../../../compone
 import {
   Banner,
   Button,
+  Card,
   Header,
+  ListSkeleton,
   QueryState,
   Screen,
   Section,
   Skeleton,
+  Stack,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { findCurrentVersion } from '../../../domain/diary';
@@ -27,9 +30,14 @@ import { EntrySheet } from './EntrySheet';
 
 const SKELETON = (
   <>
-    <Skeleton height={240} />
-    <Skeleton height={210} />
-    <Skeleton height={132} />
+    <Card>
+      <Stack>
+        <Skeleton width="50%" height={18} />
+        <Skeleton height={110} />
+        <Skeleton height={32} />
+      </Stack>
+    </Card>
+    <ListSkeleton />
   </>
 );
 

@@ -12,7 +12,7 @@ function formatCountdown(minutes) {
 
 export function CountdownRing({ countdown: { minutes, caption, progress }, palette }) {
   const isNarrow = useIsNarrow();
-  const size = isNarrow ? 104 : 136;
+  const size = isNarrow ? 116 : 136;
   const radius = (size - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: size / 2, cy: size / 2, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };

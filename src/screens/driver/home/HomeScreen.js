@@ -1,6 +1,14 @@
 import { OfflineSessionBanner } from '../../../components/OfflineSessionBanner';
 import { SyncStatusPill } from '../../../components/SyncStatusPill';
-import { Header, QueryState, Screen, Skeleton, Stack } from '../../../components/ui';
+import {
+  Card,
+  Header,
+  ListSkeleton,
+  QueryState,
+  Screen,
+  Skeleton,
+  Stack,
+} from '../../../components/ui';
 import { isDraftFor } from '../../../domain/inspectionDraft';
 import { getInspectionTarget } from '../../../domain/shift';
 import { useAssignmentState, useDriverOverview } from '../../../hooks/useDriverOverview';
@@ -25,11 +33,31 @@ import { Shortcuts } from './Shortcuts';
 
 function HomeSkeleton() {
   return (
-    <Stack>
-      <Skeleton width="55%" height={44} />
-      <Skeleton height={340} />
-      <Skeleton height={88} />
-    </Stack>
+    <>
+      <Skeleton width="55%" height={24} />
+      <Skeleton width="40%" height={12} />
+      <Card>
+        <Stack>
+          <Skeleton width="30%" height={26} />
+          <Skeleton height={110} />
+          <Skeleton width="60%" height={22} />
+          <Skeleton height={56} />
+        </Stack>
+      </Card>
+      <ListSkeleton rowCount={2} />
+    </>
+  );
+}
+
+function HomeLayout({ children }) {
+  const query = useDriverOverview();
+  const runSheetQuery = useDriverRunSheets();
+  const refresh = () => Promise.all([query.refetch(), runSheetQuery.refetch()]);
+  return (
+    <Screen header={<Header isBrand trailing={<SyncStatusPill />} />} onRefresh={refresh}>
+      <OfflineSessionBanner />
+      {children}
+    </Screen>
   );
 }
 
@@ -48,7 +76,8 @@ function HomeContent({ overview }) {
   );
 
   return (
-    <>
+    // A start, swap or end resets the scroll position, so that the next step at the top is seen.
+    <HomeLayout key={isUnderWay}>
       {isUnderWay ? <OutOfServiceNotice vehicles={vehicles} /> : null}
       {isActive ? null : <Greeting shift={assignment.shift} />}
       <DutyPanel isOnShift={isActive} />
@@ -72,22 +101,16 @@ function HomeContent({ overview }) {
       <NotificationNotice />
       <DriverAlerts alerts={overview.alerts} />
       <SecondaryLinks />
-    </>
+    </HomeLayout>
   );
 }
 
 export function HomeScreen() {
   const query = useDriverOverview();
-  const runSheetQuery = useDriverRunSheets();
-  const refresh = () => Promise.all([query.refetch(), runSheetQuery.refetch()]);
+  if (query.data) return <HomeContent overview={query.data} />;
   return (
-    <Screen header={<Header isBrand trailing={<SyncStatusPill />} />} onRefresh={refresh}>
-      <OfflineSessionBanner />
-      {query.data ? (
-        <HomeContent overview={query.data} />
-      ) : (
-        <QueryState query={query} skeleton={<HomeSkeleton />} />
-      )}
-    </Screen>
+    <HomeLayout>
+      <QueryState query={query} skeleton={<HomeSkeleton />} />
+    </HomeLayout>
   );
 }

@@ -3,6 +3,7 @@ import { InspectionRow } from '../../../components/InspectionRow';
 import { SyncStatusPill } from '../../../components/SyncStatusPill';
 import {
   Card,
+  DetailSkeleton,
   EmptyState,
   Header,
   IconTile,
@@ -11,8 +12,8 @@ import {
   ListScreen,
   QueryState,
   Row,
+  Screen,
   Section,
-  Skeleton,
   Stack,
   Text,
 } from '../../../components/ui';
@@ -66,21 +67,25 @@ function KindChoice({ overview }) {
 export function InspectScreen({ navigation }) {
   const overviewQuery = useDriverOverview();
   const { query, items } = useInspectionHistory();
+  const header = <Header title="Inspections" trailing={<SyncStatusPill />} />;
 
+  if (!overviewQuery.data) {
+    return (
+      <Screen header={header}>
+        <QueryState query={overviewQuery} skeleton={<DetailSkeleton />} />
+      </Screen>
+    );
+  }
   return (
     <ListScreen
-      header={<Header title="Inspections" trailing={<SyncStatusPill />} />}
+      header={header}
       query={query}
       items={items}
       renderItem={({ item }) => <InspectionRow inspection={item} />}
       listHeader={
         <>
           <DraftCard />
-          {overviewQuery.data ? (
-            <KindChoice overview={overviewQuery.data} />
-          ) : (
-            <QueryState query={overviewQuery} skeleton={<Skeleton height={132} />} />
-          )}
+          <KindChoice overview={overviewQuery.data} />
           <ListCard>
             <ListRow
               icon="car-wrench"

@@ -27,6 +27,10 @@ const RIGHT_TURNS = ['slight_right', 'right', 'u_turn'];
 const formatPoints = (points) =>
   points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ');
 
+function isInView({ x, y }, { width, height }) {
+  return x > 0 && x < width && y > 0 && y < height;
+}
+
 /** Fades the line out at the top and bottom, where it would otherwise be cut off. */
 function EdgeFade({ size }) {
   const { colors } = useTheme();
@@ -48,8 +52,7 @@ function EdgeFade({ size }) {
 /** Places text beside a marker, on the preferred side when it has room. */
 function MarkerLabel({ point, size, text, prefersLeft }) {
   const { colors } = useTheme();
-  const isInView = point.x > 0 && point.x < size.width && point.y > 0 && point.y < size.height;
-  if (!text || !isInView) return null;
+  if (!text || !isInView(point, size)) return null;
   const minRoom = LABEL_GAP + MIN_LABEL_WIDTH;
   const isOnLeft = prefersLeft ? point.x > minRoom : size.width - point.x < minRoom;
   const bounds = isOnLeft
@@ -60,6 +63,7 @@ function MarkerLabel({ point, size, text, prefersLeft }) {
       <Text
         variant="label"
         numberOfLines={2}
+        align={isOnLeft ? 'right' : 'left'}
         allowFontScaling={false}
         style={[styles.labelText, { backgroundColor: colors.page }]}
       >
@@ -94,7 +98,7 @@ function RouteLayers({ stop, path, progress, size }) {
             strokeWidth={3}
           />
         ) : null}
-        {destination ? (
+        {destination && isInView(destination, size) ? (
           <G transform={`translate(${destination.x} ${destination.y})`}>
             <Circle r={17} fill={colors.text} />
             <SvgText
