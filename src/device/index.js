@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { appearance } from './appearance';
 import { backgroundLocation } from './backgroundLocation';
 import { camera } from './camera';
@@ -19,6 +18,7 @@ import { screenReader } from './screenReader';
 import { secureStore } from './secureStore';
 import { speech } from './speech';
 import { createSplashScreen } from './splashScreen';
+import { createStorage } from './storage';
 import { telephone } from './telephone';
 import { wakeLock } from './wakeLock';
 
@@ -46,7 +46,7 @@ export function createDevice() {
     screenReader,
     secureStore,
     splashScreen: createSplashScreen(),
-    storage: AsyncStorage,
+    storage: createStorage(),
     telephone,
     toast,
   };
