@@ -1,15 +1,25 @@
 import { create } from 'axios';
+import { readBlobAsText } from '../utils/bytes';
 import { AppError } from '../utils/errors';
 import { SECOND_MS } from '../utils/time';
 
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 
+/** With responseType 'blob', the JSON body of an error arrives as a Blob too. */
+async function readErrorBody(data) {
+  if (!(data instanceof Blob)) return data;
+  return readBlobAsText(data)
+    .then(JSON.parse)
+    .catch(() => null);
+}
+
 /** Converts an axios failure. A body without `code` comes from a proxy, not from the server. */
-function toAppError(axiosError) {
+async function toAppError(axiosError) {
   if (!axiosError.response) {
     return new AppError('network_unreachable', axiosError.message, { cause: axiosError });
   }
-  const { status, data } = axiosError.response;
+  const { status } = axiosError.response;
+  const data = await readErrorBody(axiosError.response.data);
   return new AppError(data?.code ?? 'service_unavailable', data?.detail ?? axiosError.message, {
     status,
     fields: data?.fields,
@@ -49,7 +59,7 @@ export function createClient({ network, connection, credentials }) {
       } else {
         connection.recordNoResponse();
       }
-      throw toAppError(error);
+      throw await toAppError(error);
     }
   }
 
