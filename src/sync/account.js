@@ -53,6 +53,8 @@ export async function openAccount({
   });
 
   const syncLoop = createRetryLoop(async () => {
+    // Before any request, so that old history also makes room during weeks with no signal.
+    await outbox.pruneDelivered().catch(console.warn);
     await runSyncPass({ userId, outbox, client, photoFiles, onVehicleStatuses });
     // After the records, so that a shift start precedes its pings. Not awaited, so no record waits.
     pingLoop.runNow();
@@ -61,7 +63,9 @@ export async function openAccount({
     return true;
   });
 
-  await Promise.all([outbox.load(), localValues.load(), offlineCopies.load(), pingQueue.load()]);
+  await Promise.all([outbox.load(), localValues.load(), pingQueue.load()]);
+  // Copies can be fetched again, so an unreadable one must not lock the driver out of the outbox.
+  await offlineCopies.load().catch(console.warn);
   await removeOrphanedPhotos({ userId, photoFiles, outbox, localValues }).catch(console.warn);
 
   return {

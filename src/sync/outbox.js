@@ -1,11 +1,24 @@
 import { isDelivered } from '../domain/outboxItem';
 import { getPhotoPath } from '../domain/photo';
+import { countUtf8Bytes } from '../utils/bytes';
+import { AppError } from '../utils/errors';
 import { createStore } from '../utils/store';
 import { DAY_MS } from '../utils/time';
 
 const ITEM_KEY_PREFIX = 'outbox/';
 const LAST_SENT_SEQUENCE_KEY = 'outbox-last-sent-sequence';
 const DELIVERED_RETENTION_MS = 29 * DAY_MS;
+// The server's limit of 2 MiB per request, less room for the fields around the payload.
+const MAX_PAYLOAD_BYTES = 2_000_000;
+
+/** A request with this payload would be refused whole, and would hold back every later item. */
+function checkPayloadSize(payload) {
+  const byteCount = countUtf8Bytes(JSON.stringify(payload));
+  if (byteCount > MAX_PAYLOAD_BYTES) {
+    const detail = `payload must be <= ${MAX_PAYLOAD_BYTES} bytes, got ${byteCount}`;
+    throw new AppError('payload_too_large', detail);
+  }
+}
 
 /**
  * Creates one user's durable queue of writes (see OutboxItem). Every change reaches storage before
@@ -60,6 +73,7 @@ export function createOutbox({ userId, localStore, photoFiles, clock }) {
     dependsOnId = null,
   }) {
     if (findItem(payload.id)) return;
+    checkPayloadSize(payload);
     const item = {
       id: payload.id,
       table,

@@ -243,3 +243,35 @@ test('prunes old delivered items and keeps old rejected ones', async () => {
 
   expect(listStatuses(account)).toEqual(['failed']);
 });
+
+test('prunes old delivered items while offline', async () => {
+  const phone = await openSignedInPhone();
+  await phone.account.submit(buildWrite());
+  await flushPromises();
+  jest.setSystemTime(Date.now() + 30 * DAY_MS);
+
+  await submitOffline(phone, buildWrite());
+
+  expect(listStatuses(phone.account)).toEqual(['queued']);
+});
+
+test('rejects a write that no request could carry', async () => {
+  const { account } = await openSignedInPhone();
+  const write = buildWrite();
+  write.payload.note = '€'.repeat(700_000);
+
+  await expect(account.submit(write)).rejects.toMatchObject({ code: 'payload_too_large' });
+});
+
+test('sends queued writes when an offline copy is unreadable', async () => {
+  const phone = await openSignedInPhone();
+  const write = buildWrite();
+  await submitOffline(phone, write);
+  await phone.device.storage.setItem(`user/${user.id}/copies/diary`, '{"serverDa');
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  await launchRuntime(phone.device);
+
+  await reconnect(phone.device);
+
+  expect(listSentIds(phone.api)).toEqual([write.payload.id]);
+});

@@ -3,12 +3,13 @@ import { DAY_MS, HOUR_MS, toEpochMs } from '../utils/time';
 import { createLocalValues } from './localValues';
 
 const RETENTION_MS = 14 * DAY_MS;
-// A batch holds one hour, so a request has about 480 pings of the 1,000 that the server allows.
-const MAX_BATCHES_PER_REQUEST = 8;
+// Half of the server's limit, so that a request gets through on a weak signal.
+const MAX_PINGS_PER_REQUEST = 500;
 // The same pings would be refused again. forbidden means that the user is no longer a driver.
 const REFUSAL_CODES = ['forbidden', 'payload_too_large', 'validation_failed'];
 
 const getHourIndex = (epochMs) => Math.floor(epochMs / HOUR_MS);
+const getPingHourIndex = (ping) => getHourIndex(toEpochMs(ping.ts));
 
 /** Creates one user's durable queue of pings. It is apart from the outbox, so it delays no record. */
 export function createPingQueue({ localStore, client, clock, onVehicleStatuses }) {
@@ -26,8 +27,8 @@ export function createPingQueue({ localStore, client, clock, onVehicleStatuses }
       .sort((a, b) => b - a);
   }
 
-  async function sendBatches(hourIndexes) {
-    const pings = hourIndexes.flatMap(getBatch);
+  async function sendNewestPings() {
+    const pings = listHourIndexes().flatMap(getBatch).slice(0, MAX_PINGS_PER_REQUEST);
     try {
       const { vehicles } = await sendPings(client, pings);
       serverVehicleIds = vehicles.map(({ id }) => id);
@@ -36,16 +37,14 @@ export function createPingQueue({ localStore, client, clock, onVehicleStatuses }
       if (!REFUSAL_CODES.includes(error.code)) throw error;
     }
     const sentPings = new Set(pings);
-    for (const hourIndex of hourIndexes) {
+    for (const hourIndex of new Set(pings.map(getPingHourIndex))) {
       const unsentPings = getBatch(hourIndex).filter((ping) => !sentPings.has(ping));
       await batches.set(hourIndex, unsentPings.length > 0 ? unsentPings : null);
     }
   }
 
   async function sendUntilEmpty() {
-    while (listHourIndexes().length > 0) {
-      await sendBatches(listHourIndexes().slice(0, MAX_BATCHES_PER_REQUEST));
-    }
+    while (listHourIndexes().length > 0) await sendNewestPings();
   }
 
   return {
@@ -58,7 +57,7 @@ export function createPingQueue({ localStore, client, clock, onVehicleStatuses }
       const oldestIndex = getHourIndex(clock.now() - RETENTION_MS);
       const expiredIndexes = listHourIndexes().filter((hourIndex) => hourIndex < oldestIndex);
       await Promise.all(expiredIndexes.map((hourIndex) => batches.set(hourIndex, null)));
-      const hourIndex = getHourIndex(toEpochMs(ping.ts));
+      const hourIndex = getPingHourIndex(ping);
       await batches.set(hourIndex, [...getBatch(hourIndex), ping]);
     },
 

@@ -121,6 +121,19 @@ test('keeps the last 14 days of offline pings', async () => {
   expect(listSentPings(api).at(-1).ts).toBe(toIsoString(NOW + 5 * DAY_MS));
 });
 
+test('splits an hour of pings that exceeds one request', async () => {
+  const { api, account } = await launchPhone();
+  const position = { vehicleId: vehicle.id, lat: -33.81, lng: 150.85 };
+  for (let index = 0; index < 1_001; index += 1) {
+    await account.pingQueue.add({ ...position, ts: toIsoString(NOW + index) });
+  }
+
+  await account.pingQueue.sendAll();
+
+  const pingCounts = api.listRequests('POST /pings').map(({ body }) => body.pings.length);
+  expect(pingCounts).toEqual([500, 500, 1]);
+});
+
 test('a ping request that hangs delays no record', async () => {
   const { api, account, backgroundLocation } = await launchPhone();
   api.on('POST /pings', () => new Promise(() => {}));
