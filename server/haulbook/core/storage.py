@@ -1,8 +1,10 @@
+import os
 import posixpath
 from contextlib import suppress
 from typing import BinaryIO
 
 import fsspec
+from fsspec.implementations.local import LocalFileSystem
 
 
 class FileStorage:
@@ -12,7 +14,13 @@ class FileStorage:
         self._filesystem, self._root = fsspec.url_to_fs(storage_url)
 
     def write_file(self, key: str, content: bytes) -> None:
-        self._filesystem.pipe_file(self._prepare_path(key), content)
+        """Return once the file is durable, because a phone then deletes its own copy."""
+        path = self._prepare_path(key)
+        self._filesystem.pipe_file(path, content)
+        # Windows can flush neither a read-only descriptor nor a directory.
+        if isinstance(self._filesystem, LocalFileSystem) and os.name == "posix":
+            _flush_to_disk(path)
+            _flush_to_disk(posixpath.dirname(path))
 
     def read_file(self, key: str) -> bytes:
         content: bytes = self._filesystem.cat_file(self._get_path(key))
@@ -40,3 +48,11 @@ class FileStorage:
         path = self._get_path(key)
         self._filesystem.makedirs(posixpath.dirname(path), exist_ok=True)
         return path
+
+
+def _flush_to_disk(path: str) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
