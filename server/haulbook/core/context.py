@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from haulbook.core.resources import Resources
 from haulbook.events.messages import Event, publish_events
 from haulbook.operators.models import Operator
-from haulbook.users.models import User
+from haulbook.users.models import Role, User
 
 
 @dataclass(frozen=True)
@@ -37,6 +37,12 @@ class Context(Transaction):
 
     operator: Operator
     actor: User | None
+    # Replaces the actor's role, for a record that was written under an earlier one.
+    acting_role: Role | None = None
+
+    @property
+    def role(self) -> Role | None:
+        return self.acting_role or (self.actor.role if self.actor else None)
 
     @property
     def user(self) -> User:
@@ -53,6 +59,11 @@ def open_transaction(resources: Resources, *, now: datetime | None = None) -> It
         transaction = Transaction(resources, session, now or resources.clock(), events=set())
         yield transaction
         session.commit()
+    publish_queued_events(transaction)
+
+
+def publish_queued_events(transaction: Transaction) -> None:
+    resources = transaction.resources
     publish_events(
         resources.redis, namespace=resources.settings.redis_namespace, events=transaction.events
     )

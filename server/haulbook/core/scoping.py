@@ -16,8 +16,8 @@ ModelT = TypeVar("ModelT", bound=TenantModel)
 def select_visible(context: Context, model: type[ModelT]) -> Select[ModelT]:
     """Select the rows that the actor may read: the operator's, and for a driver only their own."""
     statement = select_operator_rows(context, model)
-    if model.owner_column and context.actor and context.actor.role is Role.DRIVER:
-        return statement.where(getattr(model, model.owner_column) == context.actor.id)
+    if model.owner_column and context.role is Role.DRIVER:
+        return statement.where(getattr(model, model.owner_column) == context.user.id)
     return statement
 
 

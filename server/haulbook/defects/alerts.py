@@ -23,7 +23,7 @@ def raise_defect_alert(context: Context, defect: Defect, *, inspection_id: UUID 
         title=f"{rego} out of service" if is_major else f"{rego} has a minor defect",
         message=f"{defect.item_label}: {defect.note}",
         inspection_id=inspection_id,
-        driver_id=context.user.id if context.user.role is Role.DRIVER else None,
+        driver_id=context.user.id if context.role is Role.DRIVER else None,
     )
 
 

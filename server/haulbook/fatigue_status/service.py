@@ -16,7 +16,7 @@ from haulbook.fatigue_status.assessment import (
 from haulbook.fatigue_status.breaches import get_history_start, store_breaches
 from haulbook.fatigue_status.models import FatigueStatus
 from haulbook.fatigue_status.schemas import FatigueState
-from haulbook.users.models import User
+from haulbook.users.models import Role, User
 
 logger = logging.getLogger(__name__)
 
@@ -68,8 +68,8 @@ def evaluate_status(context: Context, status: FatigueStatus) -> None:
     assessment = assess_entries(
         entries, now=context.now, time_zone=driver.time_zone, is_on_shift=is_on_shift
     )
-    # A deactivated driver cannot end an open entry, so it would raise alerts for ever.
-    is_monitored = assessment is not None and driver.active
+    # A deactivated or promoted driver cannot end an open entry, so it would raise alerts for ever.
+    is_monitored = assessment is not None and driver.active and driver.role is Role.DRIVER
     refresh_state_alerts(context, driver, assessment.state if assessment and is_monitored else None)
 
     if assessment:

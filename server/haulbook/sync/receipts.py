@@ -4,11 +4,11 @@ from psycopg.errors import UniqueViolation
 from sqlalchemy import func, select
 from sqlalchemy.exc import IntegrityError
 
-from haulbook.auth.service import require_role
 from haulbook.core.context import Context
 from haulbook.core.errors import ConflictError
 from haulbook.core.hashing import compute_content_hash
 from haulbook.core.scoping import select_visible
+from haulbook.sync.authorization import authorize_write
 from haulbook.sync.models import Receipt
 from haulbook.sync.rejections import clear_rejection
 from haulbook.sync.schemas import SyncPayload
@@ -26,7 +26,7 @@ def apply_once(context: Context, table_name: str, payload: SyncPayload) -> UUID:
         return receipt.result_id
 
     table = SYNC_TABLES[table_name]
-    require_role(context.user, table.roles)
+    context = authorize_write(context, table.roles)
     try:
         result_id = table.apply(context, payload)
         context.session.flush()

@@ -2,6 +2,7 @@ import logging
 
 from pydantic import ValidationError
 from sqlalchemy import select
+from sqlalchemy.exc import OperationalError
 
 from haulbook.core.context import Context
 from haulbook.core.errors import DomainError, InvalidInputError
@@ -16,9 +17,12 @@ from haulbook.vehicles.models import Vehicle, VehicleStatus
 
 logger = logging.getLogger(__name__)
 
+# "Program limit exceeded", which the same item would cause again.
+LIMIT_SQLSTATE_CLASS = "54"
+
 
 def apply_item(context: Context, item: SyncItem) -> SyncResult:
-    """Apply `item` in a savepoint, and report any failure as that item's result."""
+    """Apply `item` in a savepoint, and report a failure of its own as its result."""
     # Taken outside the savepoint, so that it still holds while a rejection is recorded.
     lock_user_writes(context)
     if item.depends_on_id and find_receipt(context, item.depends_on_id) is None:
@@ -30,7 +34,10 @@ def apply_item(context: Context, item: SyncItem) -> SyncResult:
     except DomainError as error:
         record_rejection(context, item, error)
         return SyncResult(id=item.id, status=error.status, code=error.code, detail=error.detail)
-    except Exception:
+    except Exception as error:
+        # Ends the batch, so that later items cannot overtake one that only needs a retry.
+        if _is_transient(error):
+            raise
         logger.exception("Sync item %s of table %s failed", item.id, item.table)
         detail = "Unexpected server error"
         return SyncResult(id=item.id, status=500, code="internal_error", detail=detail)
@@ -52,6 +59,12 @@ def list_vehicle_states(context: Context) -> list[VehicleState]:
         .with_only_columns(Vehicle.id, Vehicle.status)
     )
     return [VehicleState.model_validate(row) for row in rows]
+
+
+def _is_transient(error: Exception) -> bool:
+    """Return whether `error` is a lost connection, a deadlock or the like."""
+    sqlstate = getattr(getattr(error, "orig", None), "sqlstate", None) or ""
+    return isinstance(error, OperationalError) and not sqlstate.startswith(LIMIT_SQLSTATE_CLASS)
 
 
 def _parse_payload(item: SyncItem) -> SyncPayload:
