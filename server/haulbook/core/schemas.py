@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterable, Mapping
 from datetime import UTC, date, datetime
+from itertools import islice
 from typing import Annotated, Any, TypeVar
 
 from pydantic import (
@@ -14,6 +15,7 @@ from pydantic import (
     Field,
     StringConstraints,
     field_validator,
+    model_validator,
 )
 from pydantic.alias_generators import to_camel
 
@@ -21,6 +23,8 @@ MIN_YEAR = 2000
 MAX_YEAR = 2100
 MAX_NOTE_LENGTH = 4_000
 MAX_ODOMETER_KM = 9_999_999
+MAX_STRICT_FIELD_COUNT = 100
+MAX_REPORTED_ERRORS = 100
 # PostgreSQL can store neither NUL nor a lone surrogate.
 UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
 
@@ -44,6 +48,18 @@ class RequestSchema(BaseModel):
         for element in value if isinstance(value, list) else [value]:
             if isinstance(element, str) and UNSTORABLE_CHARACTERS.search(element):
                 raise ValueError("text must not contain NUL or a lone surrogate")
+        return value
+
+
+class StrictRequestSchema(RequestSchema, extra="forbid"):
+    """A request body that refuses unknown fields."""
+
+    @model_validator(mode="before")
+    @classmethod
+    def check_field_count(cls, value: object) -> object:
+        # Each unknown field costs an error of about 3 kB.
+        if isinstance(value, dict) and len(value) > MAX_STRICT_FIELD_COUNT:
+            raise ValueError(f"must have <= {MAX_STRICT_FIELD_COUNT} fields, got {len(value)}")
         return value
 
 
@@ -72,7 +88,7 @@ def build_validation_error(errors: Iterable[Mapping[str, Any]]) -> ValidationErr
             path=replace_unstorable_characters(".".join(map(str, error["loc"]))),
             message=replace_unstorable_characters(error["msg"]),
         )
-        for error in errors
+        for error in islice(errors, MAX_REPORTED_ERRORS)
     ]
     detail = f"{fields[0].path}: {fields[0].message}".removeprefix(": ")
     return ValidationErrorResponse(code="validation_failed", detail=detail, fields=fields)

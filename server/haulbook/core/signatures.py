@@ -1,6 +1,6 @@
 from typing import Annotated, Self
 
-from pydantic import Field, model_validator
+from pydantic import Field, field_validator, model_validator
 
 from haulbook.core.schemas import RequestSchema
 
@@ -17,12 +17,20 @@ class Signature(RequestSchema):
     height: int = Field(ge=1, le=MAX_SIGNATURE_SIZE)
     strokes: list[Stroke] = Field(min_length=1, max_length=MAX_SIGNATURE_POINTS, fail_fast=True)
 
+    @field_validator("strokes", mode="before")
+    @classmethod
+    def check_point_count(cls, strokes: object) -> object:
+        """Count before any point is validated, so that an excess is refused quickly."""
+        if isinstance(strokes, list):
+            count = sum(len(stroke) for stroke in strokes if isinstance(stroke, list))
+            if count > MAX_SIGNATURE_POINTS:
+                raise ValueError(f"strokes must have <= {MAX_SIGNATURE_POINTS} points, got {count}")
+        return strokes
+
     @model_validator(mode="after")
     def check_points(self) -> Self:
         xs = [x for stroke in self.strokes for x, _ in stroke]
         ys = [y for stroke in self.strokes for _, y in stroke]
-        if len(xs) > MAX_SIGNATURE_POINTS:
-            raise ValueError(f"strokes must have <= {MAX_SIGNATURE_POINTS} points, got {len(xs)}")
         if min(xs) < 0 or min(ys) < 0 or max(xs) > self.width or max(ys) > self.height:
             raise ValueError(f"strokes must lie inside {self.width} x {self.height}")
         span = max(max(xs) - min(xs), max(ys) - min(ys))

@@ -13,6 +13,8 @@ from haulbook.imports.rows import Cell, Column, Row, shorten_text
 
 MAX_FILE_BYTES = 5 * 1024 * 1024
 MAX_ROW_COUNT = 10_000
+# Excel can save this many blank rows, and no more.
+MAX_SPREADSHEET_ROW_COUNT = 1_048_576
 MAX_COLUMN_COUNT = 200
 HEADER_SEARCH_ROW_COUNT = 20
 DELIMITERS = ",;\t|"
@@ -51,7 +53,7 @@ def read_table(content: bytes, columns: Sequence[Column]) -> Table:
     for number, texts in islice(_read_records(text, header.delimiter), header.number, None):
         if any(texts) and texts != header.headings:
             records.append((number, texts))
-        if len(records) > MAX_ROW_COUNT:
+        if len(records) > MAX_ROW_COUNT or number > MAX_SPREADSHEET_ROW_COUNT:
             raise FileError(f"This file has over {MAX_ROW_COUNT:,} rows. Split it into parts.")
     if not records:
         raise FileError("This file has headings but no rows. Add your rows under the headings.")

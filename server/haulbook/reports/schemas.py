@@ -7,7 +7,7 @@ from pydantic import Field, model_validator
 
 from haulbook.core.optional_fields import OptionalPosition, OptionalShortText
 from haulbook.core.pagination import Page, PageQuery
-from haulbook.core.schemas import Instant, Note, OptionalNote, RequestSchema, Schema
+from haulbook.core.schemas import Instant, Note, OptionalNote, Schema, StrictRequestSchema
 from haulbook.reports.models import ReportStatus, ReportType
 from haulbook.sync.schemas import SyncPayload
 from haulbook.uploads.schemas import Photo, PhotoReferences
@@ -34,7 +34,7 @@ class ReportCreate(SyncPayload, OptionalPosition):
         return self
 
 
-class ReportUpdate(RequestSchema, extra="forbid"):
+class ReportUpdate(StrictRequestSchema):
     status: ReportStatus
     note: OptionalNote = None
 

@@ -49,7 +49,9 @@ class StopCreate(StopInput):
 
 
 class StopOrder(RequestSchema):
-    stop_ids: list[UUID] = Field(description="Every stop of the run-sheet, once.")
+    stop_ids: list[UUID] = Field(
+        max_length=MAX_STOPS_PER_RUN_SHEET, description="Every stop of the run-sheet, once."
+    )
 
 
 class PlannedDistance(RequestSchema):

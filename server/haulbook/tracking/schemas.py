@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from pydantic import BaseModel, Field, OnErrorOmit
+from pydantic import BaseModel, Field, OnErrorOmit, field_validator
 
 from haulbook.core.schemas import Instant, Latitude, Longitude, RequestSchema, Schema
 from haulbook.fatigue.evaluation import AlertSeverity
@@ -31,6 +31,14 @@ class PingBatch(RequestSchema):
     pings: list[OnErrorOmit[Ping]] = Field(
         max_length=MAX_BATCH_PINGS, description="An invalid ping is skipped."
     )
+
+    @field_validator("pings", mode="before")
+    @classmethod
+    def check_ping_count(cls, pings: object) -> object:
+        # max_length does not count the pings that are skipped.
+        if isinstance(pings, list) and len(pings) > MAX_BATCH_PINGS:
+            raise ValueError(f"pings must have <= {MAX_BATCH_PINGS} elements, got {len(pings)}")
+        return pings
 
 
 class PingResponse(Schema):

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -11,6 +12,9 @@ THUMBNAIL_SIZE_PX = 320
 THUMBNAIL_MEDIA_TYPE = "image/jpeg"
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 
+# Decoding the largest photo takes up to 200 MB, which the allocator then keeps for that thread.
+_decoder = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo-decoder")
+
 
 @dataclass(frozen=True)
 class DecodedPhoto:
@@ -21,6 +25,10 @@ class DecodedPhoto:
 def decode_photo(content: bytes) -> DecodedPhoto:
     if len(content) > MAX_PHOTO_BYTES:
         raise PayloadTooLargeError(f"file must be <= {MAX_PHOTO_BYTES} bytes, got {len(content)}")
+    return _decoder.submit(_decode_image, content).result()
+
+
+def _decode_image(content: bytes) -> DecodedPhoto:
     try:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             # Checked from the header, before any pixel is decoded.
@@ -33,7 +41,10 @@ def decode_photo(content: bytes) -> DecodedPhoto:
             # Pillow names a JPEG that embeds a second picture MPO.
             image_format = "JPEG" if image.format == "MPO" else image.format
             return DecodedPhoto(Image.MIME[str(image_format)], _render_thumbnail(image))
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+    except Image.DecompressionBombError as error:
+        detail = f"file must have <= {MAX_PHOTO_PIXELS} pixels"
+        raise InvalidInputError("photo_invalid", detail) from error
+    except (OSError, SyntaxError, ValueError) as error:
         raise InvalidInputError(
             "photo_invalid", f"file must be a complete image in one of {ACCEPTED_FORMATS}"
         ) from error
