@@ -75,7 +75,14 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['*.config.js', 'dev/*.config.js', 'dev/scripts/**', 'dev/benchmarks/**', 'e2e/**'],
+    files: [
+      '*.config.js',
+      'dev/*.config.js',
+      'dev/faults/**',
+      'dev/scripts/**',
+      'dev/benchmarks/**',
+      'e2e/**',
+    ],
     languageOptions: { globals: globals.node },
     // Playwright names its fixture callback `use`, which this rule takes for React's hook.
     rules: { 'react-hooks/rules-of-hooks': 'off' },

@@ -101,14 +101,15 @@ def check_year(value: DateT) -> DateT:
 
 
 def convert_to_utc(value: datetime) -> datetime:
-    return value.astimezone(UTC)
+    # The first check prevents an overflow, and the second keeps a stored value valid as input.
+    return check_year(check_year(value).astimezone(UTC))
 
 
 def convert_blank_to_none(value: object) -> object:
     return None if isinstance(value, str) and not value.strip() else value
 
 
-Instant = Annotated[AwareDatetime, AfterValidator(check_year), AfterValidator(convert_to_utc)]
+Instant = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 Day = Annotated[date, AfterValidator(check_year)]
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200)]
 SearchText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200)]

@@ -61,6 +61,7 @@ def test_oversized_body_is_refused(client, wrap):
         {"odometerKm": 2**31},
         {"odometerKm": -5},
         {"signedAt": "0001-01-01T00:00:00+10:00"},
+        {"signedAt": "2000-01-01T00:00:00+10:00"},
         {"signedAt": "9999-12-31T23:59:59-10:00"},
         {"signedAt": "2026-03-10T09:00:00"},
     ],
