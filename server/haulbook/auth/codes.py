@@ -14,6 +14,7 @@ from pydantic import SecretStr
 ONE_TIME_PASSWORD_LIFETIME = timedelta(days=7)
 # Omits the characters that are misread when typed from an e-mail: 0, o, 1, i and l.
 ONE_TIME_PASSWORD_ALPHABET = "abcdefghjkmnpqrstuvwxyz23456789"
+ONE_TIME_PASSWORD_HASH_PREFIX = "hmac-sha256:"
 RESET_CODE_LIFETIME = timedelta(minutes=30)
 RESET_CODE_LENGTH = 8
 
@@ -26,6 +27,12 @@ def derive_one_time_password(seed: str, secret_key: SecretStr) -> str:
     digest = _compute_digest(f"one-time-password:{seed}", secret_key)
     text = _encode_digest(digest, alphabet=ONE_TIME_PASSWORD_ALPHABET, length=12)
     return f"{text[:4]}-{text[4:8]}-{text[8:]}"
+
+
+def hash_one_time_password(password: str, secret_key: SecretStr) -> str:
+    """Keyed instead of slow, so that an import can invite hundreds of users in one request."""
+    digest = _compute_digest(f"one-time-password-hash:{password}", secret_key)
+    return ONE_TIME_PASSWORD_HASH_PREFIX + digest.hex()
 
 
 def derive_reset_code(seed: str, secret_key: SecretStr) -> str:

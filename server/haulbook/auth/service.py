@@ -1,3 +1,4 @@
+import hmac
 import secrets
 from datetime import datetime, timedelta
 from typing import NamedTuple
@@ -7,6 +8,7 @@ from limits import RateLimitItemPerMinute
 from sqlalchemy import Connection, any_, bindparam, delete, select
 from sqlalchemy.orm import joinedload
 
+from haulbook.auth.codes import ONE_TIME_PASSWORD_HASH_PREFIX, hash_one_time_password
 from haulbook.auth.models import PasswordReset, SignIn
 from haulbook.auth.passwords import hash_password, verify_password
 from haulbook.auth.schemas import LoginRequest, PasswordChange
@@ -64,7 +66,7 @@ def verify_credentials(
     limiter.check_limit(FAILURES_PER_ADDRESS, "login", client_address)
 
     user = transaction.session.scalar(select(User).where(User.email == credentials.email))
-    is_correct = verify_password(credentials.password, user.password_hash if user else None)
+    is_correct = _is_password_correct(transaction, user, credentials.password)
     if user is None or not is_correct:
         limiter.record_attempt(FAILURES_PER_ACCOUNT, "login", credentials.email)
         limiter.record_attempt(FAILURES_PER_ADDRESS, "login", client_address)
@@ -127,7 +129,7 @@ def revoke_user_sign_ins(
 def verify_current_password(transaction: Transaction, user: User, password: str) -> None:
     limiter = transaction.resources.rate_limiter
     limiter.check_limit(FAILURES_PER_ACCOUNT, "password", str(user.id))
-    if not verify_password(password, user.password_hash):
+    if not _is_password_correct(transaction, user, password):
         limiter.record_attempt(FAILURES_PER_ACCOUNT, "password", str(user.id))
         raise InvalidInputError("wrong_current_password", "currentPassword is incorrect")
 
@@ -198,6 +200,16 @@ def require_role(user: User | UserAccess, roles: frozenset[Role]) -> None:
     if user.role not in roles:
         expected = " or ".join(sorted(roles))
         raise ForbiddenError("forbidden", f"role must be {expected}, got {user.role}")
+
+
+def _is_password_correct(transaction: Transaction, user: User | None, password: str) -> bool:
+    stored_hash = user.password_hash if user else None
+    if stored_hash is None or not stored_hash.startswith(ONE_TIME_PASSWORD_HASH_PREFIX):
+        return verify_password(password, stored_hash)
+    # Takes as long as any other check, so that timing reveals no invitation.
+    verify_password(password, None)
+    secret_key = transaction.resources.settings.secret_key
+    return hmac.compare_digest(stored_hash, hash_one_time_password(password, secret_key))
 
 
 def _require_active(user: User | UserAccess) -> None:

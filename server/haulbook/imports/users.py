@@ -13,7 +13,7 @@ from haulbook.users.models import Role, User
 from haulbook.users.schemas import UserCreate
 from haulbook.users.service import create_user, invite_user
 
-# Each invitation costs an Argon2 hash, which is slow by design.
+# Each new user is sent an e-mail.
 MAX_NEW_USER_COUNT = 500
 ROLES_BY_NAME = {**{role.value: role for role in Role}, "administrator": Role.ADMIN}
 

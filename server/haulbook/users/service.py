@@ -8,8 +8,12 @@ from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from haulbook.audit.service import record_audit_entry
-from haulbook.auth.codes import ONE_TIME_PASSWORD_LIFETIME, derive_one_time_password, generate_seed
-from haulbook.auth.passwords import hash_password
+from haulbook.auth.codes import (
+    ONE_TIME_PASSWORD_LIFETIME,
+    derive_one_time_password,
+    generate_seed,
+    hash_one_time_password,
+)
 from haulbook.auth.service import cancel_password_reset, revoke_user_sign_ins
 from haulbook.compliance.service import refresh_licence_alert
 from haulbook.core.context import Context
@@ -19,6 +23,7 @@ from haulbook.events.service import queue_access_check, queue_change, queue_driv
 from haulbook.mail.models import MailKind
 from haulbook.mail.service import cancel_mail, queue_mail
 from haulbook.operators.locks import lock_operator
+from haulbook.readiness.count_cache import invalidate_period_counts
 from haulbook.shifts.models import Shift, ShiftStatus
 from haulbook.users.models import Role, User, UserStatus
 from haulbook.users.schemas import UserCreate, UserUpdate
@@ -37,9 +42,10 @@ def create_user(context: Context, details: UserCreate) -> User:
 def invite_user(context: Context, user: User) -> str:
     """Issue, e-mail and return a one-time password, which supersedes any earlier one."""
     seed = generate_seed()
-    password = derive_one_time_password(seed, context.resources.settings.secret_key)
+    secret_key = context.resources.settings.secret_key
+    password = derive_one_time_password(seed, secret_key)
     expires_at = context.now + ONE_TIME_PASSWORD_LIFETIME
-    user.password_hash = hash_password(password)
+    user.password_hash = hash_one_time_password(password, secret_key)
     user.one_time_password_expires_at = expires_at
     revoke_user_sign_ins(context, user)
     cancel_mail(context, user, MailKind.INVITATION)
@@ -70,6 +76,8 @@ def update_user(context: Context, user_id: UUID, details: UserUpdate) -> User:
         cancel_password_reset(context, user)
         if user.status is UserStatus.INVITED:
             invite_user(context, user)
+    if "base_time_zone" in changes:
+        invalidate_period_counts(context)
     field_names = [to_camel(field) for field in changes]
     record_audit_entry(context, "user.updated", user, details={"fields": field_names})
     _propagate_user_change(context, user)

@@ -1,5 +1,8 @@
+from datetime import timedelta
+
 from tests.builders.api import get_error, post_json
 from tests.builders.mail import deliver_mail, get_one_time_password
+from tests.builders.time import NOW
 from tests.builders.users import INVITED_EMAIL, build_user_details, get_user, invite_user, log_in
 
 
@@ -80,3 +83,19 @@ def test_reactivation_invites_a_user_who_has_no_password(admin_client, resources
     post_json(admin_client, f"/users/{user['id']}/reactivation", None)
 
     assert [message.recipient for message in deliver_mail(resources)] == [INVITED_EMAIL]
+
+
+def test_wrong_one_time_password_is_refused(admin_client, client):
+    invite_user(admin_client)
+
+    response = log_in(client, INVITED_EMAIL, "abcd-efgh-jkmn")
+
+    assert get_error(response) == (401, "wrong_credentials")
+
+
+def test_one_time_password_with_an_argon2_hash_is_accepted(fleet, client):
+    fleet.update_row(fleet.driver, one_time_password_expires_at=NOW + timedelta(days=1))
+
+    response = log_in(client, fleet.driver.email)
+
+    assert response.json()["user"]["mustChangePassword"] is True
