@@ -17,6 +17,7 @@ from haulbook.fatigue_status.tasks import scan_fatigue
 from haulbook.fleetbase.tasks import poll_fleetbase
 from haulbook.integrations.tasks import deliver_outbound_events
 from haulbook.mail.tasks import send_pending_mail
+from haulbook.readiness.tasks import cache_period_counts
 from haulbook.retention.tasks import delete_expired_records
 from haulbook.tracking.tasks import delete_old_pings
 
@@ -43,6 +44,7 @@ SCHEDULED_JOBS = [
     ScheduledJob(poll_fleetbase, interval=timedelta(minutes=1)),
     ScheduledJob(delete_expired_records, interval=timedelta(hours=6)),
     ScheduledJob(delete_expired_sign_ins, interval=timedelta(hours=1)),
+    ScheduledJob(cache_period_counts, interval=timedelta(minutes=5)),
 ]
 
 

@@ -5,10 +5,7 @@ from sqlalchemy.orm import Mapped
 
 from haulbook.core.models import TenantModel
 from haulbook.service_records.models import ServiceRecord
-from haulbook.shifts.models import Shift, VehicleUse
 
-Index("ix_shifts_started", Shift.operator_id, Shift.started_at)
-Index("ix_vehicle_uses_pre_trip", VehicleUse.pre_trip_id)
 Index("ix_service_records_date", ServiceRecord.operator_id, ServiceRecord.date)
 
 

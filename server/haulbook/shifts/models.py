@@ -48,6 +48,7 @@ class Shift(TenantModel):
         ),
         Index("ix_shifts_status", "operator_id", "status", "planned_end"),
         Index("ix_shifts_closed", "operator_id", "closed_at"),
+        Index("ix_shifts_started", "operator_id", "started_at"),
         Index("ix_shifts_driver_status", "driver_id", "status", "planned_end"),
         Index("ix_shifts_driver_closed", "driver_id", "closed_at"),
         Index("ix_shifts_requested", "requested_shift_id"),
@@ -168,6 +169,7 @@ class VehicleUse(TenantModel):
         build_tenant_foreign_key("pre_trip_id", "inspections"),
         Index("ix_vehicle_uses_shift", "shift_id"),
         Index("ix_vehicle_uses_vehicle", "vehicle_id", "ended_at"),
+        Index("ix_vehicle_uses_pre_trip", "pre_trip_id"),
     )
 
     shift_id: Mapped[UUID] = mapped_column()

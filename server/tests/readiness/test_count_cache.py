@@ -11,6 +11,7 @@ from tests.builders.operators import build_settings
 from tests.builders.readiness import confirm_day, list_periods, work_on_days
 from tests.builders.shifts import build_shift_start, close_shift, sign_pre_trips, start_shift
 from tests.builders.time import format_time
+from tests.builders.users import build_user_details
 
 # The first day of the period that holds NOW.
 PERIOD_START = "2026-02-23"
@@ -139,5 +140,17 @@ def test_operators_time_zone_moves_a_cached_day(driver_client, admin_client, cac
     cache_counts_later()
 
     admin_client.put("/operator", json=build_settings(timezone="Australia/Perth"))
+
+    assert get_ratio(admin_client, "diaryDays") == (0, 0)
+
+
+def test_drivers_time_zone_moves_a_cached_day(
+    fleet, driver_client, admin_client, cache_counts_later
+):
+    sync_changes(driver_client, ("work", PERIOD_START_MINUTES))
+    cache_counts_later()
+
+    details = build_user_details(baseTimeZone="Australia/Perth")
+    admin_client.put(f"/users/{fleet.driver.id}", json=details)
 
     assert get_ratio(admin_client, "diaryDays") == (0, 0)
