@@ -8,6 +8,7 @@ from typing import TypeVar
 
 MINUTE_MS = 60_000
 DAY_MINUTES = 24 * 60
+MILLISECOND = timedelta(milliseconds=1)
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 
 
@@ -25,7 +26,7 @@ IntervalT = TypeVar("IntervalT", bound=Interval)
 def to_epoch_ms(instant: datetime) -> int:
     if instant.utcoffset() is None:
         raise ValueError(f"instant must have a UTC offset, got {instant.isoformat()}")
-    return (instant - EPOCH) // timedelta(milliseconds=1)
+    return (instant - EPOCH) // MILLISECOND
 
 
 def to_datetime(minute: int) -> datetime:

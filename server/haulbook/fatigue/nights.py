@@ -42,20 +42,27 @@ def _get_overlapping_nights(window: Interval, time_zone: str) -> list[Night]:
     return [night for night in nights if night.start < window.end and night.end > window.start]
 
 
-def get_night_rests(block: Block, window: Interval, time_zone: str) -> set[int]:
+def get_night_rests(block: Block, window: Interval, time_zone: str) -> frozenset[int]:
     """Return the indexes of the nights on which the part of a stationary block in window counts."""
     minutes = get_rest_minutes(block, window)
     if minutes < NIGHT_REST.minutes:
-        return set()
+        return frozenset()
 
-    part = Interval(max(block.start, window.start), min(block.end, window.end))
+    start, end = max(block.start, window.start), min(block.end, window.end)
+    return _find_night_rests(start, end, minutes, time_zone)
+
+
+# Cached, because a rest lies in up to 14 overlapping periods.
+@lru_cache(maxsize=4096)
+def _find_night_rests(start: int, end: int, minutes: int, time_zone: str) -> frozenset[int]:
+    part = Interval(start, end)
     nights = _get_overlapping_nights(part, time_zone)
-    held_nights = {
+    held_nights = frozenset(
         night.index for night in nights if get_overlap_minutes(part, night) >= NIGHT_REST.minutes
-    }
+    )
     if held_nights or minutes < NIGHT_REST.substitute_minutes:
         return held_nights
-    return {max(nights, key=lambda night: get_overlap_minutes(part, night)).index}
+    return frozenset({max(nights, key=lambda night: get_overlap_minutes(part, night)).index})
 
 
 def has_enough_night_rests(rule: Rule, night_indexes: Set[int]) -> bool:

@@ -3,14 +3,14 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import func
-from sqlalchemy.orm import joinedload
+from sqlalchemy import Row, func, select
 
 from haulbook.core.clock import get_day_end, get_day_start
 from haulbook.core.context import Context
+from haulbook.core.filters import match_ids
 from haulbook.core.models import RECORD_RETENTION
 from haulbook.core.scoping import get_visible, select_visible
 from haulbook.diary.queries import list_effective_entries
@@ -94,42 +94,52 @@ def list_lines(
 def _list_shifts(
     context: Context, driver_ids: Sequence[UUID], *, since: datetime, until: datetime
 ) -> dict[UUID, list[ShiftFigures]]:
+    use_kms = select(
+        func.array_agg(VehicleUse.end_odometer_km - VehicleUse.start_odometer_km)
+    ).where(VehicleUse.shift_id == Shift.id, VehicleUse.position == 0)
     statement = (
         select_visible(context, Shift)
-        .add_columns(RunSheet.planned_km)
-        .outerjoin(RunSheet, RunSheet.id == Shift.id)
+        .with_only_columns(
+            Shift.driver_id,
+            Shift.status,
+            Shift.planned_start,
+            Shift.planned_end,
+            Shift.unpaid_break_minutes,
+            Shift.started_at,
+            Shift.closed_at,
+            RunSheet.planned_km,
+            use_kms.label("use_kms"),
+        )
+        .outerjoin_from(Shift, RunSheet, RunSheet.id == Shift.id)
         .where(
-            Shift.driver_id.in_(driver_ids),
+            match_ids(Shift.driver_id, driver_ids),
             Shift.status != ShiftStatus.CANCELLED,
             SHIFT_START.between(since - MAX_SHIFT_DURATION, until),
             (Shift.status == ShiftStatus.ACTIVE)
             | (func.coalesce(Shift.closed_at, Shift.planned_end) >= since),
         )
-        .options(joinedload(Shift.uses))
     )
     shifts: dict[UUID, list[ShiftFigures]] = defaultdict(list)
-    for shift, planned_km in context.session.execute(statement).unique():
-        shifts[shift.driver_id].append(_describe_shift(shift, planned_km, now=context.now))
+    for shift in context.session.execute(statement):
+        shifts[shift.driver_id].append(_describe_shift(shift, now=context.now))
     return shifts
 
 
-def _describe_shift(shift: Shift, planned_km: float | None, *, now: datetime) -> ShiftFigures:
+def _describe_shift(shift: Row[*tuple[Any, ...]], *, now: datetime) -> ShiftFigures:
     start, end = shift.planned_start, shift.planned_end
     return ShiftFigures(
         planned=Interval(start, end) if start and end else None,
         unpaid_break_seconds=(shift.unpaid_break_minutes or 0) * 60,
         worked=Interval(shift.started_at, shift.closed_at or now) if shift.started_at else None,
         is_open=shift.status is ShiftStatus.ACTIVE,
-        planned_km=None if planned_km is None else round(planned_km),
-        actual_km=rules.sum_km([_get_use_km(use) for use in shift.uses if use.position == 0]),
+        planned_km=None if shift.planned_km is None else round(shift.planned_km),
+        actual_km=rules.sum_km([_discard_negative(km) for km in shift.use_kms or []]),
     )
 
 
-def _get_use_km(use: VehicleUse) -> int | None:
-    start_km, end_km = use.start_odometer_km, use.end_odometer_km
-    if start_km is None or end_km is None or end_km < start_km:
-        return None
-    return end_km - start_km
+def _discard_negative(distance_km: int | None) -> int | None:
+    """An end odometer below the start odometer was mistyped, so the distance is unknown."""
+    return None if distance_km is None or distance_km < 0 else distance_km
 
 
 def _list_records(
@@ -139,7 +149,7 @@ def _list_records(
     statement = (
         select_visible(context, model)
         .where(
-            model.driver_id.in_(driver_ids),
+            match_ids(model.driver_id, driver_ids),
             model.period_end.between(period.from_day, latest_end),
             model.period_start <= period.to_day,
         )

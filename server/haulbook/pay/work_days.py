@@ -35,6 +35,7 @@ class WorkInterval(Interval):
 @dataclass(frozen=True)
 class WorkDay:
     date: date
+    span: Interval
     # Only the work for this operator.
     intervals: list[WorkInterval]
     break_seconds: int
@@ -125,6 +126,7 @@ def _build_work_day(intervals: list[WorkInterval], time_zone: str) -> WorkDay:
     span = Interval(intervals[0].start, intervals[-1].end)
     return WorkDay(
         date=get_local_date(span.start, time_zone),
+        span=span,
         intervals=[interval for interval in intervals if not interval.is_other_employer],
         break_seconds=max(0, span.seconds - sum(interval.seconds for interval in intervals)),
     )
@@ -141,11 +143,16 @@ def _add_shift(
     period = shift.worked or shift.planned
     if period is None:
         return
-    work_weights = _count_seconds_by_date(work_days, period)
+    overlapping_days = [
+        each for each in work_days if each.span.start < period.end and period.start < each.span.end
+    ]
+    work_weights = _count_seconds_by_date(overlapping_days, period)
     if not work_weights and not shift.worked and period.end > now:
         return
     work_weights = work_weights or {get_local_date(period.start, time_zone): 1}
-    km_weights = _count_seconds_by_date(work_days, period, is_driving_only=True) or work_weights
+    km_weights = (
+        _count_seconds_by_date(overlapping_days, period, is_driving_only=True) or work_weights
+    )
 
     if shift.planned:
         roster_seconds = shift.planned.seconds - shift.unpaid_break_seconds

@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 
 from haulbook.core.clock import get_day_start
 from haulbook.core.context import Context
+from haulbook.core.filters import match_ids
 from haulbook.core.scoping import select_visible
 from haulbook.schedule import schemas
 from haulbook.schedule.bookings import Booking, list_refusals, load_bookings
@@ -67,7 +68,7 @@ def _plan_copies(
     existing_ids = set(
         context.session.scalars(
             select_visible(context, Shift)
-            .where(Shift.id.in_([_get_copy_id(source) for source in sources]))
+            .where(match_ids(Shift.id, map(_get_copy_id, sources)))
             .with_only_columns(Shift.id)
         )
     )

@@ -6,6 +6,7 @@ from datetime import datetime
 from uuid import UUID
 
 from haulbook.core.context import Context
+from haulbook.core.filters import match_ids
 from haulbook.core.scoping import select_visible
 from haulbook.diary.queries import list_effective_entries
 from haulbook.fatigue import FatigueEntry
@@ -86,7 +87,7 @@ def _load_rosters(
 ) -> defaultdict[UUID, list[RosteredPeriod]]:
     rows = context.session.execute(
         select_visible(context, Shift)
-        .where(Shift.driver_id.in_(driver_ids), Shift.status.in_(OPEN_STATUSES))
+        .where(match_ids(Shift.driver_id, driver_ids), Shift.status.in_(OPEN_STATUSES))
         .where(Shift.planned_end > max(context.now, start - FORECAST_MARGIN))
         .where(Shift.planned_start < end + FORECAST_MARGIN)
         .with_only_columns(

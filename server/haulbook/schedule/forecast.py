@@ -57,7 +57,7 @@ def forecast_fatigue(
     roster = sorted((each for each in roster if each.end > now), key=lambda each: each.start)
     if not roster:
         return {}
-    recorded = [replace(entry, end=max(entry.start, entry.end or now)) for entry in diary]
+    recorded = [each if each.end else replace(each, end=max(each.start, now)) for each in diary]
     projected = [
         replace(entry, start=max(entry.start, now))
         for period in roster

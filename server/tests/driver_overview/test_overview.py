@@ -1,22 +1,15 @@
 import json
 
-from sqlalchemy import event
-
 from tests.builders.api import get_overview
 from tests.builders.defects import repair_defect, report_defect
 from tests.builders.shifts import close_shift, plan_shift, sign_pre_trips, start_shift
+from tests.builders.statements import record_statements
 from tests.builders.time import NOW
 
 
 def count_overview_queries(client, engine):
-    statements = []
-
-    def record_statement(connection, cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(engine, "before_cursor_execute", record_statement)
-    get_overview(client)
-    event.remove(engine, "before_cursor_execute", record_statement)
+    with record_statements(engine) as statements:
+        get_overview(client)
     return len(statements)
 
 

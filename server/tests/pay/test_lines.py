@@ -2,7 +2,6 @@ import csv
 import io
 
 import pytest
-from sqlalchemy import event
 
 from tests.builders.api import get_error, get_json
 from tests.builders.pay import (
@@ -15,6 +14,7 @@ from tests.builders.pay import (
     record_work,
 )
 from tests.builders.shifts import plan_shift, start_shift
+from tests.builders.statements import record_statements
 
 pytestmark = pytest.mark.usefixtures("default_rate_id")
 
@@ -30,14 +30,8 @@ def record_four_day_trip(fleet, add_shift, first_index):
 
 
 def count_payroll_queries(engine, manager_client):
-    statements = []
-
-    def record_statement(connection, cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(engine, "before_cursor_execute", record_statement)
-    get_json(manager_client, "/payroll", **build_period())
-    event.remove(engine, "before_cursor_execute", record_statement)
+    with record_statements(engine) as statements:
+        get_json(manager_client, "/payroll", **build_period())
     return len(statements)
 
 

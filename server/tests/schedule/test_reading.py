@@ -1,22 +1,15 @@
-from sqlalchemy import event
-
 from tests.builders.api import get_error
 from tests.builders.defects import report_defect
 from tests.builders.runsheets import add_stop
 from tests.builders.schedule import TODAY, list_messages, list_shifts
 from tests.builders.shifts import close_shift, plan_shift, start_shift
+from tests.builders.statements import record_statements
 from tests.builders.time import format_time
 
 
 def count_week_queries(client, engine):
-    statements = []
-
-    @event.listens_for(engine, "before_cursor_execute", named=True)
-    def record_statement(statement, **_):
-        statements.append(statement)
-
-    list_shifts(client, TODAY, "2026-03-16")
-    event.remove(engine, "before_cursor_execute", record_statement)
+    with record_statements(engine) as statements:
+        list_shifts(client, TODAY, "2026-03-16")
     return len(statements)
 
 
