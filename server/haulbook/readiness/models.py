@@ -1,12 +1,9 @@
 from datetime import date, datetime
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped
 
 from haulbook.core.models import TenantModel
-from haulbook.service_records.models import ServiceRecord
-
-Index("ix_service_records_date", ServiceRecord.operator_id, ServiceRecord.date)
 
 
 class PeriodCounts(TenantModel):

@@ -90,22 +90,17 @@ def select_repairs(context: Context, days: DayRange) -> Subquery:
 def select_services(context: Context, days: DayRange) -> Subquery:
     """Select the scheduled services done in `days` and, if it has today, those now overdue."""
     today = get_local_date(context.now, context.operator.timezone)
-    is_late_by_date = ServiceRecord.date > ServiceRecord.due_date
-    is_late_by_km = ServiceRecord.odometer_km > ServiceRecord.due_km
     done = (
         select_visible(context, ServiceRecord)
         .join(Vehicle, Vehicle.id == ServiceRecord.vehicle_id)
-        .where(
-            _is_within(ServiceRecord.date, days),
-            func.coalesce(is_late_by_date, is_late_by_km).is_not(None),
-        )
+        .where(_is_within(ServiceRecord.date, days), ServiceRecord.is_on_time.is_not(None))
         .with_only_columns(
             ServiceRecord.id,
             ServiceRecord.date.label("day"),
             ServiceRecord.vehicle_id,
             Vehicle.rego,
             true().label("is_done"),
-            (is_late_by_date | is_late_by_km).is_(true()).label("is_missed"),
+            (~ServiceRecord.is_on_time).label("is_missed"),
             ServiceRecord.due_date,
             ServiceRecord.due_km,
             ServiceRecord.odometer_km,

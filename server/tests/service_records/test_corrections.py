@@ -43,6 +43,15 @@ def test_correction_replaces_the_record(vehicle, manager_client):
     assert [each["cost"] for each in list_records(manager_client, vehicle)] == ["84.05"]
 
 
+def test_corrected_reading_can_make_a_service_on_time(fleet, manager_client):
+    fleet.update_row(fleet.rigid, next_service_km=ODOMETER_KM + 500)
+    record = add_service_record(manager_client, fleet.rigid, **TYPO_READING)
+
+    corrected = correct_record(manager_client, record, odometerKm=ODOMETER_KM + 400)
+
+    assert (record["isOnTime"], corrected["isOnTime"]) == (False, True)
+
+
 def test_correction_is_audited_with_both_values(vehicle, manager_client, admin_client):
     correct_record(manager_client, add_service_record(manager_client, vehicle), cost="84.05")
 
