@@ -1,6 +1,6 @@
 """Development entry point: `server/.venv/bin/python -m dev.server <command>`."""
 
-import json
+import os
 from dataclasses import replace
 from datetime import UTC, datetime
 
@@ -17,6 +17,7 @@ from dev.server.seed.positions import start_position_feed
 from dev.server.settings import get_data_directory, load_settings
 from dev.server.users import DEMO_PASSWORD
 from haulbook.cli import MAX_SOCKET_MESSAGE_BYTES, CommandGroup
+from haulbook.cli import cli as haulbook_cli
 from haulbook.core.clock import Clock, get_system_time
 from haulbook.core.connections import check_database, check_redis
 from haulbook.core.context import open_transaction
@@ -26,6 +27,8 @@ from haulbook.mail.sender import SmtpSender, check_smtp_settings
 from haulbook.main import create_app
 from haulbook.migrations.runner import upgrade_database
 from haulbook.worker import run_worker
+
+INSTANT_TYPE = click.DateTime(["%Y-%m-%dT%H:%M:%S%z", "%Y-%m-%dT%H:%M:%S.%f%z"])
 
 
 @click.group(cls=CommandGroup)
@@ -38,7 +41,7 @@ def cli() -> None:
 @click.option("--seed/--no-seed", default=True, help="Add the demo fleet to an empty database.")
 @click.option(
     "--now",
-    type=click.DateTime(["%Y-%m-%dT%H:%M:%S%z", "%Y-%m-%dT%H:%M:%S.%f%z"]),
+    type=INSTANT_TYPE,
     help="Date the demo fleet relative to this instant instead of the present.",
 )
 def prepare_database(reset: bool, seed: bool, now: datetime | None) -> None:
@@ -97,18 +100,20 @@ def start_worker() -> None:
     run_worker(resources, schedule_path=data_directory / "beat-schedule")
 
 
-@cli.command("environment")
-def print_environment() -> None:
-    """Print, as JSON, the variables with which `haulbook` uses the development database."""
+@cli.command("haulbook", context_settings={"allow_interspersed_args": False})
+@click.option("--now", type=INSTANT_TYPE, required=True, help="The instant that it runs at.")
+@click.argument("arguments", nargs=-1)
+def run_haulbook(now: datetime, arguments: tuple[str, ...]) -> None:
+    """Run a command of the shipped `haulbook` on the development database."""
     settings = load_settings()
-    environment = {
+    os.environ |= {
         "DATABASE_URL": settings.database_url,
         "REDIS_URL": settings.redis_url,
         "REDIS_NAMESPACE": settings.redis_namespace,
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "STORAGE_URL": settings.storage_url,
     }
-    click.echo(json.dumps(environment))
+    haulbook_cli(arguments, prog_name="haulbook", obj=lambda: now.astimezone(UTC))
 
 
 def _create_resources(clock: Clock) -> Resources:

@@ -1,3 +1,16 @@
+const { acceptInvitation } = require('./accountSteps');
+
+/** Creates an empty operator with the shipped command, and signs its admin in on phone. */
+async function startOperator(server, phone, admin) {
+  await server.runCommand([
+    'create-operator',
+    '--name=Hume Haulage',
+    '--admin-name=Ann Lee',
+    `--admin-email=${admin.email}`,
+  ]);
+  await acceptInvitation(phone, server, admin);
+}
+
 async function openFromMore(phone, rowName) {
   await phone.openTab('More');
   await phone.tap(rowName);
@@ -21,4 +34,11 @@ function scrollToText(phone, text) {
   return phone.getText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
-module.exports = { closeSheet, openAdmin, openFromAdmin, openFromMore, scrollToText };
+module.exports = {
+  closeSheet,
+  openAdmin,
+  openFromAdmin,
+  openFromMore,
+  scrollToText,
+  startOperator,
+};

@@ -67,16 +67,14 @@ async function startServer({ workerIndex, demoFleetTime }) {
       return request('GET', `/test/mail?${new URLSearchParams({ recipient })}`);
     },
 
-    /** Runs the shipped `haulbook` command on this server's database. It reads the system clock. */
-    runCommand(args) {
-      const settings = execFileSync(PYTHON_PATH, ['-m', 'dev.server', 'environment'], {
-        ...processOptions,
-        stdio: 'pipe',
-      });
-      execFileSync(PYTHON_PATH, ['-m', 'haulbook', ...args], {
-        ...processOptions,
-        env: { ...processOptions.env, ...JSON.parse(settings) },
-      });
+    /** Runs the shipped `haulbook` command on this server's database, at this server's time. */
+    async runCommand(args) {
+      const now = new Date(await this.getTime()).toISOString();
+      execFileSync(
+        PYTHON_PATH,
+        ['-m', 'dev.server', 'haulbook', '--now', now, ...args],
+        processOptions,
+      );
     },
 
     async getTime() {

@@ -138,8 +138,11 @@ def _load_settings(settings_class: type[SettingsT]) -> SettingsT:
 
 
 def _connect_resources() -> Resources:
-    resources = create_resources(_load_settings(Settings), clock=get_system_time)
-    click.get_current_context().call_on_close(resources.close)
+    click_context = click.get_current_context()
+    # A program that calls `cli` can pass its own clock as `obj`.
+    clock = click_context.obj or get_system_time
+    resources = create_resources(_load_settings(Settings), clock=clock)
+    click_context.call_on_close(resources.close)
     check_database(resources.engine)
     check_schema(resources.engine)
     check_redis(resources.redis)
