@@ -1,6 +1,6 @@
 const { openUsers } = require('../support/accountSteps');
 const { openAdmin } = require('../support/officeSteps');
-const { captureScreen, captureState, test } = require('./capture');
+const { captureScreen, captureState, expect, test } = require('./capture');
 
 const MAIL_DELAY_MS = 3 * 60_000;
 
@@ -11,6 +11,7 @@ test('users', async ({ openDemoPhone }) => {
   await phone.page.getByRole('searchbox').fill('Nobody');
   await captureState(phone, 'admin-users-no-match', 'No one matches');
   await phone.page.getByRole('searchbox').fill('Mia');
+  await expect(phone.getControl(/Mia Nguyen/)).toBeVisible();
   await captureScreen(phone, 'admin-user', 'Added', () => phone.tap(/Mia Nguyen/));
   await phone.tap(/Deactivate$/);
   await captureState(phone, 'admin-user-deactivate', 'Keep active');

@@ -3,7 +3,8 @@ const { captureScreen, captureState, test } = require('./capture');
 
 const STOPS = [
   'Date,Driver,Site,Address,Window start,Window end',
-  '1/3/2027,Tom Walker,Bunnings Alexandria,"8-40 Euston Rd, Alexandria NSW",1pm,2:30pm',
+  '1/3/2027,Mia Nguyen,Bunnings Alexandria,"8-40 Euston Rd, Alexandria NSW",1pm,2:30pm',
+  '1/3/2027,Mia Nguyen,Hill Farm,Past the second cattle grid,,',
 ].join('\n');
 
 test('import of vehicles', async ({ openDemoPhone }) => {
@@ -25,10 +26,16 @@ test('import of vehicles', async ({ openDemoPhone }) => {
   await captureState(phone, 'import-result', '3 vehicles imported');
 });
 
-test('import of stops', async ({ openDemoPhone }) => {
-  const phone = await openDemoPhone('manager');
+test('import of stops', async ({ server, openDemoPhone }) => {
+  const { users } = await server.createFleet({ shifts: [{ driver: 'mia' }] });
+  const phone = await openDemoPhone();
+  await phone.signIn(users.manager);
   await phone.openTab('Schedule');
   await phone.tap('Import stops');
   await steps.chooseFile(phone, 'Choose file', STOPS, 'Monday.csv');
-  await captureState(phone, 'import-stops', '1 row checked');
+  await captureState(phone, 'import-stops', '2 rows checked');
+  await phone.tap('Import 2 stops');
+  await captureState(phone, 'import-stops-unlocated', '2 stops not on the map');
+  await phone.tap('Find addresses');
+  await captureState(phone, 'import-stops-not-found', 'Addresses not found');
 });

@@ -18,7 +18,12 @@ test('vehicle records', async ({ openDemoPhone }) => {
   await phone.tap('Services');
   await phone.tap(/A service/);
   await captureState(phone, 'manager-service-record', 'Was due');
-  await closeSheet(phone);
+  await phone.tap('Remove');
+  await captureState(phone, 'manager-service-removal', 'Remove this service record?');
+  await phone.tap('Cancel');
+  await phone.tap('Correct');
+  await captureState(phone, 'manager-service-correction', 'Correct service record');
+  await phone.tap('Back');
   await phone.tap('Add service record');
   await captureScreen(phone, 'manager-service-form', 'Work done');
   await phone.tap('Save service record');
