@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { press } from '../../dev/testing/renderApp';
+import { renderManagerRunSheet } from '../../dev/testing/renderManagerRunSheet';
 import { buildRunSheet, buildStop } from '../../dev/testing/runSheetBuilders';
 import { renderSchedule } from '../../dev/testing/scheduleBuilders';
 import { AppError } from '../utils/errors';
@@ -31,6 +32,14 @@ async function importStops(stops) {
   await press(/^Import \d stop/);
   return app;
 }
+
+test('counts a run-sheet’s stops that have no position', async () => {
+  const stops = [buildStop(POSITION), buildStop({ ...UNLOCATED_STOP, seq: 2 })];
+
+  await renderManagerRunSheet(buildRunSheet({ stops }));
+
+  expect(await screen.findByText('1 stop not on the map')).toBeVisible();
+});
 
 test('saves a found position with the stop’s other details', async () => {
   const { api, device } = await importStops([buildStop({ ...UNLOCATED_STOP, weightKg: 840 })]);

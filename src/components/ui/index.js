@@ -19,6 +19,7 @@ export { FieldError } from './FieldError';
 export { FormDateField } from './FormDateField';
 export { FormScrollView } from './FormScrollView';
 export { FormSelectField } from './FormSelectField';
+export { FormSkeleton } from './FormSkeleton';
 export { FormTextField } from './FormTextField';
 export { FormTimeField } from './FormTimeField';
 export { Header } from './Header';

@@ -6,6 +6,7 @@ import {
   Banner,
   Button,
   FormSelectField,
+  FormSkeleton,
   FormTextField,
   Header,
   QueryState,
@@ -159,7 +160,7 @@ export function OperatorSettingsScreen({ navigation }) {
   }
   return (
     <Screen header={header}>
-      <QueryState query={query} />
+      <QueryState query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

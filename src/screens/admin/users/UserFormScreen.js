@@ -7,6 +7,7 @@ import {
   Button,
   FormDateField,
   FormSelectField,
+  FormSkeleton,
   FormTextField,
   Header,
   QueryState,
@@ -160,7 +161,7 @@ function ExistingUserForm({ userId }) {
   if (query.data) return <UserForm user={query.data} />;
   return (
     <Screen header={<Header title="Edit user" onBack={navigation.goBack} />}>
-      <QueryState query={query} />
+      <QueryState query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import {
   Banner,
   Button,
   DetailRow,
+  DetailSkeleton,
   Header,
   ListCard,
   ListRow,
@@ -136,7 +137,7 @@ export function UserScreen({ navigation, route }) {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(user) =>
           user.status === 'deleted' ? (
             <DeletedUserDetails user={user} />

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { Banner, Button, Header, QueryState, Screen } from '../../../components/ui';
+import { Banner, Button, FormSkeleton, Header, QueryState, Screen } from '../../../components/ui';
 import { useDevice } from '../../../context/DeviceContext';
 import { isPowered } from '../../../domain/vehicle';
 import { buildVehicleFormValues, vehicleSchema } from '../../../domain/vehicleForms';
@@ -64,7 +64,7 @@ function VehicleEditor({ navigation, vehicleId }) {
   if (query.data) return <VehicleForm navigation={navigation} overview={query.data} />;
   return (
     <Screen header={<Header title="Edit vehicle" onBack={navigation.goBack} />}>
-      <QueryState query={query} />
+      <QueryState query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

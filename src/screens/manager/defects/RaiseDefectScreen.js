@@ -1,5 +1,5 @@
 import { DefectReportForm } from '../../../components/DefectReportForm';
-import { Header, QueryState, Screen } from '../../../components/ui';
+import { FormSkeleton, Header, QueryState, Screen } from '../../../components/ui';
 import { useDefectReportDraft } from '../../../hooks/useDefectReport';
 import { useDefectReportOptions } from '../../../hooks/useDefects';
 import { joinDetails } from '../../../utils/format';
@@ -21,7 +21,7 @@ export function RaiseDefectScreen({ navigation, route }) {
   if (!vehicle) {
     return (
       <Screen header={header}>
-        <QueryState query={query} />
+        <QueryState query={query} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }

@@ -5,6 +5,7 @@ import {
   Avatar,
   Button,
   Card,
+  DetailSkeleton,
   Header,
   IconButton,
   ListCard,
@@ -88,7 +89,7 @@ export function DriverScreen({ navigation, route }) {
       }
       onRefresh={refetch}
     >
-      <QueryState query={{ ...driverQuery, refetch }}>
+      <QueryState query={{ ...driverQuery, refetch }} skeleton={<DetailSkeleton />}>
         {(driver) => (
           <>
             <ProfileCard driver={driver} shifts={shifts} />

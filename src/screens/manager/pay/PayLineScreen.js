@@ -4,6 +4,7 @@ import {
   Banner,
   Button,
   Card,
+  DetailSkeleton,
   EmptyState,
   Header,
   Pill,
@@ -155,7 +156,7 @@ export function PayLineScreen({ navigation, route }) {
       footer={isPending ? <LineActions line={line} onApprove={() => approve([line])} /> : null}
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(data) => <LineDetails line={data} navigation={navigation} />}
       </QueryState>
     </Screen>

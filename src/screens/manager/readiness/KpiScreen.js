@@ -1,4 +1,5 @@
 import {
+  DetailSkeleton,
   EmptyState,
   Header,
   ListScreen,
@@ -60,7 +61,7 @@ export function KpiScreen({ navigation, route }) {
   if (!query.data) {
     return (
       <Screen header={header}>
-        <QueryState query={query} />
+        <QueryState query={query} skeleton={<DetailSkeleton />} />
       </Screen>
     );
   }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { DriverContactCard } from '../../../components/DriverContactCard';
+import { LocateStopsCard } from '../../../components/LocateStopsCard';
 import {
   Button,
   Card,
@@ -17,6 +18,7 @@ import {
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { isRunSheetOpen, sumPlannedLoad } from '../../../domain/dispatch';
+import { listUnlocatedStops } from '../../../domain/stopPositions';
 import { useShiftRunSheet } from '../../../hooks/useManagerRunSheets';
 import {
   formatCount,
@@ -112,12 +114,16 @@ function RunSheetDetails({ runSheet }) {
   const { timeZone } = useUser();
   const { driver, plannedEnd, plannedStart, progress, shiftId, stops } = runSheet;
   const shiftTimes = plannedStart && formatTimeRange(plannedStart, plannedEnd, timeZone);
+  const unlocatedCount = listUnlocatedStops(runSheet).length;
 
   return (
     <>
       {stops.length > 0 ? (
         <>
           <ProgressCard caption={describeCurrentStop(runSheet)} progress={progress} />
+          {unlocatedCount > 0 ? (
+            <LocateStopsCard shiftIds={[shiftId]} stopCount={unlocatedCount} />
+          ) : null}
           <StopsSection runSheet={runSheet} />
         </>
       ) : (

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import {
   Banner,
   Button,
+  FormSkeleton,
   FormTextField,
   Header,
   QueryState,
@@ -141,7 +142,7 @@ export function StopFormScreen({ navigation, route }) {
   if (!query.data) {
     return (
       <Screen header={<Header title="Stop" onBack={navigation.goBack} />}>
-        <QueryState query={query} />
+        <QueryState query={query} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import {
   Banner,
   Button,
+  FormSkeleton,
   FormTextField,
   Header,
   QueryState,
@@ -144,7 +145,7 @@ function PendingForm({ title, query }) {
   const navigation = useNavigation();
   return (
     <Screen header={<Header title={title} onBack={navigation.goBack} />}>
-      <QueryState query={query} />
+      <QueryState query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { DriverContactCard } from '../../../components/DriverContactCard';
 import {
   Card,
   DetailRow,
+  DetailSkeleton,
   Header,
   ListCard,
   ListRow,
@@ -85,7 +86,7 @@ export function CameraEventScreen({ navigation, route }) {
         />
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {() => (
           <>
             <EventSummary event={event} />

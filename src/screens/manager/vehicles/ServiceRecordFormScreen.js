@@ -6,6 +6,7 @@ import {
   Banner,
   Button,
   FormDateField,
+  FormSkeleton,
   FormTextField,
   Header,
   QueryState,
@@ -99,7 +100,7 @@ export function ServiceRecordFormScreen({ navigation, route }) {
   }
   return (
     <Screen header={<Header title={title} onBack={navigation.goBack} />}>
-      <QueryState query={query} />
+      <QueryState query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import {
   Banner,
   Button,
   ChipRow,
+  DetailSkeleton,
   EmptyState,
   Header,
   IconButton,
@@ -54,7 +55,7 @@ export function VehicleScreen({ navigation, route }) {
   if (!overview) {
     return (
       <Screen header={<Header title="Vehicle" onBack={navigation.goBack} />}>
-        <QueryState query={{ ...overviewQuery, refetch }} />
+        <QueryState query={{ ...overviewQuery, refetch }} skeleton={<DetailSkeleton />} />
       </Screen>
     );
   }
