@@ -1,10 +1,11 @@
 import { press } from './renderApp';
 import { renderManagerToday } from './renderManagerToday';
+import { buildDayRunSheetRoutes } from './runSheetBuilders';
 
 /** Renders the app for a manager, and opens runSheet through Today's Deliveries section. */
 export async function renderManagerRunSheet(runSheet, routes) {
   const app = await renderManagerToday({
-    'GET /runsheets': { items: [runSheet] },
+    ...buildDayRunSheetRoutes([runSheet]),
     'GET /runsheets/{id}': runSheet,
     ...routes,
   });

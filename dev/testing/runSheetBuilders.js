@@ -1,3 +1,4 @@
+import { sumProgress } from '../../src/domain/dispatch';
 import { computeProgress } from '../../src/domain/runSheet';
 import { createId } from '../../src/utils/ids';
 import { buildPerson, buildVehicleSummary } from './builders';
@@ -74,5 +75,25 @@ export function buildRunSheet({ id = createId(), stops = [buildStop()], ...overr
     progress: computeProgress(orderedStops.map(toStopSummary)),
     stops: orderedStops,
     ...overrides,
+  };
+}
+
+/** Returns the routes that list runSheets as today's, and total them for Today. */
+export function buildDayRunSheetRoutes(runSheets) {
+  const { deliveredCount, failedCount, stopCount } = sumProgress(runSheets);
+  const failures = runSheets.flatMap(({ driver, shiftId, stops }) =>
+    stops
+      .filter(({ status }) => status === 'failed')
+      .map(({ siteName }) => ({ shiftId, siteName, driverName: driver.name })),
+  );
+  return {
+    'GET /runsheets': { items: runSheets },
+    'GET /today/deliveries': {
+      runSheetCount: runSheets.length,
+      stopCount,
+      deliveredCount,
+      failedCount,
+      latestFailure: failures.at(-1) ?? null,
+    },
   };
 }

@@ -47,13 +47,6 @@ export function sumProgress(runSheets) {
   };
 }
 
-/** @returns {{runSheet: object, stop: object}[]} */
-export function listFailedStops(runSheets) {
-  return runSheets.flatMap((runSheet) =>
-    runSheet.stops.filter(({ status }) => status === 'failed').map((stop) => ({ runSheet, stop })),
-  );
-}
-
 /** Sorts run-sheets with failed stops first and finished ones last, otherwise keeping their order. */
 export function sortByUrgency(runSheets) {
   const isFinished = ({ progress }) => progress.currentStop === null;

@@ -1982,6 +1982,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/today/deliveries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Today Deliveries */
+        get: operations["get_today_deliveries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/uploads": {
         parameters: {
             query?: never;
@@ -3652,6 +3669,18 @@ export interface components {
             nextServiceKm: number | null;
             /** Nextservicedate */
             nextServiceDate: string | null;
+        };
+        /** FailedStop */
+        FailedStop: {
+            /**
+             * Shiftid
+             * Format: uuid
+             */
+            shiftId: string;
+            /** Sitename */
+            siteName: string;
+            /** Drivername */
+            driverName: string;
         };
         /** FatigueLimit */
         FatigueLimit: {
@@ -6509,6 +6538,18 @@ export interface components {
             otherAlertCount: number;
             /** Latestinspections */
             latestInspections: components["schemas"]["InspectionSummary"][];
+        };
+        /** TodayDeliveries */
+        TodayDeliveries: {
+            /** Runsheetcount */
+            runSheetCount: number;
+            /** Stopcount */
+            stopCount: number;
+            /** Deliveredcount */
+            deliveredCount: number;
+            /** Failedcount */
+            failedCount: number;
+            latestFailure: components["schemas"]["FailedStop"] | null;
         };
         /** TraccarAttributes */
         TraccarAttributes: {
@@ -13757,6 +13798,53 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Today"];
+                };
+            };
+            /** @description Invalid input */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ValidationErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Failed; safe to retry */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_today_deliveries: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TodayDeliveries"];
                 };
             };
             /** @description Invalid input */

@@ -4,3 +4,8 @@
 export function getToday(client) {
   return client.get('/today');
 }
+
+/** @returns {Promise<import('./schema').components['schemas']['TodayDeliveries']>} */
+export function getTodayDeliveries(client) {
+  return client.get('/today/deliveries');
+}

@@ -25,6 +25,8 @@ MAX_TIME_ZONE_DIFFERENCE = timedelta(hours=26)
 
 HAS_STOPS = exists().where(Stop.run_sheet_id == Shift.id, Stop.seq.is_not(None))
 HAS_WORKED_STOPS = HAS_STOPS.where(Stop.status != StopStatus.PENDING)
+# A cancelled shift stays listed once a driver has worked on it, so that its PODs can be found.
+IS_LISTED = (Shift.status != ShiftStatus.CANCELLED) | HAS_WORKED_STOPS
 
 
 def get_run_sheet(context: Context, shift_id: UUID) -> schemas.RunSheet:
@@ -38,17 +40,19 @@ def list_run_sheets(context: Context, day: date | None) -> list[schemas.RunSheet
     today = get_local_date(context.now, context.user.time_zone)
     if day is None and context.user.role is Role.DRIVER:
         return _build_run_sheets(context, _list_offline_shifts(context, today))
-    return _build_run_sheets(context, _list_day_shifts(context, day or today))
+    shifts = _list_shifts(context, build_day_criterion(context, day or today))
+    return _build_run_sheets(context, shifts)
 
 
-def _list_day_shifts(context: Context, day: date) -> Sequence[Shift]:
+def build_day_criterion(context: Context, day: date) -> ColumnElement[bool]:
+    """Match the shifts that start on `day` in their driver's base time zone."""
     time_zone = context.operator.timezone
     is_near_day = SHIFT_START.between(
         get_day_start(day, time_zone) - MAX_TIME_ZONE_DIFFERENCE,
         get_day_end(day, time_zone) + MAX_TIME_ZONE_DIFFERENCE,
     )
     starts_on_day = Shift.driver.has(get_driver_day(context, SHIFT_START) == day)
-    return _list_shifts(context, is_near_day & starts_on_day)
+    return is_near_day & starts_on_day
 
 
 def _list_offline_shifts(context: Context, today: date) -> Sequence[Shift]:
@@ -64,11 +68,9 @@ def _list_offline_shifts(context: Context, today: date) -> Sequence[Shift]:
 
 
 def _list_shifts(context: Context, criterion: ColumnElement[bool]) -> Sequence[Shift]:
-    # A cancelled shift stays listed once a driver has worked on it, so that its PODs can be found.
-    is_listed = (Shift.status != ShiftStatus.CANCELLED) | HAS_WORKED_STOPS
     return context.session.scalars(
         select_shifts(context)
-        .where(criterion, HAS_STOPS, is_listed)
+        .where(criterion, HAS_STOPS, IS_LISTED)
         .order_by(SHIFT_START, Shift.id)
     ).all()
 

@@ -64,3 +64,17 @@ class Today(Schema):
     )
     other_alert_count: int = Field(description="Open alerts that no list here covers.")
     latest_inspections: list[InspectionSummary]
+
+
+class FailedStop(Schema):
+    shift_id: UUID
+    site_name: str
+    driver_name: str
+
+
+class TodayDeliveries(Schema):
+    run_sheet_count: int
+    stop_count: int
+    delivered_count: int
+    failed_count: int
+    latest_failure: FailedStop | None

@@ -5,6 +5,7 @@ import { fill, press } from '../../../../dev/testing/renderApp';
 import { renderManagerRunSheet } from '../../../../dev/testing/renderManagerRunSheet';
 import { renderManagerToday } from '../../../../dev/testing/renderManagerToday';
 import {
+  buildDayRunSheetRoutes,
   buildDeliveredStop,
   buildRunSheet,
   buildStop,
@@ -21,7 +22,7 @@ const FAILURE = {
 };
 
 test('leaves Deliveries off Today when there is no run-sheet', async () => {
-  await renderManagerToday({ 'GET /runsheets': { items: [] } });
+  await renderManagerToday(buildDayRunSheetRoutes([]));
 
   await screen.findByText('To act on');
 
@@ -33,7 +34,7 @@ test('lists the run-sheet with a failed stop first', async () => {
     driver: buildPerson({ name: 'Sam Ricci' }),
     stops: [buildStop(FAILURE)],
   });
-  await renderManagerToday({ 'GET /runsheets': { items: [buildRunSheet(), failed] } });
+  await renderManagerToday(buildDayRunSheetRoutes([buildRunSheet(), failed]));
 
   await press(/2 run-sheets/);
 
@@ -129,7 +130,7 @@ test('takes the distance from the truck route', async () => {
 test('opens a failed stop’s run-sheet from Today', async () => {
   const runSheet = buildRunSheet({ stops: [buildStop(FAILURE)] });
   await renderManagerToday({
-    'GET /runsheets': { items: [runSheet] },
+    ...buildDayRunSheetRoutes([runSheet]),
     'GET /runsheets/{id}': runSheet,
   });
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListCard, ListRow } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
-import { listFailedStops } from '../../../domain/dispatch';
 import { useNow } from '../../../hooks/useClock';
 import { formatCount, formatRecentTime, joinDetails } from '../../../utils/format';
 import {
@@ -13,6 +12,8 @@ import {
 import { getAlertRoute } from '../alerts/alertRoutes';
 import { ActionRow } from './ActionRow';
 import { ShiftProblemsRow } from './ShiftProblemsRow';
+
+const MAX_OUT_OF_SERVICE_ROW_COUNT = 5;
 
 function OutOfServiceRow({ entry }) {
   const navigation = useNavigation();
@@ -64,28 +65,23 @@ function FlaggedInspectionsRow({ inspections }) {
   );
 }
 
-function FailedStopsRow({ failures }) {
+function FailedStopsRow({ deliveries: { failedCount, latestFailure } }) {
   const navigation = useNavigation();
-  const [{ runSheet, stop }] = failures;
-  const isSingle = failures.length === 1;
-  const route = isSingle ? ['ShiftRunSheet', { shiftId: runSheet.shiftId }] : ['RunSheets'];
+  const { driverName, shiftId, siteName } = latestFailure;
+  const isSingle = failedCount === 1;
+  const route = isSingle ? ['ShiftRunSheet', { shiftId }] : ['RunSheets'];
   return (
     <ActionRow
       icon="package-variant-closed-remove"
-      title={`${formatCount(failures.length, 'delivery', 'deliveries')} failed`}
-      subtitle={
-        isSingle
-          ? joinDetails(stop.siteName, runSheet.driver.name)
-          : 'Call the sites, or rebook them'
-      }
+      title={`${formatCount(failedCount, 'delivery', 'deliveries')} failed`}
+      subtitle={isSingle ? joinDetails(siteName, driverName) : 'Call the sites, or rebook them'}
       onOpen={() => navigation.navigate(...route)}
     />
   );
 }
 
-function isAllClear(today, failures) {
+function isAllClear(today) {
   const problemLists = [
-    failures,
     today.outOfServiceVehicles,
     today.urgentAlerts,
     today.missingPreTrips,
@@ -95,19 +91,29 @@ function isAllClear(today, failures) {
   return today.otherAlertCount === 0 && problemLists.every((list) => list.length === 0);
 }
 
-export function ActionList({ today, runSheets }) {
+export function ActionList({ today, deliveries }) {
   const navigation = useNavigation();
   const { timeZone } = useUser();
   const now = useNow();
   const { flaggedInspections, missingPreTrips, otherAlertCount, skippedPostTrips } = today;
-  const failures = listFailedStops(runSheets);
+  const hasFailure = Boolean(deliveries?.latestFailure);
+  const unlistedVehicleCount = today.outOfServiceVehicles.length - MAX_OUT_OF_SERVICE_ROW_COUNT;
   const formatDueTime = ({ dueAt }) => formatRecentTime(dueAt, now, timeZone);
 
   return (
     <ListCard>
-      {today.outOfServiceVehicles.map((entry) => (
+      {today.outOfServiceVehicles.slice(-MAX_OUT_OF_SERVICE_ROW_COUNT).map((entry) => (
         <OutOfServiceRow key={entry.vehicle.id} entry={entry} />
       ))}
+      {unlistedVehicleCount > 0 ? (
+        <ActionRow
+          icon="car-wrench"
+          tone="danger"
+          title={`${unlistedVehicleCount} more out of service`}
+          subtitle="Reported earlier"
+          onOpen={() => navigation.navigate('Defects')}
+        />
+      ) : null}
       {today.urgentAlerts.map((alert) => (
         <UrgentAlertRow key={alert.id} alert={alert} />
       ))}
@@ -120,7 +126,7 @@ export function ActionList({ today, runSheets }) {
           describeProblem={(problem) => `due ${formatDueTime(problem)}`}
         />
       ) : null}
-      {failures.length > 0 ? <FailedStopsRow failures={failures} /> : null}
+      {hasFailure ? <FailedStopsRow deliveries={deliveries} /> : null}
       {skippedPostTrips.length > 0 ? (
         <ShiftProblemsRow
           icon="clipboard-off-outline"
@@ -142,7 +148,7 @@ export function ActionList({ today, runSheets }) {
           onOpen={() => navigation.navigate('Alerts')}
         />
       ) : null}
-      {isAllClear(today, failures) ? (
+      {isAllClear(today) && !hasFailure ? (
         <ListRow
           icon="check-circle-outline"
           tone="success"

@@ -9,14 +9,13 @@ import {
   Stack,
   useIsNarrow,
 } from '../../../components/ui';
-import { sumProgress } from '../../../domain/dispatch';
 import { formatCount, joinDetails } from '../../../utils/format';
 
-export function DeliveriesSection({ runSheets }) {
+export function DeliveriesSection({ deliveries }) {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
-  if (runSheets.length === 0) return null;
-  const { completedCount, deliveredCount, failedCount, stopCount } = sumProgress(runSheets);
+  if (!deliveries?.stopCount) return null;
+  const { deliveredCount, failedCount, runSheetCount, stopCount } = deliveries;
 
   return (
     <Section title="Deliveries">
@@ -27,8 +26,8 @@ export function DeliveriesSection({ runSheets }) {
             icon={isNarrow ? null : 'package-variant-closed'}
             title={`${deliveredCount} of ${stopCount} delivered`}
             subtitle={joinDetails(
-              formatCount(runSheets.length, 'run-sheet'),
-              `${stopCount - completedCount} to go`,
+              formatCount(runSheetCount, 'run-sheet'),
+              `${stopCount - deliveredCount - failedCount} to go`,
             )}
             trailing={
               failedCount > 0 ? (

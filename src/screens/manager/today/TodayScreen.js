@@ -17,9 +17,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
-import { useDayRunSheets } from '../../../hooks/useManagerRunSheets';
-import { useToday } from '../../../hooks/useToday';
-import { useTodayKey } from '../../../hooks/useTodayKey';
+import { useToday, useTodayDeliveries } from '../../../hooks/useToday';
 import { formatWeekday, joinDetails } from '../../../utils/format';
 import { SetupGuide } from '../../admin/setup/SetupGuide';
 import { ActionList } from './ActionList';
@@ -87,13 +85,13 @@ function LatestInspections({ inspections }) {
 export function TodayScreen({ navigation }) {
   const { operatorName } = useUser();
   const query = useToday();
-  const runSheetsQuery = useDayRunSheets(useTodayKey());
-  const runSheets = runSheetsQuery.data ?? [];
+  const deliveriesQuery = useTodayDeliveries();
+  const deliveries = deliveriesQuery.data;
 
   return (
     <Screen
       header={<Header isBrand trailing={<Pill label={operatorName} tone="primary" />} />}
-      onRefresh={() => Promise.all([query.refetch(), runSheetsQuery.refetch()])}
+      onRefresh={() => Promise.all([query.refetch(), deliveriesQuery.refetch()])}
     >
       <OfflineSessionBanner />
       <SetupGuide />
@@ -105,9 +103,9 @@ export function TodayScreen({ navigation }) {
               title="To act on"
               action={{ label: 'All alerts', onPress: () => navigation.navigate('Alerts') }}
             >
-              <ActionList today={today} runSheets={runSheets} />
+              <ActionList today={today} deliveries={deliveries} />
             </Section>
-            <DeliveriesSection runSheets={runSheets} />
+            <DeliveriesSection deliveries={deliveries} />
             <Section
               title="Latest inspections"
               action={{ label: 'See all', onPress: () => navigation.navigate('Inspections') }}
