@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { Button } from './Button';
@@ -13,10 +13,20 @@ const PLACEHOLDER_VALUE = '';
 
 // Picker reports indexes reliably but converts values to strings, so options are matched by index.
 function OptionPicker({ label, options, selectedOption, placeholder, onSelect, ...pickerProps }) {
-  const items = selectedOption
-    ? options
-    : [{ value: PLACEHOLDER_VALUE, label: placeholder }, ...options];
-  const indexOffset = items.length - options.length;
+  const indexOffset = selectedOption ? 0 : 1;
+  // Picker processes its children again whenever they are new elements.
+  const pickerItems = useMemo(() => {
+    const items = indexOffset
+      ? [{ value: PLACEHOLDER_VALUE, label: placeholder }, ...options]
+      : options;
+    return items.map((item, index) => (
+      <Picker.Item
+        key={index - indexOffset}
+        label={item.label}
+        value={String(item.value ?? PLACEHOLDER_VALUE)}
+      />
+    ));
+  }, [indexOffset, options, placeholder]);
 
   function handleValueChange(_, index) {
     const option = options[index - indexOffset];
@@ -31,13 +41,7 @@ function OptionPicker({ label, options, selectedOption, placeholder, onSelect, .
       onValueChange={handleValueChange}
       {...pickerProps}
     >
-      {items.map((item, index) => (
-        <Picker.Item
-          key={index - indexOffset}
-          label={item.label}
-          value={String(item.value ?? PLACEHOLDER_VALUE)}
-        />
-      ))}
+      {pickerItems}
     </Picker>
   );
 }

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { DefectReportForm } from '../../../components/DefectReportForm';
-import { Header, IconButton, SelectField } from '../../../components/ui';
+import { Header, IconButton } from '../../../components/ui';
 import { useDefectReportDraft } from '../../../hooks/useDefectReport';
 import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
 import { useAssignment } from '../../../hooks/useDriverOverview';
-import { joinDetails } from '../../../utils/format';
-import { describeVehicle } from '../../../utils/labels';
 import { OverviewLoader } from '../OverviewLoader';
+import { VehicleSelectField } from '../VehicleSelectField';
 
 function ReportDefect({ overview }) {
   const navigation = useNavigation();
@@ -15,8 +14,8 @@ function ReportDefect({ overview }) {
   const { draft, updateDraft, clearDraft } = draftState;
   const confirmDiscard = useConfirmDiscard();
 
-  const vehicles = [...new Set([...ownVehicles, ...overview.vehicles])];
-  const vehicle = vehicles.find(({ id }) => id === draft.vehicleId) ?? ownVehicles[0] ?? null;
+  const vehicle =
+    overview.vehicles.find(({ id }) => id === draft.vehicleId) ?? ownVehicles[0] ?? null;
 
   async function discardDraft() {
     if (await confirmDiscard()) await clearDraft();
@@ -40,14 +39,10 @@ function ReportDefect({ overview }) {
       checklist={overview.checklists.find(({ vehicleType }) => vehicleType === vehicle?.type)}
       draftState={draftState}
       renderVehicleField={(error) => (
-        <SelectField
-          label="Vehicle"
-          placeholder="Choose a vehicle"
-          value={vehicle?.id ?? null}
-          options={vehicles.map((option) => ({
-            value: option.id,
-            label: joinDetails(option.rego, describeVehicle(option)),
-          }))}
+        <VehicleSelectField
+          fleetVehicles={overview.vehicles}
+          ownVehicles={ownVehicles}
+          vehicle={vehicle}
           onChange={(vehicleId) => updateDraft(() => ({ vehicleId }))}
           error={error}
         />

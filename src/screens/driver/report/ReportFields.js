@@ -1,15 +1,14 @@
 import { PhotoField } from '../../../components/photos';
 import { RepeatedTimeChoice } from '../../../components/RepeatedTimeChoice';
-import { DateField, SelectField, TextField, TimeField } from '../../../components/ui';
+import { DateField, TextField, TimeField } from '../../../components/ui';
 import { MAX_REPORT_FIELD_LENGTH } from '../../../domain/report';
 import { MAX_NOTE_LENGTH } from '../../../domain/validation';
 import { useTodayKey } from '../../../hooks/useTodayKey';
-import { joinDetails } from '../../../utils/format';
-import { describeVehicle } from '../../../utils/labels';
+import { VehicleSelectField } from '../VehicleSelectField';
 import { PositionRow } from './PositionRow';
 
 /** Everything that a report holds after its type. */
-export function ReportFields({ draft, vehicle, vehicles, errors, updateDraft }) {
+export function ReportFields({ draft, vehicle, fleetVehicles, ownVehicles, errors, updateDraft }) {
   const todayKey = useTodayKey();
   const buildSetter = (name) => (value) => updateDraft(() => ({ [name]: value }));
   const getTextProps = (name) => ({
@@ -51,14 +50,10 @@ export function ReportFields({ draft, vehicle, vehicles, errors, updateDraft }) 
         photos={draft.photos}
         onChange={(update) => updateDraft(({ photos }) => ({ photos: update(photos) }))}
       />
-      <SelectField
-        label="Vehicle"
-        placeholder="Choose a vehicle"
-        value={vehicle?.id ?? null}
-        options={vehicles.map((option) => ({
-          value: option.id,
-          label: joinDetails(option.rego, describeVehicle(option)),
-        }))}
+      <VehicleSelectField
+        fleetVehicles={fleetVehicles}
+        ownVehicles={ownVehicles}
+        vehicle={vehicle}
         onChange={buildSetter('vehicleId')}
         error={errors.vehicle}
       />

@@ -72,8 +72,7 @@ function ReportForm({ overview }) {
   const runWithErrorDialog = useRunWithErrorDialog();
   const confirmDiscard = useConfirmDiscard();
 
-  const vehicles = [...new Set([...assignment.vehicles, ...overview.vehicles])];
-  const vehicle = vehicles.find(({ id }) => id === draft.vehicleId) ?? null;
+  const vehicle = overview.vehicles.find(({ id }) => id === draft.vehicleId) ?? null;
   const schema = buildReportSchema({ type: draft.type, now, timeZone });
   const { errors, validate } = useDraftValidation(schema, { ...draft, vehicle });
 
@@ -139,7 +138,8 @@ function ReportForm({ overview }) {
         <ReportFields
           draft={draft}
           vehicle={vehicle}
-          vehicles={vehicles}
+          fleetVehicles={overview.vehicles}
+          ownVehicles={assignment.vehicles}
           errors={errors}
           updateDraft={updateDraft}
         />
