@@ -37,7 +37,10 @@ function NextPageStatus({ query }) {
   );
 }
 
-/** renderItem receives FlashList's { item, index }. children are for overlays such as a Sheet. */
+/**
+ * renderItem receives FlashList's { item, index }. children are for overlays such as a Sheet.
+ * Neighbouring rows share one card when isGrouped, which can be a function of the item.
+ */
 export function ListScreen({
   header,
   footer,
@@ -61,16 +64,24 @@ export function ListScreen({
     }
   }
 
+  function isRowGrouped(index) {
+    if (index < 0 || index >= items.length) return false;
+    return typeof isGrouped === 'function' ? isGrouped(items[index]) : isGrouped;
+  }
+
   function renderRow(info) {
+    const { index } = info;
+    const isInGroup = isRowGrouped(index);
+    const continuesGroup = isInGroup && isRowGrouped(index - 1);
     const groupedStyle = [
       styles.groupedRow,
-      info.index === 0 && styles.firstRow,
-      info.index === items.length - 1 && styles.lastRow,
+      !continuesGroup && styles.firstRow,
+      !isRowGrouped(index + 1) && styles.lastRow,
     ];
     return (
-      <View style={styles.gutter}>
-        <View style={isGrouped ? groupedStyle : info.index > 0 && styles.separateRow}>
-          <ListCardContext value={isGrouped}>{renderItem(info)}</ListCardContext>
+      <View style={[styles.gutter, index > 0 && !continuesGroup && styles.separateRow]}>
+        <View style={isInGroup && groupedStyle}>
+          <ListCardContext value={isInGroup}>{renderItem(info)}</ListCardContext>
         </View>
       </View>
     );
@@ -83,6 +94,7 @@ export function ListScreen({
           data={items}
           renderItem={renderRow}
           keyExtractor={keyExtractor}
+          getItemType={(_, index) => (isRowGrouped(index) ? 'grouped' : 'separate')}
           onEndReached={loadNextPage}
           onEndReachedThreshold={0.5}
           refreshControl={refreshControl}

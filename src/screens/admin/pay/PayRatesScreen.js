@@ -4,9 +4,8 @@ import {
   Header,
   ListCard,
   ListRow,
+  ListScreen,
   Pill,
-  QueryState,
-  Screen,
   Section,
   Text,
 } from '../../../components/ui';
@@ -16,10 +15,20 @@ import { useTodayKey } from '../../../hooks/useTodayKey';
 import { formatDate } from '../../../utils/format';
 import { describeOvertime, describeRateAmounts } from '../../../utils/payRateLabels';
 
-function listDrivers(rates) {
-  const drivers = rates.flatMap((rate) => rate.driver ?? []);
-  const driversById = new Map(drivers.map((driver) => [driver.id, driver]));
-  return [...driversById.values()].sort((first, second) => first.name.localeCompare(second.name));
+const ALL_DRIVERS = { id: 'all', name: 'All drivers' };
+
+/** Returns the rates for all drivers, then each driver's own by name. */
+function groupByDriver(rates) {
+  const groupsById = new Map();
+  for (const rate of rates) {
+    const { id, name } = rate.driver ?? ALL_DRIVERS;
+    if (!groupsById.has(id)) groupsById.set(id, { id, name, rates: [] });
+    groupsById.get(id).rates.push(rate);
+  }
+  const getRank = ({ id }) => (id === ALL_DRIVERS.id ? 0 : 1);
+  return [...groupsById.values()].sort(
+    (first, second) => getRank(first) - getRank(second) || first.name.localeCompare(second.name),
+  );
 }
 
 function RateSection({ title, rates, onOpen }) {
@@ -33,7 +42,6 @@ function RateSection({ title, rates, onOpen }) {
       : { label: 'Past' };
   }
 
-  if (rates.length === 0) return null;
   return (
     <Section title={title} isCompact>
       <ListCard>
@@ -59,45 +67,34 @@ export function PayRatesScreen({ navigation }) {
   const baseRate = findCurrentRate(defaultRates, useTodayKey());
   const addRate = () => navigation.navigate('PayRateForm', { baseRate });
 
-  function renderRates() {
-    if (rates.length === 0) {
-      return (
+  return (
+    <ListScreen
+      header={<Header title="Pay rates" onBack={navigation.goBack} />}
+      footer={
+        rates.length > 0 ? <Button label="Add pay rate" icon="plus" onPress={addRate} /> : null
+      }
+      query={query}
+      items={groupByDriver(rates)}
+      isGrouped={false}
+      renderItem={({ item }) => (
+        <RateSection title={item.name} rates={item.rates} onOpen={openRate} />
+      )}
+      listHeader={
+        rates.length > 0 ? (
+          <Text color="secondary">
+            Each day is paid at the rate in force that day. A driver’s own rate comes before the
+            rate for all drivers.
+          </Text>
+        ) : null
+      }
+      empty={
         <EmptyState
           illustration="document"
           title="No pay rate yet"
           message="Add one rate for all drivers, and Haulbook works out pay from their diaries."
           action={{ label: 'Add pay rate', onPress: addRate }}
         />
-      );
-    }
-    return (
-      <>
-        <Text color="secondary">
-          Each day is paid at the rate in force that day. A driver’s own rate comes before the rate
-          for all drivers.
-        </Text>
-        <RateSection title="All drivers" rates={defaultRates} onOpen={openRate} />
-        {listDrivers(rates).map((driver) => (
-          <RateSection
-            key={driver.id}
-            title={driver.name}
-            rates={rates.filter((rate) => rate.driver?.id === driver.id)}
-            onOpen={openRate}
-          />
-        ))}
-      </>
-    );
-  }
-
-  return (
-    <Screen
-      header={<Header title="Pay rates" onBack={navigation.goBack} />}
-      footer={
-        rates.length > 0 ? <Button label="Add pay rate" icon="plus" onPress={addRate} /> : null
       }
-      onRefresh={query.refetch}
-    >
-      <QueryState query={query}>{renderRates}</QueryState>
-    </Screen>
+    />
   );
 }

@@ -4,7 +4,6 @@ import {
   EmptyState,
   Header,
   IconButton,
-  ListCard,
   ListScreen,
   Skeleton,
   Stack,
@@ -23,12 +22,8 @@ import { PayTotalsCard } from './PayTotalsCard';
 import { PeriodPicker } from './PeriodPicker';
 import { useApprovePay } from './useApprovePay';
 
-/** Each line that needs attention is an item of its own, and the rest share the last item. */
-function buildListItems(lines) {
-  const cards = lines.filter(needsAttention).map((line) => ({ id: line.driver.id, line }));
-  const otherLines = lines.filter((line) => !needsAttention(line));
-  return otherLines.length > 0 ? [...cards, { id: 'other', otherLines }] : cards;
-}
+const getDriverId = (line) => line.driver.id;
+const isPlainRow = (line) => !needsAttention(line);
 
 function ExportButton({ period }) {
   const exportPayroll = useExportPayroll();
@@ -54,20 +49,12 @@ export function PayScreen({ navigation }) {
     navigation.navigate('PayLine', { driverId: driver.id, from: period.from, to: period.to });
   const showThisWeek = () => setPeriod(buildPayPeriod('week', todayKey));
 
-  function renderItem({ item: { line, otherLines } }) {
-    if (line) {
-      return (
-        <PayLineCard line={line} onOpen={() => openLine(line)} onApprove={() => approve([line])} />
-      );
-    }
-    return (
-      <ListCard>
-        {otherLines.map((each) => (
-          <PayLineRow key={each.driver.id} line={each} onPress={() => openLine(each)} />
-        ))}
-      </ListCard>
+  const renderItem = ({ item: line }) =>
+    isPlainRow(line) ? (
+      <PayLineRow line={line} onPress={() => openLine(line)} />
+    ) : (
+      <PayLineCard line={line} onOpen={() => openLine(line)} onApprove={() => approve([line])} />
     );
-  }
 
   return (
     <ListScreen
@@ -88,8 +75,9 @@ export function PayScreen({ navigation }) {
         ) : null
       }
       query={query}
-      items={buildListItems(lines)}
-      isGrouped={false}
+      items={[...lines.filter(needsAttention), ...lines.filter(isPlainRow)]}
+      keyExtractor={getDriverId}
+      isGrouped={isPlainRow}
       renderItem={renderItem}
       listHeader={
         <Stack>
