@@ -25,6 +25,7 @@ export function createPreviewDevice({ apiUrl }) {
     appearance: { setPreference: doNothing },
     backgroundLocation,
     camera,
+    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     DateTimePicker,
     documentPicker,
     documents,

@@ -88,6 +88,7 @@ export function createTestDevice(api = {}) {
       pickPhoto: jest.fn(async () => ({ uri: 'file:///cache/library.jpg' })),
       recoverPhoto: jest.fn(async () => null),
     },
+    clipboard: { copyText: jest.fn(async () => {}) },
     DateTimePicker: jest.fn(() => null),
     documentPicker: {
       pickCsvFile: jest.fn(async () => ({ name: 'Fleet.csv', byteCount: 120, filePart: 'csv' })),

@@ -1,6 +1,7 @@
 import { appearance } from './appearance';
 import { backgroundLocation } from './backgroundLocation';
 import { camera } from './camera';
+import { clipboard } from './clipboard';
 import { DateTimePicker } from './DateTimePicker';
 import { documentPicker } from './documentPicker';
 import { documents } from './documents';
@@ -28,6 +29,7 @@ export function createDevice() {
     appearance,
     backgroundLocation,
     camera,
+    clipboard,
     DateTimePicker,
     documentPicker,
     documents,

@@ -1,20 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { ListCard, Stack, Text } from '../../../components/ui';
+import { ListCard } from '../../../components/ui';
 import { useDevice } from '../../../context/DeviceContext';
-import { spacing } from '../../../theme/tokens';
-
-export function SelectableValue({ label, value }) {
-  return (
-    <Stack gap="xs" style={styles.row}>
-      <Text variant="meta" color="secondary">
-        {label}
-      </Text>
-      <Text variant="plate" selectable style={styles.value}>
-        {value}
-      </Text>
-    </Stack>
-  );
-}
+import { CopyableValue } from './CopyableValue';
 
 /** What to enter in a system that calls Haulbook. */
 export function ConnectionDetails({ kind, apiKey = '<key>' }) {
@@ -22,19 +8,14 @@ export function ConnectionDetails({ kind, apiKey = '<key>' }) {
   const isTraccar = kind === 'traccar';
   return (
     <ListCard>
-      {isTraccar ? null : <SelectableValue label="Server address" value={apiUrl} />}
+      {isTraccar ? null : <CopyableValue label="Server address" value={apiUrl} />}
       {isTraccar ? (
-        <SelectableValue label="Address for positions" value={`${apiUrl}/v1/traccar/positions`} />
+        <CopyableValue label="Address for positions" value={`${apiUrl}/v1/traccar/positions`} />
       ) : null}
       {isTraccar ? (
-        <SelectableValue label="Address for events" value={`${apiUrl}/v1/traccar/events`} />
+        <CopyableValue label="Address for events" value={`${apiUrl}/v1/traccar/events`} />
       ) : null}
-      <SelectableValue label="Header to set" value={`Authorization: Bearer ${apiKey}`} />
+      <CopyableValue label="Header to set" value={`Authorization: Bearer ${apiKey}`} />
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  value: { fontSize: 13, letterSpacing: 0 },
-});

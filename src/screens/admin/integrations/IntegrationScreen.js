@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
   Button,
+  DetailSkeleton,
   EmptyState,
   Header,
   ListCard,
@@ -19,7 +20,7 @@ import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { useIntegrationActions, useIntegrations } from '../../../hooks/useIntegrations';
 import { ActivitySection } from './ActivitySection';
 import { ApiKeySection } from './ApiKeySection';
-import { SelectableValue } from './ConnectionDetails';
+import { CopyableValue } from './CopyableValue';
 import { describeKind, KIND_LABELS, SCOPE_LABELS, STATE_BADGES } from './integrationLabels';
 import { IssuedKeySheet } from './IssuedKeySheet';
 import { TestConnectionButton } from './TestConnectionButton';
@@ -43,7 +44,7 @@ function SummaryCard({ integration }) {
         subtitle={describeKind(integration)}
         trailing={<Pill {...STATE_BADGES[getIntegrationState(integration)]} />}
       />
-      {url ? <SelectableValue label="Haulbook calls" value={url} /> : null}
+      {url ? <CopyableValue label="Address that Haulbook calls" value={url} /> : null}
       <SwitchRow
         label="Exchange data"
         hint="Changes made while this is off are not sent."
@@ -182,7 +183,9 @@ export function IntegrationScreen({ navigation, route }) {
       footer={integration && renderMainAction()}
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>{renderDetails}</QueryState>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {renderDetails}
+      </QueryState>
     </Screen>
   );
 }

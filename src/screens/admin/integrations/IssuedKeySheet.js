@@ -1,5 +1,6 @@
 import { Banner, Button, ListCard, Sheet } from '../../../components/ui';
-import { ConnectionDetails, SelectableValue } from './ConnectionDetails';
+import { ConnectionDetails } from './ConnectionDetails';
+import { CopyableValue } from './CopyableValue';
 
 export function IssuedKeySheet({ integration, apiKey, onClose }) {
   return (
@@ -10,9 +11,9 @@ export function IssuedKeySheet({ integration, apiKey, onClose }) {
       onClose={onClose}
       footer={<Button label="I have copied it" onPress={onClose} />}
     >
-      <Banner tone="warning" message="The key is shown only now. Press and hold it to copy." />
+      <Banner tone="warning" message="Copy the key now. It is not shown again." />
       <ListCard tone="tint">
-        <SelectableValue label="API key" value={apiKey} />
+        <CopyableValue label="API key" value={apiKey} />
       </ListCard>
       <ConnectionDetails kind={integration.kind} apiKey={apiKey} />
     </Sheet>

@@ -75,6 +75,23 @@ test('shows a key only until its sheet is closed', async () => {
   expect(screen.queryByText(API_KEY)).not.toBeOnTheScreen();
 });
 
+test('copies a new key', async () => {
+  const { device } = await renderIntegration();
+  await press('Issue API key');
+
+  await press('Copy API key');
+
+  expect(device.clipboard.copyText).toHaveBeenCalledWith(API_KEY);
+});
+
+test('copies an address without the break points that it is shown with', async () => {
+  const { device } = await renderIntegration({ keySuffix: '7Qx2' });
+
+  await press('Copy Server address');
+
+  expect(device.clipboard.copyText).toHaveBeenCalledWith('http://api.test');
+});
+
 test('keeps a key when its replacement is cancelled', async () => {
   const { api } = await renderIntegration({ keySuffix: '7Qx2' });
   await press('Replace');
