@@ -1,6 +1,7 @@
 import gc
 import json
 import logging
+import sys
 from pathlib import Path
 from typing import TypeVar
 
@@ -32,6 +33,7 @@ from haulbook.worker import run_worker
 logger = logging.getLogger(__name__)
 
 MAX_SOCKET_MESSAGE_BYTES = 4_096
+THREAD_SWITCH_INTERVAL_SECONDS = 0.001
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
@@ -97,12 +99,16 @@ def serve_api(host: str, port: int) -> None:
     app = RequestLogMiddleware(create_app(resources))
     # Otherwise a large response triggers full collections that traverse every loaded module.
     gc.freeze()
+    # A short request waits this long for the interpreter after each query while a long one runs.
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
     uvicorn.run(
         app,
         host=host,
         port=port,
         forwarded_allow_ips=[str(network) for network in resources.settings.trusted_proxies],
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Events are a few words long, and compression would keep buffers for every socket.
+        ws_per_message_deflate=False,
         # Uvicorn's own access log includes query strings.
         access_log=False,
         log_config=None,
