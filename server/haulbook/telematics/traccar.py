@@ -28,6 +28,7 @@ from haulbook.tracking.service import store_pings
 from haulbook.vehicles.models import Vehicle
 
 KMH_PER_KNOT = 1.852
+MAX_SPEED_KNOTS = 1_000
 METRES_PER_KM = 1_000
 MAX_ALARM_LENGTH = 100
 # Traccar gives a message that has no fix the previous one, however old, with its fixTime.
@@ -107,7 +108,8 @@ def _split_alarms(alarms: str | None) -> list[str]:
 
 
 def _has_plausible_year(instant: datetime) -> bool:
-    return MIN_YEAR <= instant.year <= MAX_YEAR
+    # Exclusive, because conversion to UTC can change the year.
+    return MIN_YEAR < instant.year < MAX_YEAR
 
 
 def _list_readings(vehicle: Vehicle, position: TraccarPosition) -> list[OdometerReading]:
@@ -120,12 +122,13 @@ def _list_readings(vehicle: Vehicle, position: TraccarPosition) -> list[Odometer
 def _build_ping(vehicle: Vehicle, position: TraccarPosition) -> Ping | None:
     if not position.valid or position.outdated or not _has_plausible_year(position.fix_time):
         return None
+    has_speed = 0 <= position.speed <= MAX_SPEED_KNOTS
     return Ping(
         vehicle_id=vehicle.id,
         ts=position.fix_time,
         lat=position.latitude,
         lng=position.longitude,
-        speed_kmh=round(position.speed * KMH_PER_KNOT, 1) if position.speed >= 0 else None,
+        speed_kmh=round(position.speed * KMH_PER_KNOT, 1) if has_speed else None,
         heading_deg=position.course % 360,
         accuracy_m=position.accuracy if position.accuracy > 0 else None,
     )

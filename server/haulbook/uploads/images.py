@@ -44,7 +44,10 @@ def _decode_image(content: bytes) -> DecodedPhoto:
     except Image.DecompressionBombError as error:
         detail = f"file must have <= {MAX_PHOTO_PIXELS} pixels"
         raise InvalidInputError("photo_invalid", detail) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (InvalidInputError, MemoryError):
+        raise
+    # Corrupt metadata makes Pillow raise IndexError, TypeError, struct.error and others.
+    except Exception as error:
         raise InvalidInputError(
             "photo_invalid", f"file must be a complete image in one of {ACCEPTED_FORMATS}"
         ) from error

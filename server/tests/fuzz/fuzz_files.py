@@ -1,13 +1,13 @@
 import csv
-from io import BytesIO, StringIO
+from io import StringIO
 
 import pytest
 from hypothesis import strategies
-from PIL import ExifTags, Image
 
 from haulbook.imports.stops import STOP_IMPORTER
 from haulbook.imports.users import USER_IMPORTER
 from haulbook.imports.vehicles import VEHICLE_IMPORTER
+from tests.builders.photos import build_rotated_image
 from tests.builders.shifts import plan_shift
 from tests.fuzz.extreme_values import DATES, INSTANTS, NUMBERS, TEXTS, TIME_ZONES
 from tests.fuzz.generation import EXAMPLE_COUNT, run_examples
@@ -31,16 +31,6 @@ def build_csv(rows):
     output = StringIO()
     csv.writer(output).writerows(rows)
     return output.getvalue().encode(errors="surrogatepass")
-
-
-def build_rotated_image(image_format):
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
-    exif[ExifTags.Base.Make] = "Haulbook"
-    exif[ExifTags.Base.XResolution] = 72.0
-    output = BytesIO()
-    Image.new("RGB", (16, 8)).save(output, image_format, exif=exif)
-    return output.getvalue()
 
 
 @pytest.mark.parametrize("kind", IMPORTERS)

@@ -32,6 +32,18 @@ def test_speed_is_converted_from_knots(fleet, traccar_client, manager_client):
     assert get_position(manager_client, fleet.rigid)["speedKmh"] == 92.6
 
 
+def test_impossible_speed_is_unknown(fleet, traccar_client, manager_client):
+    forward_position(traccar_client, speed=1e308)
+
+    assert get_position(manager_client, fleet.rigid)["speedKmh"] is None
+
+
+def test_fix_from_1999_in_utc_is_skipped(traccar_client, resources):
+    forward_position(traccar_client, fixTime="2000-01-01T00:00:00.000+10:00")
+
+    assert count_pings(resources) == 0
+
+
 def test_odometer_is_converted_from_metres(fleet, traccar_client, manager_client):
     forward_position(traccar_client, attributes={"odometer": (ODOMETER_KM + 40) * 1_000 + 900})
 

@@ -7,7 +7,13 @@ from haulbook.uploads.images import MAX_PHOTO_BYTES
 from tests.builders.api import get_error, get_json
 from tests.builders.defects import build_defect_report, report_defect
 from tests.builders.inspections import build_defect_answer, build_inspection, sign_inspections
-from tests.builders.photos import IMAGE, build_image, build_photo_reference, upload_photo
+from tests.builders.photos import (
+    IMAGE,
+    build_image,
+    build_photo_reference,
+    build_rotated_image,
+    upload_photo,
+)
 
 
 @pytest.fixture
@@ -72,6 +78,14 @@ def test_other_content_than_declared_is_refused(driver_client, photo):
 )
 def test_unacceptable_image_is_refused(driver_client, photo, content):
     assert get_error(upload_photo(driver_client, photo, content)) == (422, "photo_invalid")
+
+
+def test_image_with_corrupt_metadata_is_refused(driver_client, photo):
+    content = bytearray(build_rotated_image("JPEG"))
+    # Inside the EXIF directory, where it makes Pillow raise IndexError.
+    content[57] = 162
+
+    assert get_error(upload_photo(driver_client, photo, bytes(content))) == (422, "photo_invalid")
 
 
 @pytest.mark.parametrize("excess_bytes", [1, 1_000_000])
