@@ -10,6 +10,8 @@ import { buildWorkDays } from './workDay.mjs';
 
 const DAY_COUNT = 12;
 const OFFLINE_DAY_COUNT = 9;
+// Long enough that the backlog needs about twice as many batches as there are planned faults.
+const SIGNATURE_POINT_COUNT = 800;
 
 after(killAllProcesses);
 
@@ -19,7 +21,7 @@ test(`a backlog syncs through network faults and restarts (FAULTS_SEED=${SEED})`
   const { roster } = backend;
   const phone = await startPhone({ directory, backend });
   const driverData = await phone.prepareDriver(roster);
-  const days = buildWorkDays({ roster, ...driverData, signaturePointCount: 400 });
+  const days = buildWorkDays({ roster, ...driverData, signaturePointCount: SIGNATURE_POINT_COUNT });
   const injector = createFaultInjector({ backend, phone });
 
   // The last days are written while the backlog syncs, so that writes race with the faults.

@@ -89,7 +89,7 @@ def change_role(context: Context, user_id: UUID, role: Role) -> User:
     if user.role is role:
         return user
     _require_another_admin(context, user)
-    # Only a driver's shift records are accepted, so the rest of that shift would be rejected.
+    # Only the driver's screens can end the shift and its diary entry.
     if _has_active_shift(context, user):
         raise ConflictError("user_on_shift", f"User {user.id} has an active shift")
     details = {"fromRole": user.role, "toRole": role}
