@@ -58,7 +58,7 @@ async function recordAndCorrectService(phone) {
   await phone.fill('Next service at', '720000');
   await phone.tap('Save service record');
   await phone.tap(/Oil and filters/);
-  await phone.tap('Correct');
+  await phone.tap('Edit');
   await phone.fill('Next service at', '72100');
   await phone.tap('Save service record');
   await expect(phone.getText(/^20,000\skm$/)).toBeVisible();

@@ -21,8 +21,8 @@ test('vehicle records', async ({ openDemoPhone }) => {
   await phone.tap('Remove');
   await captureState(phone, 'manager-service-removal', 'Remove this service record?');
   await phone.tap('Cancel');
-  await phone.tap('Correct');
-  await captureState(phone, 'manager-service-correction', 'Correct service record');
+  await phone.tap('Edit');
+  await captureState(phone, 'manager-service-correction', 'Edit service record');
   await phone.tap('Back');
   await phone.tap('Add service record');
   await captureScreen(phone, 'manager-service-form', 'Work done');

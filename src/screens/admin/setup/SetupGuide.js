@@ -37,7 +37,8 @@ function CurrentStep({ step }) {
         ) : null}
         {isAdmin && importKind ? (
           <Button
-            variant="text"
+            variant="secondary"
+            size="small"
             label="Import a spreadsheet"
             onPress={() => navigation.navigate('Import', { kind: importKind })}
           />

@@ -87,7 +87,7 @@ function ServiceRecordForm({ navigation, title, vehicle, record }) {
 export function ServiceRecordFormScreen({ navigation, route }) {
   const { vehicleId, record } = route.params;
   const query = useVehicle(vehicleId);
-  const title = record ? 'Correct service record' : 'Add service record';
+  const title = record ? 'Edit service record' : 'Add service record';
   if (query.data) {
     return (
       <ServiceRecordForm

@@ -52,7 +52,7 @@ function RecordActions({ record, onClose }) {
   return (
     <Row gap="sm">
       <Button label="Remove" variant="secondary" onPress={removeRecord} />
-      <Button label="Correct" icon="pencil-outline" style={styles.mainAction} onPress={openForm} />
+      <Button label="Edit" icon="pencil-outline" style={styles.mainAction} onPress={openForm} />
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListRow, Pill, Text } from '../../../components/ui';
+import { ListRow, Pill, Text, useIsNarrow } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useNow } from '../../../hooks/useClock';
 import { useTodayKey } from '../../../hooks/useTodayKey';
@@ -39,13 +39,14 @@ function getExcerpt(text) {
 }
 
 export function DefectRow({ defect }) {
+  const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const { timeZone } = useUser();
   const day = formatRelativeDay(getDayKey(defect.reportedAt, timeZone), useTodayKey());
   const severityBadge = DEFECT_SEVERITY_BADGES[defect.severity];
   return (
     <ListRow
-      icon={getChecklistItemIcon(defect.itemCode)}
+      icon={isNarrow ? undefined : getChecklistItemIcon(defect.itemCode)}
       tone={severityBadge.tone}
       title={`${defect.itemLabel} defect`}
       subtitle={`${getExcerpt(defect.note)}\n${day}`}
@@ -56,11 +57,12 @@ export function DefectRow({ defect }) {
 }
 
 function SignedInspectionRow({ inspection }) {
+  const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const signedTime = formatRelativeTime(inspection.signedAt, useNow(), useUser().timeZone);
   return (
     <ListRow
-      icon="clipboard-check-outline"
+      icon={isNarrow ? undefined : 'clipboard-check-outline'}
       tone="neutral"
       title={INSPECTION_KIND_LABELS[inspection.kind]}
       subtitle={`${inspection.driver.name}\n${signedTime}`}
@@ -71,10 +73,11 @@ function SignedInspectionRow({ inspection }) {
 }
 
 function ServiceRow({ record, onOpen }) {
+  const isNarrow = useIsNarrow();
   const day = formatRelativeDay(record.date, useTodayKey());
   return (
     <ListRow
-      icon="wrench-outline"
+      icon={isNarrow ? undefined : 'wrench-outline'}
       title={getExcerpt(record.work)}
       subtitle={joinDetails(day, record.odometerKm !== null && formatKm(record.odometerKm))}
       trailing={<Text variant="label">{formatMoney(record.cost)}</Text>}

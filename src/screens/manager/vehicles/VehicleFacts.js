@@ -15,12 +15,16 @@ import { ALERT_KINDS } from '../../../utils/labels';
 /** Who has the vehicle, and when its service and rego fall due. */
 export function VehicleFacts({ overview: { vehicle, activeShifts, plannedShifts } }) {
   const navigation = useNavigation();
-  const { timeZone } = useUser();
+  const { role, timeZone } = useUser();
   const now = useNow();
   const todayKey = useTodayKey();
   const serviceStatus = getServiceStatus(vehicle, todayKey);
   const regoStatus = getExpiryStatus(vehicle.regoExpiry, todayKey);
   const [nextShift] = plannedShifts;
+  const openForm =
+    role === 'admin'
+      ? () => navigation.navigate('VehicleForm', { vehicleId: vehicle.id })
+      : undefined;
 
   return (
     <ListCard>
@@ -50,6 +54,7 @@ export function VehicleFacts({ overview: { vehicle, activeShifts, plannedShifts 
         title="Next service"
         subtitle={formatServiceLimits(vehicle.nextServiceKm, vehicle.nextServiceDate)}
         trailing={<Pill {...serviceStatus} />}
+        onPress={openForm}
       />
       <ListRow
         icon={ALERT_KINDS.rego.icon}
@@ -59,6 +64,7 @@ export function VehicleFacts({ overview: { vehicle, activeShifts, plannedShifts 
           vehicle.regoState,
         )}
         trailing={<Pill {...regoStatus} />}
+        onPress={openForm}
       />
     </ListCard>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
   ActionTile,
@@ -29,15 +30,23 @@ import { VehicleCard } from './VehicleCard';
 import { VehicleFacts } from './VehicleFacts';
 
 function VehicleBanner({ overview: { vehicle, plannedShifts } }) {
+  const navigation = useNavigation();
   if (!vehicle.archivedAt && !isOutOfService(vehicle)) return null;
   const state = vehicle.archivedAt
     ? 'Archived. Its records are kept, and drivers cannot choose it.'
     : 'Out of service until every major defect is signed off.';
-  const shiftNote =
-    plannedShifts.length > 0
-      ? ` Find another vehicle for ${formatCount(plannedShifts.length, 'planned shift')}.`
-      : '';
-  return <Banner tone={vehicle.archivedAt ? 'warning' : 'danger'} message={state + shiftNote} />;
+  const [nextShift] = plannedShifts;
+  const openNextShift = () => navigation.push('Shift', { shiftId: nextShift.id });
+  const shiftNote = nextShift
+    ? ` Find another vehicle for ${formatCount(plannedShifts.length, 'planned shift')}.`
+    : '';
+  return (
+    <Banner
+      tone={vehicle.archivedAt ? 'warning' : 'danger'}
+      message={state + shiftNote}
+      action={nextShift && { label: 'Next shift', onPress: openNextShift }}
+    />
+  );
 }
 
 export function VehicleScreen({ navigation, route }) {

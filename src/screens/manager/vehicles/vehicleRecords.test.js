@@ -50,6 +50,26 @@ describe('a vehicle', () => {
     expect(await screen.findByText('With Mia Nguyen')).toBeVisible();
   });
 
+  test('lets an admin renew the rego from its row', async () => {
+    await renderVehicle({ vehicle, role: 'admin' });
+
+    await press(/Rego expiry/);
+
+    expect(await screen.findByRole('button', { name: 'Save vehicle' })).toBeVisible();
+  });
+
+  test('opens the first planned shift that needs another vehicle', async () => {
+    const shift = buildShift({ vehicle });
+    const { api } = await renderVehicle({
+      vehicle: { ...vehicle, status: 'out_of_service' },
+      overview: { plannedShifts: [shift] },
+    });
+
+    await press('Next shift');
+
+    await waitFor(() => expect(api.listRequests('GET /shifts/{id}')).not.toHaveLength(0));
+  });
+
   test('takes no new records once archived', async () => {
     await renderVehicle({ vehicle: buildVehicle({ archivedAt: '2027-02-01T00:00:00Z' }) });
 
@@ -147,7 +167,7 @@ describe('a saved service record', () => {
 
   test('keeps its other details when one is corrected', async () => {
     const { api } = await openRecord();
-    await press('Correct');
+    await press('Edit');
     await screen.findByLabelText('Work done');
     await fill('Cost', '84.05');
 
@@ -180,6 +200,6 @@ describe('a saved service record', () => {
 
     await screen.findByText('Eastern Creek Diesel');
 
-    expect(screen.queryByRole('button', { name: 'Correct' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   });
 });
