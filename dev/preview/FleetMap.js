@@ -137,6 +137,7 @@ export function FleetMap({
 
   return (
     <div
+      data-testid="fleet-map"
       style={{ ...FILL_STYLE, background: palette.water }}
       onWheel={(event) => zoomAt(event, 2 ** (-event.deltaY / WHEEL_PIXELS_PER_ZOOM))}
     >

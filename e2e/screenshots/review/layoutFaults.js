@@ -31,7 +31,9 @@ function listLayoutFaults(page) {
         if (range.getClientRects().length > 1 && word.length <= MAX_WORD_LENGTH) {
           faults.push(`"${word}" is split across lines`);
         }
-        if (left < 0 || right > innerWidth) {
+        // A map pans, so its markers can be anywhere.
+        const isMarker = element.closest('[data-testid="fleet-map"]');
+        if (!isMarker && (left < 0 || right > innerWidth)) {
           faults.push(`"${word}" is off the screen`);
         }
       }

@@ -1,30 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PagedListCard } from '../../../components/PagedListCard';
-import {
-  Banner,
-  ChipRow,
-  EmptyState,
-  Header,
-  IconButton,
-  ListScreen,
-  QueryState,
-  Row,
-  Screen,
-  SearchField,
-  Sheet,
-  Skeleton,
-  StaleBanner,
-  useBottomInset,
-} from '../../../components/ui';
+import { Banner, ChipRow, EmptyState, Header, IconButton, ListScreen, QueryState, Row, Screen, SearchField, Sheet, Skeleton, Stack, StaleBanner, useBottomInset } from '../../../components/ui';
 import { layoutStyles } from '../../../components/ui/layoutStyles';
 import { useUser } from '../../../context/AccountContext';
 import { useStyles } from '../../../context/ThemeContext';
 import { searchLiveVehicles } from '../../../domain/liveVehicle';
 import { useLiveVehicles } from '../../../hooks/useLiveVehicles';
-import { spacing } from '../../../theme/tokens';
+import { radii, sizes, spacing } from '../../../theme/tokens';
 import { formatCount } from '../../../utils/format';
 import { ClusteredMap } from './ClusteredMap';
 import { buildLiveFilterOptions, LIVE_FILTERS } from './liveLabels';
@@ -33,6 +18,7 @@ import { VehicleSheet } from './VehicleSheet';
 
 // The search field and the chips, at the default text size.
 const CONTROLS_HEIGHT = 122;
+const SKELETON_CHIP_WIDTHS = [68, 92, 96];
 
 function LiveFleet({ query, liveVehicles }) {
   const styles = useStyles(createStyles);
@@ -184,6 +170,21 @@ function LiveFleet({ query, liveVehicles }) {
   );
 }
 
+function MapSkeleton() {
+  const { height } = useWindowDimensions();
+  return (
+    <Stack accessible role="progressbar" aria-label="Loading">
+      <Skeleton height={sizes.touchTarget} radius={radii.input} />
+      <Row gap="sm">
+        {SKELETON_CHIP_WIDTHS.map((width) => (
+          <Skeleton key={width} width={width} height={40} radius={radii.pill} />
+        ))}
+      </Row>
+      <Skeleton height={height / 2} />
+    </Stack>
+  );
+}
+
 export function LiveMapScreen({ navigation }) {
   const isAdmin = useUser().role === 'admin';
   const { query, liveVehicles } = useLiveVehicles();
@@ -196,7 +197,7 @@ export function LiveMapScreen({ navigation }) {
   };
   return (
     <Screen header={<Header title="Live Map" />} onRefresh={query.refetch}>
-      <QueryState query={query} skeleton={<Skeleton height={420} />}>
+      <QueryState query={query} skeleton={<MapSkeleton />}>
         {() => (
           <EmptyState
             illustration="map"

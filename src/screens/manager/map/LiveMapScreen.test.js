@@ -48,7 +48,7 @@ test('shows the driver, speed, ping age and time until rest of a marker', async 
     }),
   ]);
 
-  await press('XB18RD, Rest due soon');
+  await press('XB18RD, Rest soon');
 
   for (const text of ['Tom Walker', '96 km/h', '3 min ago', '22 min']) {
     expect(screen.getByText(text)).toBeVisible();

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, IconButton, Pill, Plate, Row, Text, useBottomInset } from '../../../components/ui';
+import { Button, IconButton, Pill, Plate, Row, Text, useBottomInset, useIsNarrow } from '../../../components/ui';
 import { layoutStyles } from '../../../components/ui/layoutStyles';
 import { useOverlayFocus } from '../../../components/ui/useOverlayFocus';
 import { useStyles } from '../../../context/ThemeContext';
@@ -54,10 +54,11 @@ function Actions({ liveVehicle: { vehicle, driver, shiftId } }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const call = useCall();
+  const actionStyle = [styles.action, useIsNarrow() && styles.halfAction];
   const getLinkProps = (routeName, params) => ({
     variant: 'secondary',
     size: 'small',
-    style: styles.action,
+    style: actionStyle,
     onPress: () => navigation.navigate(routeName, params),
   });
   return (
@@ -67,7 +68,7 @@ function Actions({ liveVehicle: { vehicle, driver, shiftId } }) {
           label="Call"
           icon="phone-outline"
           size="small"
-          style={styles.action}
+          style={actionStyle}
           onPress={() => call(driver.phone)}
         />
       ) : null}
@@ -86,6 +87,7 @@ function Actions({ liveVehicle: { vehicle, driver, shiftId } }) {
 export function VehicleSheet({ liveVehicle, onClose }) {
   const styles = useStyles(createStyles);
   const bottomInset = useBottomInset();
+  const isNarrow = useIsNarrow();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const { vehicle, driver, trailerRegos, status } = liveVehicle;
   const title = driver?.name ?? describeVehicle(vehicle);
@@ -116,10 +118,10 @@ export function VehicleSheet({ liveVehicle, onClose }) {
             >
               <View>
                 <Row gap="sm">
-                  <Text variant="title" style={styles.grow}>
+                  <Text variant="title" style={layoutStyles.fill}>
                     {title}
                   </Text>
-                  <Plate rego={vehicle.rego} />
+                  {isNarrow ? null : <Plate rego={vehicle.rego} />}
                   <IconButton
                     variant="plain"
                     icon="close"
@@ -129,7 +131,7 @@ export function VehicleSheet({ liveVehicle, onClose }) {
                   />
                 </Row>
                 <Text variant="meta" color="secondary">
-                  {joinDetails(describeShift(liveVehicle), trailers)}
+                  {joinDetails(isNarrow && vehicle.rego, describeShift(liveVehicle), trailers)}
                 </Text>
               </View>
               {status === 'out_of_service' ? <Pill {...LIVE_STATUS_BADGES[status]} /> : null}
@@ -165,4 +167,5 @@ const createStyles = (colors) => ({
   close: { marginVertical: -spacing.sm, marginRight: -spacing.md, marginLeft: -spacing.xs },
   grow: { flexGrow: 1 },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  halfAction: { flexBasis: '40%' },
 });

@@ -6,7 +6,7 @@ import { MINUTE_MS, SECOND_MS } from '../../../utils/time';
 export const LIVE_STATUS_BADGES = {
   out_of_service: { ...VEHICLE_STATUS_BADGES.out_of_service, icon: 'alert-octagon' },
   fatigue_critical: { label: 'Rest overdue', tone: 'danger', icon: 'timer-alert-outline' },
-  fatigue_warn: { label: 'Rest due soon', tone: 'warning', icon: 'timer-outline' },
+  fatigue_warn: { label: 'Rest soon', tone: 'warning', icon: 'timer-outline' },
   no_position: { label: 'No position', tone: 'neutral', icon: 'map-marker-off-outline' },
   stale: { label: 'Stale', tone: 'neutral', icon: 'clock-alert-outline' },
   drive: DUTY_STATUS_BADGES.drive,

@@ -1,16 +1,10 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import {
-  FieldError,
-  IconButton,
-  ListCard,
-  ListRow,
-  Section,
-  Sheet,
-  Text,
-} from '../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { FieldError, IconButton, ListCard, ListRow, Row, Section, Sheet, Text } from '../../../components/ui';
 import { findPeriodError } from '../../../domain/shiftForm';
 import { MAX_TRAILER_COUNT } from '../../../domain/vehicle';
+import { spacing } from '../../../theme/tokens';
 import { AllocationOptions, getSubjectRowProps } from './AllocationOptions';
 
 function ChoiceRow({ kind, subject, icon, onPress }) {
@@ -24,6 +18,15 @@ function ChoiceRow({ kind, subject, icon, onPress }) {
       aria-label={`Change ${kind}: ${subject.name ?? subject.rego}`}
       onPress={onPress}
     />
+  );
+}
+
+function TrailerRow({ trailer, onRemove }) {
+  return (
+    <Row style={styles.trailerRow}>
+      <ListRow {...getSubjectRowProps(trailer)} style={styles.trailer} />
+      <IconButton variant="plain" icon="close" label={`Remove ${trailer.rego}`} onPress={onRemove} />
+    </Row>
   );
 }
 
@@ -63,20 +66,7 @@ export function AllocationFields({ control, period, initialPickerKind = null }) 
             onPress={() => setPickerKind('truck')}
           />
           {trailers.value.map((trailer) => (
-            <ListRow
-              key={trailer.id}
-              {...getSubjectRowProps(trailer)}
-              trailing={
-                <IconButton
-                  variant="plain"
-                  icon="close"
-                  label={`Remove ${trailer.rego}`}
-                  onPress={() =>
-                    trailers.onChange(trailers.value.filter(({ id }) => id !== trailer.id))
-                  }
-                />
-              }
-            />
+<TrailerRow key={trailer.id} trailer={trailer} onRemove={() => trailers.onChange(trailers.value.filter(({ id }) => id !== trailer.id))} />
           ))}
           {trailers.value.length < MAX_TRAILER_COUNT ? (
             <ListRow
@@ -109,3 +99,6 @@ export function AllocationFields({ control, period, initialPickerKind = null }) 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+ trailerRow: { gap: 0, paddingRight: spacing.xs }, trailer: { flex: 1, paddingRight: 0 } });

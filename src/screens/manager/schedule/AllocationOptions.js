@@ -33,12 +33,14 @@ function listOptions(availability, kind) {
  * @param {'driver' | 'truck' | 'trailer'} props.kind
  * @param {{plannedStart: string, plannedEnd: string, shiftId?: string}} props.period
  * @param {boolean} [props.isFreeOnly] Leaves out those that are not free.
+ * @param {string} [props.preferredType] The vehicle type to list first.
  */
 export function AllocationOptions({
   kind,
   period,
   excludedIds = [],
   isFreeOnly = false,
+  preferredType,
   onSelect,
 }) {
   const query = useAvailability(period);
@@ -47,6 +49,8 @@ export function AllocationOptions({
   const matches = listOptions(query.data, kind).filter(
     ({ subject }) => !excludedIds.includes(subject.id) && matchesSearch(subject, search),
   );
+  const isPreferred = ({ subject }) => subject.type === preferredType;
+  matches.sort((a, b) => Number(isPreferred(b)) - Number(isPreferred(a)));
   const options = [
     ...matches.filter(({ problem }) => !problem),
     ...(isFreeOnly ? [] : matches.filter(({ problem }) => problem)),

@@ -11,6 +11,7 @@ import { formatWeek } from './scheduleLabels';
 // These need no action, so they are counted instead of listed.
 const COUNTED_REASONS = {
   already_copied: { icon: 'check', text: 'already copied' },
+  driver_overlap: { icon: 'calendar-check-outline', text: 'whose driver is already rostered' },
   start_in_past: { icon: 'history', text: 'would start in the past' },
 };
 

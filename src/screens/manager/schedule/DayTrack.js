@@ -4,8 +4,8 @@ import { useStyles, useTheme } from '../../../context/ThemeContext';
 import { COMPACT_FONT_SCALE_LIMIT, sizes, spacing } from '../../../theme/tokens';
 import { formatHour } from './scheduleLabels';
 
-const TRACK_HEIGHT = 32;
-const TRACK_RADIUS = 8;
+export const TRACK_HEIGHT = 32;
+export const TRACK_RADIUS = 8;
 // The page margin and the row's padding, on both sides.
 const TRACK_INSET = 4 * spacing.lg;
 // An estimate, because measuring every label would make rows jump while the list scrolls.

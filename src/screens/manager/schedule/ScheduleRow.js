@@ -75,7 +75,8 @@ function ShiftLane({ shift, subject, view, scale, isTitled, onSwap }) {
   const { timeZone } = useUser();
   const details = joinDetails(...listShiftDetails(shift, subject));
   const times = formatShiftTimes(shift, timeZone);
-  const barTimes = useIsNarrow() ? times.replaceAll(' ', '') : times;
+  // On a narrow track the axis has to tell am from pm.
+  const barTimes = useIsNarrow() ? times.replace(/\s[ap]m/g, '') : times;
   const vehicle = findUnusableVehicle(shift);
   const canSwap = vehicle && (view === 'drivers' || vehicle.id === subject.id);
 

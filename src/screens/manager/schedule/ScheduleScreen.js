@@ -28,6 +28,7 @@ import { CopyWeekSheet } from './CopyWeekSheet';
 import { DayAxis } from './DayTrack';
 import { getProblemBanner } from './scheduleLabels';
 import { ScheduleRow } from './ScheduleRow';
+import { ScheduleSkeleton } from './ScheduleSkeleton';
 import { SwapVehicleSheet } from './SwapVehicleSheet';
 import { WeekStrip } from './WeekStrip';
 
@@ -152,6 +153,7 @@ export function ScheduleScreen({ navigation }) {
           <FatigueWarnings shifts={schedule?.shifts ?? []} />
         </>
       }
+      skeleton={<ScheduleSkeleton />}
       empty={<EmptySchedule schedule={schedule} search={search} />}
     >
       {swap ? <SwapVehicleSheet {...swap} onClose={() => setSwap(null)} /> : null}

@@ -3,19 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import {
-  Banner,
-  Button,
-  FormSkeleton,
-  FormTextField,
-  Header,
-  QueryState,
-  Row,
-  Screen,
-  Section,
-  Stack,
-  Text,
-} from '../../../components/ui';
+import { Banner, Button, FieldError, FormSkeleton, FormTextField, Header, QueryState, Row, Screen, Section, Stack, Text } from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useDevice } from '../../../context/DeviceContext';
 import {
@@ -86,7 +74,8 @@ function ShiftForm({ title, defaultValues, editedShiftId, initialPickerKind }) {
   const plan = schema.safeParse({ ...values, ...BLANK_DIMENSIONS }).data ?? null;
   const check = usePlanCheck({ plan, shiftId });
   const { refusals = [], warnings = [] } = check.data ?? {};
-  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const { errors, isDirty } = form.formState;
+  const markSaved = useDiscardGuard(isDirty);
 
   const saveAndClose = useFormSubmit(form, async (validPlan) => {
     await (editedShiftId ? updateShift : createShift)(shiftId, validPlan);
@@ -113,6 +102,8 @@ function ShiftForm({ title, defaultValues, editedShiftId, initialPickerKind }) {
       footer={
         <>
           {errorMessage && !refusal ? <Banner tone="danger" message={errorMessage} /> : null}
+          {/* On a small phone the fields' own errors are below the fold. */}
+          <FieldError message={errors.driver?.message ?? errors.truck?.message} />
           {refusal ? <Banner {...getProblemBanner(refusal)} /> : null}
           {warnings.map((warning) => (
             <Banner key={warning.message} {...getProblemBanner(warning)} />

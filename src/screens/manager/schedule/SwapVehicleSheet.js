@@ -43,6 +43,7 @@ export function SwapVehicleSheet({ shift, vehicle, onClose }) {
         kind={noun}
         period={{ plannedStart, plannedEnd }}
         isFreeOnly
+        preferredType={vehicle.type}
         onSelect={swapTo}
       />
     </Sheet>
