@@ -1,20 +1,14 @@
 import { z } from 'zod';
-import { buildOptionalSchema, emailSchema } from './validation';
+import { buildOptionalSchema, emailSchema, shortTextSchema } from './validation';
 
 export const MIN_PASSWORD_LENGTH = 10;
 export const RESET_CODE_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
-const MAX_TEXT_LENGTH = 200;
 
 const newPasswordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
-
-const shortTextSchema = z
-  .string()
-  .trim()
-  .max(MAX_TEXT_LENGTH, `Use at most ${MAX_TEXT_LENGTH} characters`);
 
 export const passwordChangeSchema = z.object({
   currentPassword: z.string().min(1, 'Enter your current password'),

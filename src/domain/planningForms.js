@@ -1,21 +1,13 @@
 import { z } from 'zod';
 import { getWallClock } from '../utils/time';
 import { findCoordinatesError, parseCoordinates, toCoordinatesText } from './coordinates';
-import { loadSheetSchema, MAX_SHORT_TEXT_LENGTH } from './stopForms';
+import { loadSheetSchema } from './stopForms';
 import { inferWindowDayKey, resolveWindow } from './stopWindow';
-import { buildNoteSchema, buildOptionalSchema } from './validation';
+import { buildNoteSchema, buildOptionalSchema, shortTextSchema } from './validation';
 
 const MAX_PLANNED_KM = 20_000;
 
 const BLANK_STOP = { lat: null, lng: null, windowStart: null, windowEnd: null };
-
-function buildShortTextSchema(requiredMessage) {
-  return z
-    .string()
-    .trim()
-    .min(1, requiredMessage)
-    .max(MAX_SHORT_TEXT_LENGTH, 'Keep it under 200 characters');
-}
 
 const distanceSchema = z
   .string()
@@ -46,17 +38,17 @@ function checkPosition(values, context) {
 
 export const stopFormSchema = z
   .object({
-    siteName: buildShortTextSchema('Enter the customer or site name'),
-    address: buildShortTextSchema('Enter the address'),
+    siteName: shortTextSchema.min(1, 'Enter the customer or site name'),
+    address: shortTextSchema.min(1, 'Enter the address'),
     coordinates: z.string().trim(),
     locatedAddress: z.string(),
-    contactPhone: buildOptionalSchema(buildShortTextSchema()),
+    contactPhone: buildOptionalSchema(shortTextSchema),
     instructions: buildOptionalSchema(buildNoteSchema()),
     shouldSaveSite: z.boolean(),
     startTime: z.string().nullable(),
     endTime: z.string().nullable(),
     dayKey: z.string().nullable(),
-    consignmentNo: buildOptionalSchema(buildShortTextSchema()),
+    consignmentNo: buildOptionalSchema(shortTextSchema),
     items: buildOptionalSchema(buildNoteSchema()),
     weightKg: loadSheetSchema.shape.weightKg,
   })

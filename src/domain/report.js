@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import { getInstant, toEpochMs, toIsoString } from '../utils/time';
 import { MAX_PHOTO_COUNT } from './photo';
-import { buildNoteSchema, buildOptionalSchema, moneySchema } from './validation';
+import { buildNoteSchema, buildOptionalSchema, moneySchema, shortTextSchema } from './validation';
 
-export const MAX_REPORT_FIELD_LENGTH = 200;
-
-const shortTextSchema = buildOptionalSchema(
-  z.string().max(MAX_REPORT_FIELD_LENGTH, 'Keep it under 200 characters'),
-);
+const optionalTextSchema = buildOptionalSchema(shortTextSchema);
 
 function getOccurredAtMs({ dayKey, timeOfDay, isSecondOccurrence }, timeZone) {
   return getInstant(dayKey, timeOfDay, timeZone, { isSecondOccurrence });
@@ -21,13 +17,13 @@ export function buildReportSchema({ type, now, timeZone }) {
     .object({
       type: z.enum(['incident', 'infringement', 'damage'], 'Choose what you are reporting'),
       description: buildNoteSchema('Say what happened'),
-      noticeNo: isInfringement ? shortTextSchema : emptySchema,
+      noticeNo: isInfringement ? optionalTextSchema : emptySchema,
       amount: isInfringement ? buildOptionalSchema(moneySchema) : emptySchema,
       vehicle: z.custom(Boolean, 'Choose the vehicle'),
       dayKey: z.string(),
       timeOfDay: z.string(),
       isSecondOccurrence: z.boolean().optional(),
-      location: shortTextSchema,
+      location: optionalTextSchema,
       position: z.object({ lat: z.number(), lng: z.number() }).nullable(),
       photos: z.array(z.unknown()).max(MAX_PHOTO_COUNT),
     })

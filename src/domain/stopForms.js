@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { buildNoteSchema, buildOptionalSchema, signatureSchema } from './validation';
 
-export const MAX_SHORT_TEXT_LENGTH = 200;
 const MAX_WEIGHT_KG = 200_000;
 
 const photosSchema = z.array(z.unknown());

@@ -5,6 +5,7 @@ import { isSignatureValid } from './signature';
 import { MAX_ODOMETER_KM } from './vehicle';
 
 export const MAX_NOTE_LENGTH = 4000;
+export const MAX_SHORT_TEXT_LENGTH = 200;
 const MAX_MONEY_AMOUNT = 9_999_999.99;
 
 export const emailSchema = z
@@ -63,6 +64,11 @@ export function buildMassSchema(min, max) {
       .pipe(z.int(message).min(min, message).max(max, message)),
   );
 }
+
+export const shortTextSchema = z
+  .string()
+  .trim()
+  .max(MAX_SHORT_TEXT_LENGTH, `Keep it under ${MAX_SHORT_TEXT_LENGTH} characters`);
 
 export function buildNoteSchema(requiredMessage) {
   return z

@@ -6,21 +6,13 @@ import {
   buildOptionalSchema,
   moneySchema,
   odometerSchema,
+  shortTextSchema,
 } from './validation';
 import { isPowered } from './vehicle';
 
 export const REGO_STATES = ['ACT', 'NSW', 'NT', 'QLD', 'SA', 'TAS', 'VIC', 'WA'];
 
-const MAX_SHORT_TEXT_LENGTH = 200;
 const optionalKmSchema = buildOptionalSchema(odometerSchema);
-
-function buildShortTextSchema(requiredMessage) {
-  return z
-    .string()
-    .trim()
-    .min(1, requiredMessage)
-    .max(MAX_SHORT_TEXT_LENGTH, 'Keep it under 200 characters');
-}
 
 export const vehicleSchema = z.object({
   rego: z
@@ -33,8 +25,8 @@ export const vehicleSchema = z.object({
         .regex(/^[A-Z0-9]{1,9}$/, 'Use up to 9 letters and numbers'),
     ),
   type: z.enum(['rigid', 'prime_mover', 'trailer']),
-  make: buildShortTextSchema('Enter the make'),
-  model: buildShortTextSchema('Enter the model'),
+  make: shortTextSchema.min(1, 'Enter the make'),
+  model: shortTextSchema.min(1, 'Enter the model'),
   regoState: z.enum(REGO_STATES).nullable(),
   regoExpiry: z.string().nullable(),
   odometerKm: optionalKmSchema,
@@ -44,7 +36,7 @@ export const vehicleSchema = z.object({
   grossMassKg: buildMassSchema(500, 100_000),
   nextServiceKm: optionalKmSchema,
   nextServiceDate: z.string().nullable(),
-  telematicsId: buildOptionalSchema(buildShortTextSchema()),
+  telematicsId: buildOptionalSchema(shortTextSchema),
 });
 
 const toText = (value) => String(value ?? '');
@@ -89,7 +81,7 @@ export function buildServiceRecordSchema(vehicle) {
       odometerKm: isPowered(vehicle) ? odometerSchema : optionalKmSchema,
       work: buildNoteSchema('Say what was done'),
       cost: moneySchema,
-      provider: buildOptionalSchema(buildShortTextSchema()),
+      provider: buildOptionalSchema(shortTextSchema),
       nextServiceKm: optionalKmSchema,
       nextServiceDate: z.string().nullable(),
     })

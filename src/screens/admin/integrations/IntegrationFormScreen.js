@@ -13,7 +13,7 @@ import {
 } from '../../../components/ui';
 import { useDevice } from '../../../context/DeviceContext';
 import { integrationSchema, SCOPES_BY_KIND } from '../../../domain/integration';
-import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/stopForms';
+import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useIntegrationActions } from '../../../hooks/useIntegrations';

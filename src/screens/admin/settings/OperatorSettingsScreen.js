@@ -22,7 +22,7 @@ import {
   toCoordinatesText,
 } from '../../../domain/coordinates';
 import { isPositionStale } from '../../../domain/planningForms';
-import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/stopForms';
+import { shortTextSchema } from '../../../domain/validation';
 import { useNow } from '../../../hooks/useClock';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -47,7 +47,7 @@ const settingsSchema = z
       .trim()
       .regex(/^(\+?([ ()-]*\d){6,})?$/, 'Enter a phone number, such as 02 5550 0142')
       .transform((phoneNumber) => phoneNumber || null),
-    address: z.string().trim().max(MAX_SHORT_TEXT_LENGTH, 'Keep it under 200 characters'),
+    address: shortTextSchema,
     coordinates: z.string().trim(),
     locatedAddress: z.string(),
   })

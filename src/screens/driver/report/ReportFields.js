@@ -1,8 +1,7 @@
 import { PhotoField } from '../../../components/photos';
 import { RepeatedTimeChoice } from '../../../components/RepeatedTimeChoice';
 import { DateField, TextField, TimeField } from '../../../components/ui';
-import { MAX_REPORT_FIELD_LENGTH } from '../../../domain/report';
-import { MAX_NOTE_LENGTH } from '../../../domain/validation';
+import { MAX_NOTE_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
 import { useTodayKey } from '../../../hooks/useTodayKey';
 import { VehicleSelectField } from '../VehicleSelectField';
 import { PositionRow } from './PositionRow';
@@ -33,7 +32,7 @@ export function ReportFields({ draft, vehicle, fleetVehicles, ownVehicles, error
             hint="Leave it blank if the notice has not come yet"
             autoCapitalize="characters"
             autoCorrect={false}
-            maxLength={MAX_REPORT_FIELD_LENGTH}
+            maxLength={MAX_SHORT_TEXT_LENGTH}
             {...getTextProps('noticeNo')}
           />
           <TextField
@@ -78,7 +77,7 @@ export function ReportFields({ draft, vehicle, fleetVehicles, ownVehicles, error
       <TextField
         label="Where?"
         placeholder="Road, suburb or site"
-        maxLength={MAX_REPORT_FIELD_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         {...getTextProps('location')}
       />
       <PositionRow position={draft.position} onChange={buildSetter('position')} />

@@ -1,7 +1,7 @@
 import { PhotoField } from '../../../components/photos';
 import { Banner, TextField } from '../../../components/ui';
-import { loadSheetSchema, MAX_SHORT_TEXT_LENGTH } from '../../../domain/stopForms';
-import { MAX_NOTE_LENGTH } from '../../../domain/validation';
+import { loadSheetSchema } from '../../../domain/stopForms';
+import { MAX_NOTE_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
 import { useDraftValidation } from '../../../hooks/useDraftValidation';
 import { useStopActions } from '../../../hooks/useStopActions';
 import { useStopDraft } from '../../../hooks/useStopDrafts';

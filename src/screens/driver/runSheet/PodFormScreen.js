@@ -4,11 +4,8 @@ import { PhotoField } from '../../../components/photos';
 import { SignaturePad } from '../../../components/signature';
 import { Banner, SegmentedChoice, Text, TextField } from '../../../components/ui';
 import { useDevice } from '../../../context/DeviceContext';
-import {
-  MAX_SHORT_TEXT_LENGTH,
-  signedPodSchema,
-  unsignedPodSchema,
-} from '../../../domain/stopForms';
+import { signedPodSchema, unsignedPodSchema } from '../../../domain/stopForms';
+import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/validation';
 import { useDraftValidation } from '../../../hooks/useDraftValidation';
 import { usePermissionStatus, useRequestPermission } from '../../../hooks/usePermissions';
 import { useStopActions } from '../../../hooks/useStopActions';

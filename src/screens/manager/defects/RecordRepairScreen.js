@@ -6,12 +6,11 @@ import {
   buildNoteSchema,
   buildOptionalSchema,
   MAX_NOTE_LENGTH,
+  MAX_SHORT_TEXT_LENGTH,
   moneySchema,
   signatureSchema,
 } from '../../../domain/validation';
 import { DecisionForm } from './DecisionForm';
-
-const MAX_REPAIRER_LENGTH = 200;
 
 const repairSchema = z.object({
   repairer: z.string().trim().min(1, 'Say who did the repair'),
@@ -43,7 +42,7 @@ export function RecordRepairScreen({ route }) {
         label="Repaired by"
         placeholder="Workshop or mechanic"
         autoCapitalize="words"
-        maxLength={MAX_REPAIRER_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
       />
       <FormTextField
         control={form.control}
