@@ -22,7 +22,6 @@ test('the day’s run-sheets', async ({ openDemoPhone }) => {
   await phone.tap(/Refused by the receiver/);
   await captureState(phone, 'manager-stop-failed', /Could not deliver/);
   await phone.tap('Rebook');
-  await phone.tap('Tomorrow');
   await captureState(phone, 'manager-rebook-stop', /\d stops$/);
 });
 

@@ -29,6 +29,8 @@ test('a shift with a refusal and a fatigue warning', async ({ openDemoPhone, ser
   await phone.openTab('Schedule');
   await phone.tap('New shift');
   await captureScreen(phone, 'manager-shift-form', 'Choose a truck');
+  await phone.tap('Save shift');
+  await captureState(phone, 'manager-shift-form-errors', 'Choose a driver');
   await phone.tap('Choose a truck');
   await captureState(phone, 'manager-choose-truck', /XB18RD is with/);
   await chooseOption(phone, 'XB18RD');

@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { IconButton, Row, Text } from './ui';
+import { IconButton, Row, Text, useIsNarrow } from './ui';
 import { spacing } from '../theme/tokens';
 
 export function ReorderRow({ label, index, itemCount, onMove }) {
+  const isNarrow = useIsNarrow();
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row gap={isNarrow ? 'xs' : 'sm'} style={[styles.row, isNarrow && styles.narrowRow]}>
       <Text variant="label" color="secondary" style={styles.position}>
         {index + 1}
       </Text>
@@ -31,6 +32,7 @@ export function ReorderRow({ label, index, itemCount, onMove }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  narrowRow: { paddingLeft: spacing.md, paddingRight: spacing.sm },
   position: { minWidth: 20 },
   label: { flex: 1 },
 });

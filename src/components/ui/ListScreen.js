@@ -4,6 +4,7 @@ import { useStyles, useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Banner } from './Banner';
+import { CardListSkeleton } from './CardListSkeleton';
 import { ErrorState } from './ErrorState';
 import { layoutStyles } from './layoutStyles';
 import { ListCardContext } from './ListCardContext';
@@ -15,11 +16,11 @@ import { useRefreshControl } from './useRefreshControl';
 
 const getItemId = (item) => item.id;
 
-function ListPlaceholder({ query, empty }) {
+function ListPlaceholder({ query, skeleton, empty }) {
   if (query.data === undefined && query.error) {
     return <ErrorState message={getErrorMessage(query.error)} onRetry={query.refetch} />;
   }
-  return query.isPending ? <ListSkeleton rowCount={6} /> : empty;
+  return query.isPending ? skeleton : empty;
 }
 
 function NextPageStatus({ query }) {
@@ -51,6 +52,7 @@ export function ListScreen({
   listHeader,
   empty,
   isGrouped = true,
+  skeleton = isGrouped ? <ListSkeleton rowCount={6} /> : <CardListSkeleton />,
   children,
 }) {
   const styles = useStyles(createStyles);
@@ -114,7 +116,7 @@ export function ListScreen({
           }
           ListEmptyComponent={
             <View style={styles.gutter}>
-              <ListPlaceholder query={query} empty={empty} />
+              <ListPlaceholder query={query} skeleton={skeleton} empty={empty} />
             </View>
           }
           ListFooterComponent={

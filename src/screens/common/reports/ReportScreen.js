@@ -98,6 +98,16 @@ export function ReportScreen({ navigation, route }) {
                 <DriverContactCard driver={report.driver} />
                 <ListCard>
                   <VehicleLinkRow vehicle={report.vehicle} />
+                  {report.type === 'infringement' ? null : (
+                    <ListRow
+                      icon="wrench-outline"
+                      title="Raise a defect"
+                      subtitle="If the vehicle needs a repair"
+                      onPress={() =>
+                        navigation.navigate('RaiseDefect', { vehicleId: report.vehicle.id })
+                      }
+                    />
+                  )}
                 </ListCard>
               </>
             ) : null}

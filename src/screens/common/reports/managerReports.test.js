@@ -81,3 +81,12 @@ test('opens a report from the vehicle’s history', async () => {
 
   expect(await screen.findByText('Clipped the gate post')).toBeVisible();
 });
+
+test('raises a defect on the vehicle of a damage report', async () => {
+  await renderReports();
+  await press(/^Damage/);
+
+  await press(/^Raise a defect/);
+
+  expect(await screen.findByRole('heading', { name: 'Raise a defect' })).toBeOnTheScreen();
+});

@@ -3,7 +3,23 @@ import { useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PagedListCard } from '../../../components/PagedListCard';
-import { Banner, ChipRow, EmptyState, Header, IconButton, ListScreen, QueryState, Row, Screen, SearchField, Sheet, Skeleton, Stack, StaleBanner, useBottomInset } from '../../../components/ui';
+import {
+  Banner,
+  ChipRow,
+  EmptyState,
+  Header,
+  IconButton,
+  ListScreen,
+  QueryState,
+  Row,
+  Screen,
+  SearchField,
+  Sheet,
+  Skeleton,
+  Stack,
+  StaleBanner,
+  useBottomInset,
+} from '../../../components/ui';
 import { layoutStyles } from '../../../components/ui/layoutStyles';
 import { useUser } from '../../../context/AccountContext';
 import { useStyles } from '../../../context/ThemeContext';

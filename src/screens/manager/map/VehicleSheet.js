@@ -1,7 +1,16 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, IconButton, Pill, Plate, Row, Text, useBottomInset, useIsNarrow } from '../../../components/ui';
+import {
+  Button,
+  IconButton,
+  Pill,
+  Plate,
+  Row,
+  Text,
+  useBottomInset,
+  useIsNarrow,
+} from '../../../components/ui';
 import { layoutStyles } from '../../../components/ui/layoutStyles';
 import { useOverlayFocus } from '../../../components/ui/useOverlayFocus';
 import { useStyles } from '../../../context/ThemeContext';

@@ -1,7 +1,16 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { FieldError, IconButton, ListCard, ListRow, Row, Section, Sheet, Text } from '../../../components/ui';
+import {
+  FieldError,
+  IconButton,
+  ListCard,
+  ListRow,
+  Row,
+  Section,
+  Sheet,
+  Text,
+} from '../../../components/ui';
 import { findPeriodError } from '../../../domain/shiftForm';
 import { MAX_TRAILER_COUNT } from '../../../domain/vehicle';
 import { spacing } from '../../../theme/tokens';
@@ -25,7 +34,12 @@ function TrailerRow({ trailer, onRemove }) {
   return (
     <Row style={styles.trailerRow}>
       <ListRow {...getSubjectRowProps(trailer)} style={styles.trailer} />
-      <IconButton variant="plain" icon="close" label={`Remove ${trailer.rego}`} onPress={onRemove} />
+      <IconButton
+        variant="plain"
+        icon="close"
+        label={`Remove ${trailer.rego}`}
+        onPress={onRemove}
+      />
     </Row>
   );
 }
@@ -66,7 +80,13 @@ export function AllocationFields({ control, period, initialPickerKind = null }) 
             onPress={() => setPickerKind('truck')}
           />
           {trailers.value.map((trailer) => (
-<TrailerRow key={trailer.id} trailer={trailer} onRemove={() => trailers.onChange(trailers.value.filter(({ id }) => id !== trailer.id))} />
+            <TrailerRow
+              key={trailer.id}
+              trailer={trailer}
+              onRemove={() =>
+                trailers.onChange(trailers.value.filter(({ id }) => id !== trailer.id))
+              }
+            />
           ))}
           {trailers.value.length < MAX_TRAILER_COUNT ? (
             <ListRow
@@ -101,4 +121,6 @@ export function AllocationFields({ control, period, initialPickerKind = null }) 
 }
 
 const styles = StyleSheet.create({
- trailerRow: { gap: 0, paddingRight: spacing.xs }, trailer: { flex: 1, paddingRight: 0 } });
+  trailerRow: { gap: 0, paddingRight: spacing.xs },
+  trailer: { flex: 1, paddingRight: 0 },
+});

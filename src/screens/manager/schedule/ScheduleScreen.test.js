@@ -48,6 +48,7 @@ describe('a shift whose truck is out of service', () => {
 
   async function openSwapSheet() {
     const vehicles = [
+      { vehicle: buildVehicleSummary({ rego: 'XA11PM', type: 'prime_mover' }), problem: null },
       { vehicle: freeTruck, problem: null },
       { vehicle: buildVehicleSummary({ rego: 'BOOKED' }), problem },
       { vehicle: buildVehicleSummary({ rego: 'TRAILER', type: 'trailer' }), problem: null },
@@ -65,6 +66,14 @@ describe('a shift whose truck is out of service', () => {
     await openSwapSheet();
 
     expect(screen.queryAllByText(/BOOKED|TRAILER/)).toEqual([]);
+  });
+
+  test('is offered trucks of the same type first', async () => {
+    await openSwapSheet();
+
+    const [firstRego] = screen.getAllByText(/XA11PM|XN55TA/);
+
+    expect(firstRego).toHaveTextContent('XN55TA');
   });
 
   test('takes the chosen truck', async () => {
@@ -98,6 +107,15 @@ describe('Copy last week', () => {
     await press('Copy last week');
 
     expect(await screen.findByText('XB18RD is archived.')).toBeOnTheScreen();
+  });
+
+  test('counts the shifts of drivers who are already rostered', async () => {
+    const skipped = [{ ...preview.skipped[0], problem: buildProblem({ code: 'driver_overlap' }) }];
+    await renderSchedule({}, { 'GET /schedule/copy': { ...preview, skipped } });
+
+    await press('Copy last week');
+
+    expect(await screen.findByText('1 shift whose driver is already rostered')).toBeOnTheScreen();
   });
 
   test('fills the week of the selected day', async () => {

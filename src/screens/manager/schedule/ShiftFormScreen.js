@@ -3,7 +3,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Banner, Button, FieldError, FormSkeleton, FormTextField, Header, QueryState, Row, Screen, Section, Stack, Text } from '../../../components/ui';
+import {
+  Banner,
+  Button,
+  FieldError,
+  FormSkeleton,
+  FormTextField,
+  Header,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '../../../components/ui';
 import { useUser } from '../../../context/AccountContext';
 import { useDevice } from '../../../context/DeviceContext';
 import {
