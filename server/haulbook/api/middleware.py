@@ -1,7 +1,9 @@
+import asyncio
 import logging
 import time
 from collections.abc import Mapping
-from dataclasses import dataclass
+from contextlib import AsyncExitStack
+from dataclasses import dataclass, field
 
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
@@ -13,6 +15,9 @@ from haulbook.core.clock import Clock
 logger = logging.getLogger(__name__)
 
 SERVER_TIME_HEADER = "X-Server-Time"
+# Parsed JSON takes up to 25 times its size, and is parsed before the caller is authenticated.
+LARGE_BODY_BYTES = 256 * 1024
+MAX_CONCURRENT_LARGE_BODIES = 4
 
 
 @dataclass
@@ -79,7 +84,11 @@ class BodyLimitMiddleware:
 
     app: ASGIApp
     default_max_bytes: int
+    # The routes that receive files, which are spooled to disk instead of parsed.
     max_bytes_by_path: Mapping[str, int]
+    large_body_semaphore: asyncio.Semaphore = field(
+        default_factory=lambda: asyncio.Semaphore(MAX_CONCURRENT_LARGE_BODIES)
+    )
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -100,6 +109,12 @@ class BodyLimitMiddleware:
             message = await receive()
             received_bytes += len(message.get("body", b""))
             check_size(received_bytes)
+            # Acquired only once the body is complete, so that a slow sender delays nobody.
+            is_complete = message["type"] == "http.request" and not message.get("more_body")
+            is_large = received_bytes > LARGE_BODY_BYTES and path not in self.max_bytes_by_path
+            if is_complete and is_large:
+                await exit_stack.enter_async_context(self.large_body_semaphore)
             return message
 
-        await self.app(scope, receive_with_limit, send)
+        async with AsyncExitStack() as exit_stack:
+            await self.app(scope, receive_with_limit, send)

@@ -1,5 +1,6 @@
 """The stated limits, checked over a socket against uvicorn."""
 
+import asyncio
 import json
 import os
 import socket
@@ -19,6 +20,11 @@ from websockets.exceptions import ConnectionClosedError
 from websockets.frames import CloseCode
 from websockets.sync.client import connect
 
+from haulbook.api.middleware import (
+    LARGE_BODY_BYTES,
+    MAX_CONCURRENT_LARGE_BODIES,
+    BodyLimitMiddleware,
+)
 from haulbook.cli import MAX_SOCKET_MESSAGE_BYTES
 from haulbook.core.schemas import MAX_REPORTED_ERRORS
 from haulbook.imports.table import MAX_FILE_BYTES
@@ -157,6 +163,32 @@ def test_chunked_excess_is_refused_before_the_body_ends(
     chunk = b"%x\r\n%b\r\n" % (max_bytes + 1, FILE_PART_HEADER.ljust(max_bytes + 1))
 
     assert send_unfinished_request(path, headers, chunk) == (413, "payload_too_large")
+
+
+@pytest.mark.parametrize(
+    ("byte_count", "expected_count"),
+    [(LARGE_BODY_BYTES, 10), (LARGE_BODY_BYTES + 1, MAX_CONCURRENT_LARGE_BODIES)],
+)
+def test_only_large_bodies_wait_for_each_other(byte_count, expected_count):
+    active_requests, active_counts = [], []
+
+    async def receive_body():
+        return {"type": "http.request", "body": bytes(byte_count)}
+
+    async def handle_request(scope, receive, send):
+        active_requests.append(await receive())
+        active_counts.append(len(active_requests))
+        await asyncio.sleep(0)
+        active_requests.pop()
+
+    async def send_requests():
+        middleware = BodyLimitMiddleware(handle_request, MAX_JSON_BYTES, {})
+        scope = {"type": "http", "path": "/sync", "headers": []}
+        await asyncio.gather(*(middleware(scope, receive_body, None) for _ in range(10)))
+
+    asyncio.run(send_requests())
+
+    assert max(active_counts) == expected_count
 
 
 def test_every_list_in_a_request_body_has_a_maximum_length():
