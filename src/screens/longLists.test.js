@@ -5,6 +5,7 @@ import { buildLiveVehicle } from '../../dev/testing/mapBuilders';
 import { buildPayLine, buildPayRate, buildPayroll } from '../../dev/testing/payBuilders';
 import { press } from '../../dev/testing/renderApp';
 import { renderDriverApp } from '../../dev/testing/renderDriverApp';
+import { renderManagerRunSheet } from '../../dev/testing/renderManagerRunSheet';
 import { renderManagerToday } from '../../dev/testing/renderManagerToday';
 import { buildRunSheet, buildStop } from '../../dev/testing/runSheetBuilders';
 import { buildSchedule } from '../../dev/testing/scheduleBuilders';
@@ -95,6 +96,15 @@ test('Pay rates mounts few drivers', async () => {
 
   await press(/^Pay rates/);
 
+  await expectFewRowsMounted();
+});
+
+test('a manager’s run-sheet mounts few stops', async () => {
+  const stops = buildRows((siteName) => buildStop({ siteName }));
+
+  await renderManagerRunSheet(buildRunSheet({ stops }));
+
+  await screen.findByText('Stops');
   await expectFewRowsMounted();
 });
 

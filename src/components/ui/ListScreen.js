@@ -50,6 +50,7 @@ export function ListScreen({
   renderItem,
   keyExtractor = getItemId,
   listHeader,
+  listFooter,
   empty,
   isGrouped = true,
   skeleton = isGrouped ? <ListSkeleton rowCount={6} /> : <CardListSkeleton />,
@@ -127,6 +128,7 @@ export function ListScreen({
               ]}
             >
               <NextPageStatus query={query} />
+              {listFooter}
             </View>
           }
         />
@@ -140,7 +142,7 @@ const createStyles = (colors) => ({
   gutter: { paddingHorizontal: spacing.lg },
   listHeader: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   filledListHeader: { paddingBottom: spacing.md },
-  listFooter: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  listFooter: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   separateRow: { paddingTop: spacing.md },
   groupedRow: {
     overflow: 'hidden',

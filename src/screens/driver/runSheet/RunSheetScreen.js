@@ -98,7 +98,7 @@ export function RunSheetScreen({ navigation }) {
             ) : null}
           </>
         }
-        trailing={otherRunSheets.length > 0 ? otherSections : null}
+        trailing={otherSections}
       />
     );
   }

@@ -4,8 +4,6 @@ import { formatKm, formatWeekday, joinDetails } from '../../../utils/format';
 import { describeProgress } from '../../../utils/stopLabels';
 import { StopCard } from './StopCard';
 
-const TRAILING_ITEM = { id: 'trailing' };
-
 function RunSheetProgress({ runSheet: { date, plannedKm, progress } }) {
   return (
     <Stack gap="sm">
@@ -39,7 +37,6 @@ export function StopTimelineScreen({
   const currentStopId = isCurrent ? progress.currentStop?.id : null;
 
   function renderItem({ item, index }) {
-    if (item === TRAILING_ITEM) return <Stack>{trailing}</Stack>;
     return (
       <StopTimelineRow
         stop={item}
@@ -56,9 +53,10 @@ export function StopTimelineScreen({
     <ListScreen
       header={header}
       query={query}
-      items={trailing ? [...stops, TRAILING_ITEM] : stops}
+      items={stops}
       isGrouped={false}
       renderItem={renderItem}
+      listFooter={trailing}
       listHeader={
         <>
           {leading}

@@ -10,6 +10,7 @@ import {
   Header,
   ListCard,
   ListRow,
+  ListScreen,
   Plate,
   QueryState,
   Screen,
@@ -30,11 +31,11 @@ import {
 import { formatWeight } from '../../../utils/stopLabels';
 import { describeCurrentStop } from './dispatchLabels';
 import { PlannedDistanceSheet } from './PlannedDistanceSheet';
+import { PlannedStopRow } from './PlannedStopRow';
 import { ProgressCard } from './ProgressCard';
 import { RebookStopSheet } from './RebookStopSheet';
 import { ReorderStopsSheet } from './ReorderStopsSheet';
 import { StopSheet } from './StopSheet';
-import { StopTimeline } from './StopTimeline';
 
 const DISTANCE_SOURCE_LABELS = { route: 'From the truck route', manager: 'Entered by the office' };
 
@@ -73,24 +74,118 @@ function PlanRows({ runSheet }) {
   );
 }
 
-function StopsSection({ runSheet }) {
+function StopsHeading({ runSheet }) {
+  const [isReordering, setIsReordering] = useState(false);
+  const { progress, shiftId, stops } = runSheet;
+  const canReorder = isRunSheetOpen(runSheet) && stops.length > 1;
+  const unlocatedCount = listUnlocatedStops(runSheet).length;
+
+  return (
+    <>
+      <ProgressCard caption={describeCurrentStop(runSheet)} progress={progress} />
+      {unlocatedCount > 0 ? (
+        <LocateStopsCard shiftIds={[shiftId]} stopCount={unlocatedCount} />
+      ) : null}
+      <Section
+        title="Stops"
+        action={canReorder ? { label: 'Reorder', onPress: () => setIsReordering(true) } : null}
+      />
+      {isReordering ? (
+        <ReorderStopsSheet runSheet={runSheet} onClose={() => setIsReordering(false)} />
+      ) : null}
+    </>
+  );
+}
+
+function NoStopsCard({ runSheet }) {
+  const isOpen = isRunSheetOpen(runSheet);
+  return (
+    <Card>
+      <EmptyState
+        illustration="truck"
+        title={isOpen ? 'No stops yet' : 'This shift had no stops'}
+        message={isOpen && `Each stop that you add goes to ${runSheet.driver.name}’s phone.`}
+      />
+    </Card>
+  );
+}
+
+function ShiftSection({ runSheet }) {
+  const navigation = useNavigation();
+  const { timeZone } = useUser();
+  const { driver, plannedEnd, plannedStart, shiftId } = runSheet;
+  const shiftTimes = plannedStart && formatTimeRange(plannedStart, plannedEnd, timeZone);
+
+  return (
+    <Section
+      title={joinDetails('Shift', shiftTimes)}
+      isCompact
+      action={{ label: 'Open shift', onPress: () => navigation.navigate('Shift', { shiftId }) }}
+    >
+      <PlanRows runSheet={runSheet} />
+      <DriverContactCard driver={driver} />
+    </Section>
+  );
+}
+
+export function ShiftRunSheetScreen({ navigation, route }) {
+  const { shiftId } = route.params;
+  const query = useShiftRunSheet(shiftId);
+  const isNarrow = useIsNarrow();
   const [selectedStopId, setSelectedStopId] = useState(null);
   const [rebookedStop, setRebookedStop] = useState(null);
-  const [isReordering, setIsReordering] = useState(false);
-  const selectedStop = runSheet.stops.find(({ id }) => id === selectedStopId);
-  const canReorder = isRunSheetOpen(runSheet) && runSheet.stops.length > 1;
+  const runSheet = query.data;
+  const vehicle = runSheet?.vehicles[0];
+  const selectedStop = runSheet?.stops.find(({ id }) => id === selectedStopId);
 
   function rebookSelectedStop() {
     setRebookedStop(selectedStop);
     setSelectedStopId(null);
   }
 
+  const header = (
+    <Header
+      title="Run-sheet"
+      subtitle={runSheet && joinDetails(runSheet.driver.name, formatWeekday(runSheet.date))}
+      onBack={navigation.goBack}
+      trailing={vehicle && !isNarrow ? <Plate rego={vehicle.rego} /> : null}
+    />
+  );
+
+  if (!runSheet) {
+    return (
+      <Screen header={header} onRefresh={query.refetch}>
+        <QueryState query={query} skeleton={<DetailSkeleton />} />
+      </Screen>
+    );
+  }
+
   return (
-    <Section
-      title="Stops"
-      action={canReorder ? { label: 'Reorder', onPress: () => setIsReordering(true) } : null}
+    <ListScreen
+      header={header}
+      footer={
+        isRunSheetOpen(runSheet) ? (
+          <Button
+            label="Add stop"
+            icon="plus"
+            onPress={() => navigation.navigate('StopForm', { shiftId })}
+          />
+        ) : null
+      }
+      query={query}
+      items={runSheet.stops}
+      isGrouped={false}
+      renderItem={({ item }) => (
+        <PlannedStopRow
+          stop={item}
+          runSheet={runSheet}
+          onPress={() => setSelectedStopId(item.id)}
+        />
+      )}
+      listHeader={runSheet.stops.length > 0 ? <StopsHeading runSheet={runSheet} /> : null}
+      listFooter={<ShiftSection runSheet={runSheet} />}
+      empty={<NoStopsCard runSheet={runSheet} />}
     >
-      <StopTimeline runSheet={runSheet} onSelect={({ id }) => setSelectedStopId(id)} />
       {selectedStop ? (
         <StopSheet
           stop={selectedStop}
@@ -102,84 +197,6 @@ function StopsSection({ runSheet }) {
       {rebookedStop ? (
         <RebookStopSheet stop={rebookedStop} onClose={() => setRebookedStop(null)} />
       ) : null}
-      {isReordering ? (
-        <ReorderStopsSheet runSheet={runSheet} onClose={() => setIsReordering(false)} />
-      ) : null}
-    </Section>
-  );
-}
-
-function RunSheetDetails({ runSheet }) {
-  const navigation = useNavigation();
-  const { timeZone } = useUser();
-  const { driver, plannedEnd, plannedStart, progress, shiftId, stops } = runSheet;
-  const shiftTimes = plannedStart && formatTimeRange(plannedStart, plannedEnd, timeZone);
-  const unlocatedCount = listUnlocatedStops(runSheet).length;
-
-  return (
-    <>
-      {stops.length > 0 ? (
-        <>
-          <ProgressCard caption={describeCurrentStop(runSheet)} progress={progress} />
-          {unlocatedCount > 0 ? (
-            <LocateStopsCard shiftIds={[shiftId]} stopCount={unlocatedCount} />
-          ) : null}
-          <StopsSection runSheet={runSheet} />
-        </>
-      ) : (
-        <Card>
-          <EmptyState
-            illustration="truck"
-            title={isRunSheetOpen(runSheet) ? 'No stops yet' : 'This shift had no stops'}
-            message={
-              isRunSheetOpen(runSheet) && `Each stop that you add goes to ${driver.name}’s phone.`
-            }
-          />
-        </Card>
-      )}
-      <Section
-        title={joinDetails('Shift', shiftTimes)}
-        isCompact
-        action={{ label: 'Open shift', onPress: () => navigation.navigate('Shift', { shiftId }) }}
-      >
-        <PlanRows runSheet={runSheet} />
-        <DriverContactCard driver={driver} />
-      </Section>
-    </>
-  );
-}
-
-export function ShiftRunSheetScreen({ navigation, route }) {
-  const { shiftId } = route.params;
-  const query = useShiftRunSheet(shiftId);
-  const isNarrow = useIsNarrow();
-  const runSheet = query.data;
-  const vehicle = runSheet?.vehicles[0];
-
-  return (
-    <Screen
-      header={
-        <Header
-          title="Run-sheet"
-          subtitle={runSheet && joinDetails(runSheet.driver.name, formatWeekday(runSheet.date))}
-          onBack={navigation.goBack}
-          trailing={vehicle && !isNarrow ? <Plate rego={vehicle.rego} /> : null}
-        />
-      }
-      footer={
-        runSheet && isRunSheetOpen(runSheet) ? (
-          <Button
-            label="Add stop"
-            icon="plus"
-            onPress={() => navigation.navigate('StopForm', { shiftId })}
-          />
-        ) : null
-      }
-      onRefresh={query.refetch}
-    >
-      <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {() => <RunSheetDetails runSheet={runSheet} />}
-      </QueryState>
-    </Screen>
+    </ListScreen>
   );
 }

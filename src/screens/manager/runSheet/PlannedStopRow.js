@@ -40,29 +40,24 @@ function StopLabels({ stop, runSheet }) {
   );
 }
 
-export function StopTimeline({ runSheet, onSelect }) {
+export function PlannedStopRow({ stop, runSheet, onPress }) {
   const { progress, shiftStatus, stops } = runSheet;
-
-  return stops.map((stop, index) => {
-    const isCurrent = shiftStatus === 'active' && stop.id === progress.currentStop?.id;
-    const isLast = index === stops.length - 1;
-    return (
-      <StopTimelineRow
-        key={stop.id}
-        stop={stop}
-        number={stop.seq}
-        isCurrent={isCurrent}
-        isLast={isLast}
-      >
-        <Card isHighlighted={isCurrent} onPress={() => onSelect(stop)} style={styles.fill}>
-          <Row gap="xs">
-            <StopLabels stop={stop} runSheet={runSheet} />
-            <Icon name="chevron-right" color="secondary" />
-          </Row>
-        </Card>
-      </StopTimelineRow>
-    );
-  });
+  const isCurrent = shiftStatus === 'active' && stop.id === progress.currentStop?.id;
+  return (
+    <StopTimelineRow
+      stop={stop}
+      number={stop.seq}
+      isCurrent={isCurrent}
+      isLast={stop === stops.at(-1)}
+    >
+      <Card isHighlighted={isCurrent} onPress={onPress} style={styles.fill}>
+        <Row gap="xs">
+          <StopLabels stop={stop} runSheet={runSheet} />
+          <Icon name="chevron-right" color="secondary" />
+        </Row>
+      </Card>
+    </StopTimelineRow>
+  );
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, pills: { marginTop: spacing.xs } });
