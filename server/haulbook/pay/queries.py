@@ -1,4 +1,4 @@
-"""Loads pay lines with the same number of queries for any number of drivers."""
+"""Loads pay lines with a fixed number of queries for each batch of drivers."""
 
 from collections import defaultdict
 from collections.abc import Sequence
@@ -29,18 +29,26 @@ MARGIN_BEFORE = timedelta(days=2)
 # Covers a last work day that runs on without a long rest.
 MARGIN_AFTER = timedelta(days=7)
 MAX_SHIFT_DURATION = timedelta(days=62)
+# Bounds the diary entries that are in memory at once.
+DRIVER_BATCH_SIZE = 200
 
 RecordT = TypeVar("RecordT", bound=PayRecord)
 
 
 def get_payroll(context: Context, period: schemas.PayPeriod) -> schemas.Payroll:
     # Every user, because a deactivated or promoted driver is still owed their pay.
-    users = context.session.scalars(select_visible(context, User)).all()
-    lines = [line for line in list_lines(context, users, period) if line.days]
+    users = context.session.scalars(select_visible(context, User))
+    lines = [
+        # The summary releases the line's days, which the response leaves out.
+        schemas.PayLine(**dict(line))
+        for drivers in users.partitions(DRIVER_BATCH_SIZE)
+        for line in list_lines(context, drivers, period)
+        if line.days
+    ]
     statuses = list(schemas.PayStatus)
     lines.sort(key=lambda line: (statuses.index(line.status), line.driver.name.casefold()))
     return schemas.Payroll(
-        lines=list(lines),
+        lines=lines,
         total_amount=sum_known_amounts(lines),
         has_rates=context.session.scalar(select_visible(context, PayRate).limit(1)) is not None,
     )
@@ -116,7 +124,8 @@ def _list_shifts(
             Shift.status != ShiftStatus.CANCELLED,
             SHIFT_START.between(since - MAX_SHIFT_DURATION, until),
             (Shift.status == ShiftStatus.ACTIVE)
-            | (func.coalesce(Shift.closed_at, Shift.planned_end) >= since),
+            | (Shift.closed_at >= since)
+            | ((Shift.status == ShiftStatus.PLANNED) & (Shift.planned_end >= since)),
         )
     )
     shifts: dict[UUID, list[ShiftFigures]] = defaultdict(list)

@@ -3,6 +3,7 @@ import io
 
 import pytest
 
+from haulbook.pay import queries
 from tests.builders.api import get_error, get_json
 from tests.builders.pay import (
     add_rate,
@@ -246,3 +247,13 @@ def test_export_marks_unknown_figures(fleet, manager_client):
     [row] = export_rows(manager_client)
 
     assert (row["Actual km"], row["Amount"]) == ("unknown", "unknown")
+
+
+def test_payroll_joins_the_batches_of_drivers(fleet, manager_client, monkeypatch):
+    monkeypatch.setattr(queries, "DRIVER_BATCH_SIZE", 1)
+    for driver in (fleet.other_driver, fleet.driver):
+        record_work(fleet, 0, 6, 14, driver=driver)
+
+    lines = get_json(manager_client, "/payroll", **build_period())["lines"]
+
+    assert [line["driver"]["name"] for line in lines] == ["Mia Nguyen", "Tom Walker"]
