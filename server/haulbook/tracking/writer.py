@@ -1,12 +1,12 @@
 """Stores phones' pings by group commit.
 
-Requests that arrive during one write are stored together by the next, so a busy process spends
+Requests that arrive while the writers are busy are stored together, so a busy process spends
 less on each. A lone request is written at once, and none is answered before its commit.
 """
 
 from concurrent.futures import Future, ThreadPoolExecutor
 from dataclasses import dataclass, field
-from queue import SimpleQueue
+from queue import Empty, SimpleQueue
 from uuid import UUID
 
 from sqlalchemy.exc import DataError, IntegrityError
@@ -18,6 +18,8 @@ from haulbook.tracking.schemas import Ping
 from haulbook.tracking.service import PingOutcome, PingUpload, insert_pings
 from haulbook.users.models import DRIVER_ROLES
 
+# With two, one backlog or lock wait does not hold up every other truck.
+WRITER_THREAD_COUNT = 2
 MAX_GROUP_SIZE = 100
 # A group closes once it has this many, which bounds the statement when a fleet reconnects.
 MAX_GROUP_PING_COUNT = 2_000
@@ -34,7 +36,7 @@ class PingWriter:
     def __init__(self, resources: Resources) -> None:
         self._resources = resources
         self._requests: SimpleQueue[PingRequest] = SimpleQueue()
-        self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="ping-writer")
+        self._executor = ThreadPoolExecutor(WRITER_THREAD_COUNT, thread_name_prefix="ping-writer")
 
     def submit_pings(self, sign_in_id: UUID, pings: list[Ping]) -> Future[PingOutcome]:
         """The future raises `DomainError` when the sign-in is not that of an active driver."""
@@ -46,12 +48,11 @@ class PingWriter:
     def _write_next_group(self) -> None:
         group: list[PingRequest] = []
         ping_count = 0
-        while (
-            not self._requests.empty()
-            and len(group) < MAX_GROUP_SIZE
-            and ping_count < MAX_GROUP_PING_COUNT
-        ):
-            request = self._requests.get()
+        while len(group) < MAX_GROUP_SIZE and ping_count < MAX_GROUP_PING_COUNT:
+            try:
+                request = self._requests.get_nowait()
+            except Empty:
+                break
             if request.future.set_running_or_notify_cancel():
                 group.append(request)
                 ping_count += len(request.pings)
