@@ -110,3 +110,24 @@ test('a defect between inspections, offline', async ({ openDemoPhone }) => {
   await phone.tap('Sign and report');
   await captureScreen(phone, 'driver-defect-reported', 'Defect reported');
 });
+
+test('a breakdown mid-shift and a swap, offline', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('tom');
+  await phone.tap('Report a defect');
+  await phone.goOffline();
+  await phone.tap('Brakes');
+  await steps.fillDefect(phone, { severity: 'Major', note: 'Air pressure keeps dropping' });
+  await phone.drawSignature();
+  await phone.tap('Sign and report');
+  await phone.tap('Back to Home');
+  await phone.restart();
+  await captureState(phone, 'driver-home-breakdown', 'Offline – last session used');
+  await phone.tap('Swap vehicle');
+  await phone.tap(/XA66ZL/, 'checkbox');
+  await phone.tap('Continue');
+  await enterPlausibleOdometer(phone, 'End odometer');
+  await captureState(phone, 'driver-swap-odometer', 'Continue to pre-trip');
+  await phone.tap('Continue to pre-trip');
+  await phone.tap('Back');
+  await captureState(phone, 'driver-home-swap', 'Sign it, then finish the swap');
+});

@@ -1,7 +1,7 @@
 import { ACTIVITY_LABELS } from './diaryLabels';
 import { getErrorMessage } from './errorMessages';
-import { formatList, formatRelativeTime, formatTime } from './format';
-import { getDayKey } from './time';
+import { formatDuration, formatList, formatRelativeTime, formatTime } from './format';
+import { getDayKey, toEpochMs } from './time';
 
 /** "Today 8:40 am – 9:10 am", "Yesterday 6:05 pm – Today 5:30 am", "Today 9:10 am – now" */
 export function describeEntryTimes({ start, end }, { now, timeZone }) {
@@ -21,11 +21,18 @@ export function describeConflict({ type, entry }, { now, timeZone }) {
   return `This overlaps your ${ACTIVITY_LABELS[entry.activity]} entry (${times}). Change the times, or correct that entry first.`;
 }
 
-/** Says what a missed entry does to the entries that it crosses. */
-export function describeCrossedEntries(entries, { now, timeZone }) {
-  const descriptions = entries.map(
-    (entry) =>
-      `${ACTIVITY_LABELS[entry.activity]} (${describeEntryTimes(entry, { now, timeZone })})`,
+/** Says how much of each activity a missed entry replaces in the entries that it crosses. */
+export function describeReplacedTime(missedEntry, crossedEntries, { now, timeZone }) {
+  const [startMs, endMs] = [missedEntry.start, missedEntry.end].map(toEpochMs);
+  const replacedMsByActivity = {};
+  for (const { activity, start, end } of crossedEntries) {
+    const overlapMs =
+      Math.min(toEpochMs(end ?? endMs), endMs) - Math.max(toEpochMs(start), startMs);
+    replacedMsByActivity[activity] = (replacedMsByActivity[activity] ?? 0) + overlapMs;
+  }
+  const amounts = Object.entries(replacedMsByActivity).map(
+    ([activity, durationMs]) => `${formatDuration(durationMs)} of ${ACTIVITY_LABELS[activity]}`,
   );
-  return `This overlaps ${formatList(descriptions)}. Only the time that overlaps is replaced, and the originals stay in your diary.`;
+  const times = describeEntryTimes(missedEntry, { now, timeZone });
+  return `${times} already holds ${formatList(amounts)}. The originals stay in your diary.`;
 }

@@ -30,7 +30,7 @@ export function DefectReportResultScreen({ navigation, route }) {
           tone="warning"
           icon="wrench-outline"
           title="Defect reported"
-          message={`${itemLabel} on ${rego} is noted for the workshop.`}
+          message={`Noted for the workshop: ${itemLabel}, ${rego}.`}
         />
       )}
       <DeliveryProgress item={item} />

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { SuggestedTextField } from '../../../components/SuggestedTextField';
 import {
   Banner,
   Button,
@@ -32,14 +33,13 @@ import { useDriverOverview } from '../../../hooks/useDriverOverview';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import {
   describeConflict,
-  describeCrossedEntries,
   describeEntryTimes,
+  describeReplacedTime,
 } from '../../../utils/diaryEntryText';
 import { ACTIVITY_LABELS } from '../../../utils/diaryLabels';
 import { joinDetails } from '../../../utils/format';
 import { getDayKey } from '../../../utils/time';
 import { EntryFields } from './EntryFields';
-import { SuggestedTextField } from './SuggestedTextField';
 
 const CORRECTION_FORM = {
   title: 'Correct entry',
@@ -78,7 +78,7 @@ function useConfirmCrossedEntries(diary) {
       icon: 'swap-horizontal',
       tone: 'warning',
       title: 'Replace what is recorded?',
-      message: describeCrossedEntries(crossedEntries, { now: clock.now(), timeZone }),
+      message: describeReplacedTime(missedEntry, crossedEntries, { now: clock.now(), timeZone }),
       confirmLabel: 'Replace',
       cancelLabel: 'Change the times',
     });

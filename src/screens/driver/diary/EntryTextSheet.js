@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { SuggestedTextField } from '../../../components/SuggestedTextField';
 import { Banner, Button, Sheet, Text } from '../../../components/ui';
 import { useGuardedClose } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { SuggestedTextField } from './SuggestedTextField';
 
 /** Asks for one text about an entry: a note, or the reason for removing it. */
 export function EntryTextSheet({ message, schema, field, button, onSave, onClose, ...sheetProps }) {

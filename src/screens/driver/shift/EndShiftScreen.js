@@ -5,12 +5,12 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { CombinationPlates } from '../../../components/CombinationPlates';
 import { OdometerField } from '../../../components/OdometerField';
+import { SuggestedTextField } from '../../../components/SuggestedTextField';
 import {
   Banner,
   Button,
   Card,
   EmptyState,
-  FormTextField,
   Header,
   Screen,
   Stack,
@@ -27,6 +27,8 @@ import { useOpenInspection } from '../inspection/useOpenInspection';
 import { OverviewLoader } from '../OverviewLoader';
 import { useEndShift } from './useEndShift';
 import { useOpenStopsWarning } from './useOpenStopsWarning';
+
+const SKIP_REASONS = ['Left at the workshop', 'Handed to another driver', 'Out of work hours'];
 
 const closeSchema = z.object({ odometerKm: odometerSchema });
 const skipSchema = closeSchema.extend({
@@ -106,11 +108,11 @@ function CloseForm({ header, vehicle, postTrip }) {
       )}
       <OdometerField control={control} vehicle={vehicle} label="End odometer" />
       {postTrip ? null : (
-        <FormTextField
+        <SuggestedTextField
           control={control}
           name="postTripSkipReason"
           label="Why is there no post-trip?"
-          multiline
+          suggestions={SKIP_REASONS}
         />
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import { Chip, ChipGroup, FormTextField, Stack } from '../../../components/ui';
-import { MAX_NOTE_LENGTH } from '../../../domain/validation';
+import { Chip, ChipGroup, FormTextField, Stack } from './ui';
+import { MAX_NOTE_LENGTH } from '../domain/validation';
 
 /** A text field with common answers that fill it in one tap. */
 export function SuggestedTextField({ control, name, label, suggestions }) {
