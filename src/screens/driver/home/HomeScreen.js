@@ -11,6 +11,7 @@ import {
 } from '../../../components/ui';
 import { isDraftFor } from '../../../domain/inspectionDraft';
 import { getInspectionTarget } from '../../../domain/shift';
+import { isOutOfService } from '../../../domain/vehicle';
 import { useAssignmentState, useDriverOverview } from '../../../hooks/useDriverOverview';
 import { useDriverRunSheets } from '../../../hooks/useDriverRunSheets';
 import { useDraftSelector } from '../../../hooks/useInspectionDraft';
@@ -76,8 +77,8 @@ function HomeContent({ overview }) {
   );
 
   return (
-    // A start, swap or end resets the scroll position, so that the next step at the top is seen.
-    <HomeLayout key={isUnderWay}>
+    // A start, swap, end or major defect resets the scroll position, so that the top is seen.
+    <HomeLayout key={`${isUnderWay}/${vehicles.some(isOutOfService)}`}>
       {isUnderWay ? <OutOfServiceNotice vehicles={vehicles} /> : null}
       {isActive ? null : <Greeting shift={assignment.shift} />}
       <DutyPanel isOnShift={isActive} />

@@ -28,7 +28,7 @@ import { OverviewLoader } from '../OverviewLoader';
 import { useEndShift } from './useEndShift';
 import { useOpenStopsWarning } from './useOpenStopsWarning';
 
-const SKIP_REASONS = ['Left at the workshop', 'Handed to another driver', 'Out of work hours'];
+const SKIP_REASONS = ['At the workshop', 'Driver handover', 'No work time left'];
 
 const closeSchema = z.object({ odometerKm: odometerSchema });
 const skipSchema = closeSchema.extend({
