@@ -36,3 +36,15 @@ test('keeps the data and shows its age when a refetch fails', async () => {
     screen.getByRole('alert', { name: 'No signal. Showing what was loaded 12 min ago' }),
   ).toBeVisible();
 });
+
+test('shows one banner when a nested query is stale too', async () => {
+  const query = { data: 'Mia', error: NETWORK_ERROR, dataUpdatedAt: Date.now() };
+
+  await renderComponent(
+    <QueryState query={query}>
+      {() => <QueryState query={query}>{() => null}</QueryState>}
+    </QueryState>,
+  );
+
+  expect(screen.getAllByRole('alert')).toHaveLength(1);
+});

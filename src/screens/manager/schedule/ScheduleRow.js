@@ -14,6 +14,7 @@ import {
   getBarAppearance,
   getVehicleNoun,
   listShiftDetails,
+  shortenShiftTimes,
 } from './scheduleLabels';
 
 const getSubjectName = (subject) => subject.name ?? subject.rego;
@@ -75,8 +76,7 @@ function ShiftLane({ shift, subject, view, scale, isTitled, onSwap }) {
   const { timeZone } = useUser();
   const details = joinDetails(...listShiftDetails(shift, subject));
   const times = formatShiftTimes(shift, timeZone);
-  // On a narrow track the axis has to tell am from pm.
-  const barTimes = useIsNarrow() ? times.replace(/\s[ap]m/g, '') : times;
+  const barTimes = useIsNarrow() ? shortenShiftTimes(times) : times;
   const vehicle = findUnusableVehicle(shift);
   const canSwap = vehicle && (view === 'drivers' || vehicle.id === subject.id);
 

@@ -7,6 +7,8 @@ import { addDaysToKey } from '../../../utils/time';
 
 const WARNING_CODES = ['fatigue', 'vehicle_in_use'];
 
+const MAX_NARROW_BAR_LABEL_LENGTH = 11;
+
 const STATUS_TONES = { planned: 'primary', active: 'success', closed: 'neutral' };
 
 const PROBLEM_LABELS = {
@@ -37,6 +39,13 @@ export function formatShiftTimes({ start, end }, timeZone) {
   return [start, end]
     .map((instant) => formatTime(instant, timeZone).replace(':00', ''))
     .join(' – ');
+}
+
+/** "6am–3:30pm", or "6:30–3:30" when that is too long for a narrow bar. */
+export function shortenShiftTimes(times) {
+  const compactTimes = times.replace(/\s/g, '');
+  if (compactTimes.length <= MAX_NARROW_BAR_LABEL_LENGTH) return compactTimes;
+  return compactTimes.replace(/[ap]m/g, '');
 }
 
 /** "11 – 17 Jan 2027", or "25 Jan – 1 Feb 2027" */
