@@ -4,7 +4,7 @@ import { isAffectedBy } from './invalidateResources';
 // A large fleet sends events continuously, and its reads are the slowest. Pausing in proportion
 // keeps a small fleet's screens immediate, and eases the load on a server that is already slow.
 const PAUSE_PER_FETCH_DURATION = 20;
-const MAX_PAUSE_MS = 30 * SECOND_MS;
+const MAX_PAUSE_MS = 15 * SECOND_MS;
 
 const wait = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
