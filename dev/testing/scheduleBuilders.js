@@ -1,7 +1,5 @@
 import { createId } from '../../src/utils/ids';
 import { buildPerson, buildVehicleSummary } from './builders';
-import { press } from './renderApp';
-import { renderManagerToday } from './renderManagerToday';
 
 export function buildProblem(overrides) {
   return {
@@ -37,11 +35,4 @@ export function buildScheduledShift(overrides) {
 
 export function buildSchedule(overrides) {
   return { drivers: [], vehicles: [], shifts: [], ...overrides };
-}
-
-/** Renders the app for a manager, on the Schedule tab. */
-export async function renderSchedule(schedule, routes) {
-  const app = await renderManagerToday({ 'GET /schedule': buildSchedule(schedule), ...routes });
-  await press('Schedule', 'tab');
-  return app;
 }

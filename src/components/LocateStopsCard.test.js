@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { press } from '../../dev/testing/renderApp';
 import { renderManagerRunSheet } from '../../dev/testing/renderManagerRunSheet';
 import { buildRunSheet, buildStop } from '../../dev/testing/runSheetBuilders';
-import { renderSchedule } from '../../dev/testing/scheduleBuilders';
+import { renderSchedule } from '../../dev/testing/renderSchedule';
 import { AppError } from '../utils/errors';
 
 const UPDATE_ROUTE = 'PUT /stops/{id}';

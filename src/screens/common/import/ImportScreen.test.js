@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildUser } from '../../../../dev/testing/builders';
 import { press, renderApp } from '../../../../dev/testing/renderApp';
-import { renderSchedule } from '../../../../dev/testing/scheduleBuilders';
+import { renderSchedule } from '../../../../dev/testing/renderSchedule';
 
 const PREVIEW_ROUTE = 'POST /imports/vehicles/preview';
 const IMPORT_ROUTE = 'POST /imports/vehicles';

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildPerson, buildVehicleSummary } from '../../../../dev/testing/builders';
 import { press } from '../../../../dev/testing/renderApp';
-import {
-  buildProblem,
-  buildScheduledShift,
-  renderSchedule,
-} from '../../../../dev/testing/scheduleBuilders';
+import { renderSchedule } from '../../../../dev/testing/renderSchedule';
+import { buildProblem, buildScheduledShift } from '../../../../dev/testing/scheduleBuilders';
 import { createId } from '../../../utils/ids';
 
 const SWAP_ROUTE = 'POST /schedule/shifts/{id}/swap';

@@ -2,11 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { buildPerson, buildVehicleSummary } from '../../../../dev/testing/builders';
 import { LOST_RESPONSE } from '../../../../dev/testing/fakeApi';
 import { press } from '../../../../dev/testing/renderApp';
-import {
-  buildProblem,
-  buildScheduledShift,
-  renderSchedule,
-} from '../../../../dev/testing/scheduleBuilders';
+import { renderSchedule } from '../../../../dev/testing/renderSchedule';
+import { buildProblem, buildScheduledShift } from '../../../../dev/testing/scheduleBuilders';
 
 const CREATE_ROUTE = 'POST /schedule/shifts';
 const driver = buildPerson();
