@@ -20,7 +20,7 @@ test('a pre-trip on a full phone', async ({ server, openPhone }) => {
   await steps.enterOdometer(phone, 99_050);
   await failStorageWrites(phone);
   await steps.passItems(phone, steps.TRUCK_ITEMS);
-  await captureState(phone, 'driver-walk-around-not-saved', /not saved|could not save/i);
+  await captureState(phone, 'driver-walk-around-not-saved', /^Not saved/);
   await phone.tap('Review and sign');
   await phone.drawSignature();
   await phone.tap('Sign and submit');

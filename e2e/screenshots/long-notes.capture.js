@@ -10,7 +10,11 @@ test('a defect note of nearly 4,000 characters', async ({ server, openPhone }) =
   const driverPhone = await openPhone(users.mia);
   await driverPhone.tap('Start pre-trip');
   await steps.enterOdometer(driverPhone, 99_050);
-  await steps.answerWithDefect(driverPhone, { label: 'Brakes', severity: 'Major', note: LONG_NOTE });
+  await steps.answerWithDefect(driverPhone, {
+    label: 'Brakes',
+    severity: 'Major',
+    note: LONG_NOTE,
+  });
   await captureState(driverPhone, 'driver-walk-around-long-note', 'Review and sign');
   await driverPhone.tap('Review and sign');
   await driverPhone.drawSignature();

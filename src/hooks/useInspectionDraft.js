@@ -6,7 +6,7 @@ import { joinDetails } from '../utils/format';
 import { INSPECTION_KIND_LABELS } from '../utils/labels';
 import { useClock } from './useClock';
 import { useActivityActions } from './useDiaryActions';
-import { useSetLocalValue } from './useLocalValue';
+import { useHasWriteFailed, useSetLocalValue } from './useLocalValue';
 import { useStore } from './useStore';
 
 const DRAFT_NAME = 'inspection-draft';
@@ -29,6 +29,10 @@ export function useDraftSelector(selector) {
 /** Returns the unsigned walk-around, or null, and its setter. Every answer re-renders the caller. */
 export function useInspectionDraft() {
   return [useDraftSelector((draft) => draft), useSetLocalValue(DRAFT_NAME)];
+}
+
+export function useHasDraftWriteFailed() {
+  return useHasWriteFailed(DRAFT_NAME);
 }
 
 /** Returns a getter and the setter of the draft, for handlers, without subscribing to it. */

@@ -32,3 +32,8 @@ export function useLocalValue(name) {
   const value = useStore(useAccount().localValues, (values) => values[name] ?? null);
   return [value, useSetLocalValue(name)];
 }
+
+/** Returns whether storage refused the last change to a value. */
+export function useHasWriteFailed(name) {
+  return useStore(useAccount().localValues.writeFailures, (failures) => Boolean(failures[name]));
+}

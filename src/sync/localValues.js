@@ -6,18 +6,27 @@ import { createStore } from '../utils/store';
  */
 export function createLocalValues(localStore, keyPrefix) {
   const store = createStore({});
+  /** By name, whether the last change is held only in memory. */
+  const writeFailures = createStore({});
 
   /** Stores value under name; null removes it. */
-  function set(name, value) {
+  async function set(name, value) {
     store.setState({ [name]: value });
     const key = keyPrefix + name;
-    return value === null ? localStore.remove(key) : localStore.write(key, value);
+    try {
+      await (value === null ? localStore.remove(key) : localStore.write(key, value));
+      writeFailures.setState({ [name]: false });
+    } catch (error) {
+      writeFailures.setState({ [name]: true });
+      throw error;
+    }
   }
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
     set,
+    writeFailures,
 
     async load() {
       store.setState(Object.fromEntries(await localStore.readEntries(keyPrefix)));

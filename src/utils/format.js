@@ -11,6 +11,7 @@ import {
   SECOND_MS,
 } from './time';
 
+const MAX_EXCERPT_LENGTH = 160;
 const INTEGER_FORMAT = new Intl.NumberFormat('en-AU', { maximumFractionDigits: 0 });
 const MONEY_FORMAT = new Intl.NumberFormat('en-AU', { style: 'currency', currency: 'AUD' });
 
@@ -160,4 +161,11 @@ export function formatDayRange({ from, to }) {
   if (from === to) return formatDate(to);
   const isSameYear = from.slice(0, 4) === to.slice(0, 4);
   return `${isSameYear ? formatDayAndMonth(from) : formatDate(from)} – ${formatDate(to)}`;
+}
+
+/** Shortens a note for a summary row. A screen that shows the whole record shows all of it. */
+export function formatExcerpt(text, maxLength = MAX_EXCERPT_LENGTH) {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const excerpt = characters.slice(0, maxLength).join('');
+  return characters.length > maxLength ? `${excerpt.trimEnd()}…` : excerpt;
 }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Card, ListRow, Pill, SegmentedChoice, Stack } from '../../../components/ui';
-import { formatCount, joinDetails } from '../../../utils/format';
+import { formatCount, formatExcerpt, joinDetails } from '../../../utils/format';
 import { DEFECT_SEVERITY_BADGES, getChecklistItemIcon } from '../../../utils/labels';
 
 const RESULT_OPTIONS = [
@@ -24,7 +24,7 @@ const ItemQuestion = memo(function ItemQuestion({ item, answer, hasKnownDefect, 
         title={item.label}
         subtitle={
           isDefect
-            ? joinDetails(answer.note, formatCount(answer.photos.length, 'photo'))
+            ? joinDetails(formatExcerpt(answer.note), formatCount(answer.photos.length, 'photo'))
             : item.guidance
         }
         trailing={

@@ -31,6 +31,7 @@ import { useSetLocalValue } from '../../../hooks/useLocalValue';
 import {
   formatDateTime,
   formatDuration,
+  formatExcerpt,
   formatKm,
   formatList,
   joinDetails,
@@ -77,7 +78,7 @@ function renderSectionRows(section, { onEdit, onEditFault }) {
             <IconTile icon={getChecklistItemIcon(fault.code)} tone="danger" />
           )
         }
-        aria-label={`Edit ${fault.label}: ${fault.note}`}
+        aria-label={`Edit ${fault.label}: ${formatExcerpt(fault.note)}`}
         title={fault.label}
         subtitle={fault.note}
         accessory={

@@ -8,7 +8,7 @@ import {
   SegmentedChoice,
   Stack,
 } from '../../../components/ui';
-import { formatDate, joinDetails } from '../../../utils/format';
+import { formatDate, formatExcerpt, joinDetails } from '../../../utils/format';
 import { DEFECT_SEVERITY_BADGES, getChecklistItemIcon } from '../../../utils/labels';
 
 const REVIEW_OPTIONS = [
@@ -38,7 +38,10 @@ function KnownDefectCard({ section, defect, onRepeat }) {
           icon={getChecklistItemIcon(itemCode)}
           tone={badge.tone}
           title={joinDetails(itemLabel, badge.label)}
-          subtitle={joinDetails(note, deferredUntil && `Repair by ${formatDate(deferredUntil)}`)}
+          subtitle={joinDetails(
+            formatExcerpt(note),
+            deferredUntil && `Repair by ${formatDate(deferredUntil)}`,
+          )}
           trailing={isNoted ? <Pill label="Noted" icon="check" /> : null}
         />
         {isOnChecklist && !isNoted ? (

@@ -12,7 +12,11 @@ import {
 } from '../../../components/ui';
 import { VehicleDiagram } from '../../../components/vehicle';
 import { findNextItem, getProgress, isEveryItemSkipped } from '../../../domain/inspectionDraft';
-import { useInspectionActions, useInspectionDraft } from '../../../hooks/useInspectionDraft';
+import {
+  useHasDraftWriteFailed,
+  useInspectionActions,
+  useInspectionDraft,
+} from '../../../hooks/useInspectionDraft';
 import { sizes, spacing } from '../../../theme/tokens';
 import { formatCount, joinDetails } from '../../../utils/format';
 import { INSPECTION_KIND_LABELS } from '../../../utils/labels';
@@ -47,11 +51,17 @@ const DiscardDraftButton = memo(function DiscardDraftButton() {
   return <Button label="Discard inspection" variant="text" onPress={handlePress} />;
 });
 
+function DraftStatusPill() {
+  const isNarrow = useIsNarrow();
+  const hasWriteFailed = useHasDraftWriteFailed();
+  if (hasWriteFailed) return <Pill label="Not saved" tone="danger" />;
+  return isNarrow ? null : <Pill label="Draft saved" />;
+}
+
 function VehicleChecklist({ draft, onSelectVehicle }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { height, fontScale } = useWindowDimensions();
-  const isNarrow = useIsNarrow();
   const { activeIndex, sections } = draft;
   const section = sections[activeIndex];
   const nextSection = sections[activeIndex + 1];
@@ -112,7 +122,7 @@ function VehicleChecklist({ draft, onSelectVehicle }) {
               `${answeredCount} of ${totalCount} checked`,
             )}
             progress={answeredCount / totalCount}
-            trailing={isNarrow ? null : <Pill label="Draft saved" />}
+            trailing={<DraftStatusPill />}
             onBack={activeIndex > 0 ? () => onSelectVehicle(activeIndex - 1) : navigation.goBack}
           />
           {isDiagramPinned ? <View style={styles.pinnedDiagram}>{diagram}</View> : null}

@@ -152,6 +152,25 @@ test('says that the office has not been told of a major defect signed offline', 
   expect(screen.getByText(/The office has not been told yet/)).toBeOnTheScreen();
 });
 
+test('marks the draft as not saved when storage refuses an answer', async () => {
+  const { device } = await startWalkAround();
+  device.storage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await choose('Brakes', 'Pass');
+
+  expect(await screen.findByText('Not saved')).toBeOnTheScreen();
+});
+
+test('marks the draft as saved again once storage accepts an answer', async () => {
+  const { device } = await startWalkAround();
+  device.storage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+  await choose('Brakes', 'Pass');
+
+  await choose('Lights', 'Pass');
+
+  expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
+});
+
 test('shows a failed save and keeps the inspection', async () => {
   const { device } = await startWalkAround();
   await answerAll('Pass');

@@ -67,7 +67,7 @@ function ReportForm({ overview }) {
   const { timeZone } = useUser();
   const { location } = useDevice();
   const { assignment, now } = useAssignment(overview);
-  const { draft, updateDraft, clearDraft } = useReportDraft();
+  const { draft, hasWriteFailed, updateDraft, clearDraft } = useReportDraft();
   const submitReport = useSubmitReport();
   const runWithErrorDialog = useRunWithErrorDialog();
   const confirmDiscard = useConfirmDiscard();
@@ -97,12 +97,13 @@ function ReportForm({ overview }) {
   }
 
   const isStarted = draft.type !== null;
+  const draftStatus = hasWriteFailed ? 'Draft not saved' : 'Draft saved on this phone';
   return (
     <Screen
       header={
         <Header
           title={TITLE}
-          subtitle={isStarted ? 'Draft saved on this phone' : 'Stop somewhere safe first'}
+          subtitle={isStarted ? draftStatus : 'Stop somewhere safe first'}
           onBack={navigation.goBack}
           trailing={
             isStarted && (

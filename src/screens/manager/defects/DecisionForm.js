@@ -19,7 +19,7 @@ import { listReports } from '../../../domain/defectHistory';
 import { useDefect, useRecordDefectDecision } from '../../../hooks/useDefects';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { joinDetails } from '../../../utils/format';
+import { formatExcerpt, joinDetails } from '../../../utils/format';
 import { DEFECT_SEVERITY_BADGES, getChecklistItemIcon } from '../../../utils/labels';
 import { DefectEventRow } from './DefectEventRow';
 import { describeRemainingHold, getDefectTitle } from './defectLabels';
@@ -129,7 +129,7 @@ export function DecisionForm({ decision, title, submitLabel, form, children }) {
                   getDefectTitle(defect),
                   DEFECT_SEVERITY_BADGES[defect.severity].label,
                 )}
-                subtitle={defect.note}
+                subtitle={formatExcerpt(defect.note)}
               />
             </ListCard>
             {children}

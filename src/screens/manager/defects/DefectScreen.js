@@ -13,7 +13,7 @@ import {
 import { VehicleLinkRow } from '../../../components/VehicleLinkRow';
 import { isUnresolved } from '../../../domain/defect';
 import { useDefect } from '../../../hooks/useDefects';
-import { joinDetails } from '../../../utils/format';
+import { formatExcerpt, joinDetails } from '../../../utils/format';
 import {
   DEFECT_SEVERITY_BADGES,
   describeVehicle,
@@ -65,7 +65,7 @@ function OtherMajorDefects({ defects }) {
             icon={getChecklistItemIcon(other.itemCode)}
             tone="danger"
             title={getDefectTitle(other)}
-            subtitle={other.note}
+            subtitle={formatExcerpt(other.note)}
             onPress={() => navigation.push('Defect', { defectId: other.id })}
           />
         ))}

@@ -4,7 +4,7 @@ import { PhotoStrip } from '../../../components/photos';
 import { Button, Card, Row, Stack, Text } from '../../../components/ui';
 import { getSignOffEvents, listReports } from '../../../domain/defectHistory';
 import { spacing } from '../../../theme/tokens';
-import { joinDetails } from '../../../utils/format';
+import { formatExcerpt, joinDetails } from '../../../utils/format';
 
 function describeSource({ inspectionId, kind }) {
   if (kind === 'disputed') return 'Repair disputed at an inspection';
@@ -24,7 +24,7 @@ export function EvidenceCard({ defect }) {
         <Row align="flex-start">
           {photos.length === 1 ? photoStrip : null}
           <Stack gap="xs" style={styles.details}>
-            <Text variant="bodyStrong">{defect.note}</Text>
+            <Text variant="bodyStrong">{formatExcerpt(defect.note)}</Text>
             <Text variant="meta" color="secondary">
               {joinDetails(
                 describeSource(report),

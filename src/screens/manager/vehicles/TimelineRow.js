@@ -4,6 +4,7 @@ import { useUser } from '../../../context/AccountContext';
 import { useNow } from '../../../hooks/useClock';
 import { useTodayKey } from '../../../hooks/useTodayKey';
 import {
+  formatExcerpt,
   formatKm,
   formatMoney,
   formatRelativeDay,
@@ -32,12 +33,6 @@ export const TIMELINE_FILTER_OPTIONS = [
 
 const MAX_EXCERPT_LENGTH = 80;
 
-function getExcerpt(text) {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
-  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
-}
-
 export function DefectRow({ defect }) {
   const isNarrow = useIsNarrow();
   const navigation = useNavigation();
@@ -49,7 +44,7 @@ export function DefectRow({ defect }) {
       icon={isNarrow ? undefined : getChecklistItemIcon(defect.itemCode)}
       tone={severityBadge.tone}
       title={`${defect.itemLabel} defect`}
-      subtitle={`${getExcerpt(defect.note)}\n${day}`}
+      subtitle={`${formatExcerpt(defect.note, MAX_EXCERPT_LENGTH)}\n${day}`}
       trailing={<Pill {...getDefectBadge(defect)} />}
       onPress={() => navigation.push('Defect', { defectId: defect.id })}
     />
@@ -78,7 +73,7 @@ function ServiceRow({ record, onOpen }) {
   return (
     <ListRow
       icon={isNarrow ? undefined : 'wrench-outline'}
-      title={getExcerpt(record.work)}
+      title={formatExcerpt(record.work, MAX_EXCERPT_LENGTH)}
       subtitle={joinDetails(day, record.odometerKm !== null && formatKm(record.odometerKm))}
       trailing={<Text variant="label">{formatMoney(record.cost)}</Text>}
       onPress={() => onOpen(record)}
