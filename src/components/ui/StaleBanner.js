@@ -18,7 +18,7 @@ function StaleMessage({ query }) {
     <Banner
       tone="warning"
       icon={isOffline ? 'cloud-off-outline' : undefined}
-      message={`${cause} Last updated ${formatAge(now - query.dataUpdatedAt)}.`}
+      message={`${cause} Showing what was loaded ${formatAge(now - query.dataUpdatedAt)}`}
     />
   );
 }
