@@ -28,6 +28,7 @@ from haulbook.diary.models import Activity, DiaryConfirmation, DiaryEntry
 from haulbook.diary.queries import IS_IN_FORCE
 from haulbook.fatigue_status.models import FatigueBreach
 from haulbook.inspections.models import Inspection, InspectionKind
+from haulbook.pay.work_days import WORK_DAY_REST
 from haulbook.readiness.periods import DayRange
 from haulbook.service_records.models import ServiceRecord
 from haulbook.shifts.models import Shift, VehicleUse
@@ -35,8 +36,8 @@ from haulbook.users.local_days import get_driver_day, get_driver_day_start
 from haulbook.users.models import User
 from haulbook.vehicles.models import Vehicle
 
-# The phone's PRE_TRIP_CARRY_OVER_MS: passing midnight alone does not need another pre-trip.
-PRE_TRIP_CARRY_OVER = timedelta(hours=14)
+# The longest legal work day. The phone asks for another pre-trip only after WORK_DAY_REST.
+PRE_TRIP_CARRY_OVER = timedelta(hours=24) - WORK_DAY_REST
 # Covers any difference between a driver's time zone and the operator's.
 TIME_ZONE_MARGIN = timedelta(days=2)
 

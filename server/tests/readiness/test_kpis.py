@@ -83,13 +83,16 @@ def test_second_days_pre_trip_must_cover_each_vehicle(
     assert get_ratio(manager_client, "preTrips") == expected
 
 
-def test_night_shift_needs_no_pre_trip_after_midnight(fleet, driver_client, manager_client, clock):
-    clock.advance(hours=18)
+@pytest.mark.parametrize("drive_hour", [17, 27])
+def test_night_shift_needs_no_pre_trip_after_midnight(
+    fleet, driver_client, manager_client, clock, drive_hour
+):
+    clock.advance(hours=drive_hour + 1)
     times = {"startedAt": format_time(hours=10), "signedAt": format_time(hours=10.5)}
     pre_trips = sign_pre_trips(driver_client, fleet, fleet.rigid, **times)
     start = build_shift_start([fleet.rigid], pre_trips, startedAt=format_time(hours=11))
     post_json(driver_client, "/shifts/start", start)
-    change_activity(driver_client, "drive", format_time(hours=17))
+    change_activity(driver_client, "drive", format_time(hours=drive_hour))
 
     assert get_ratio(manager_client, "preTrips") == (1, 1)
 
