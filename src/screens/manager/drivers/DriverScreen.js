@@ -9,6 +9,7 @@ import {
   Header,
   IconButton,
   ListCard,
+  ListRow,
   ListSkeleton,
   Pill,
   QueryState,
@@ -74,7 +75,8 @@ export function DriverScreen({ navigation, route }) {
           subtitle={driverQuery.data?.name}
           onBack={navigation.goBack}
           trailing={
-            isAdmin && (
+            isAdmin &&
+            driverQuery.data?.active && (
               <IconButton
                 icon="pencil-outline"
                 label="Edit driver"
@@ -97,6 +99,13 @@ export function DriverScreen({ navigation, route }) {
               <LicenceRow user={driver} />
               {shifts?.current ? <CurrentShiftRow shift={shifts.current} /> : null}
               {shifts ? <NextShiftRow shift={shifts.next} /> : null}
+              {isAdmin ? (
+                <ListRow
+                  icon="account-key-outline"
+                  title="Login and access"
+                  onPress={() => navigation.navigate('User', { userId: driverId })}
+                />
+              ) : null}
             </ListCard>
             <DriverFatigueSummary driverId={driverId} />
             <Section
