@@ -4,7 +4,7 @@ function listLayoutFaults(page) {
     const { document, getComputedStyle, innerWidth, NodeFilter } = globalThis;
     // A longer word, such as an e-mail address or a key, is allowed to wrap.
     const MAX_WORD_LENGTH = 16;
-    const WORD_PATTERN = /[^\s\-–/]+/g;
+    const WORD_PATTERN = /[^\s\u200b\-–/]+/g;
 
     function hasAncestor(element, isMatch) {
       return Boolean(element) && (isMatch(element) || hasAncestor(element.parentElement, isMatch));

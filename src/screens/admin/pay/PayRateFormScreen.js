@@ -115,7 +115,7 @@ export function PayRateFormScreen({ navigation, route }) {
         name="overtimeMultiplier"
         label="Overtime multiplier"
         hint="1.5 is time and a half."
-        suffix="×"
+        suffix="× hourly"
         inputMode="decimal"
       />
       <FormTextField

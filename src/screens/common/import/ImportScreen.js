@@ -7,6 +7,7 @@ import {
   ListRow,
   ResultHero,
   Screen,
+  Section,
 } from '../../../components/ui';
 import { useRunWithErrorDialog } from '../../../hooks/useErrorDialog';
 import { useImport } from '../../../hooks/useImport';
@@ -56,12 +57,19 @@ function ImportResult({ header, labels, groups: { newRows, existingRows }, onDon
         />
       ) : null}
       {newRows.length > 0 ? (
-        <ListCard>
-          {newRows.slice(0, MAX_RESULT_ROW_COUNT).map((row) => (
-            <ListRow key={row.number} icon={labels.icon} title={row.title} subtitle={row.summary} />
-          ))}
-          {hiddenCount > 0 ? <ListRow title={`And ${formatInteger(hiddenCount)} more`} /> : null}
-        </ListCard>
+        <Section title="Imported" isCompact>
+          <ListCard>
+            {newRows.slice(0, MAX_RESULT_ROW_COUNT).map((row) => (
+              <ListRow
+                key={row.number}
+                icon={labels.icon}
+                title={row.title}
+                subtitle={row.summary}
+              />
+            ))}
+            {hiddenCount > 0 ? <ListRow title={`And ${formatInteger(hiddenCount)} more`} /> : null}
+          </ListCard>
+        </Section>
       ) : null}
       {existingRows.length > 0 ? (
         <Banner

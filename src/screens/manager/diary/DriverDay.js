@@ -7,6 +7,7 @@ import {
 import { Banner, Card, Section } from '../../../components/ui';
 import { WorkTimeLeftBars } from '../../../components/WorkTimeLeftBars';
 import { useBreaches } from '../../../hooks/useFleetFatigue';
+import { isNetworkError } from '../../../utils/errorMessages';
 import { BreachSection } from './BreachSection';
 
 const LATEST_BREACH_COUNT = 5;
@@ -18,6 +19,9 @@ export function DriverDay({ diary, dayKey, fatigue, onChangeDay }) {
   const latestBreaches = useBreaches({ driverId, limit: LATEST_BREACH_COUNT });
   // The previous day's items stay in the list while the next day loads.
   const isOnDay = (breach) => breach.day === dayKey;
+  // The diary's own banner already says that there is no signal.
+  const isOfflineWithCopy =
+    dayBreaches.query.isRefetchError && isNetworkError(dayBreaches.query.error);
 
   return (
     <>
@@ -27,7 +31,7 @@ export function DriverDay({ diary, dayKey, fatigue, onChangeDay }) {
         restDueAt={fatigue?.state?.restDueAt}
         onChangeDay={onChangeDay}
       />
-      {dayBreaches.query.error ? (
+      {dayBreaches.query.error && !isOfflineWithCopy ? (
         <Banner
           tone="warning"
           message="Could not check this day for possible breaches."
