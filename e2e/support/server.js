@@ -1,5 +1,6 @@
-const { execFileSync, spawn } = require('node:child_process');
+const { execFile, execFileSync, spawn } = require('node:child_process');
 const { once } = require('node:events');
+const { promisify } = require('node:util');
 const { expect } = require('@playwright/test');
 const { PYTHON_PATH, ROOT_DIRECTORY } = require('../../dev/scripts/paths');
 
@@ -70,7 +71,8 @@ async function startServer({ workerIndex, demoFleetTime }) {
     /** Runs the shipped `haulbook` command on this server's database, at this server's time. */
     async runCommand(args) {
       const now = new Date(await this.getTime()).toISOString();
-      execFileSync(
+      // Blocking here would leave fetch with connections that the API has since closed.
+      await promisify(execFile)(
         PYTHON_PATH,
         ['-m', 'dev.server', 'haulbook', '--now', now, ...args],
         processOptions,
