@@ -19,7 +19,7 @@ test('users', async ({ openDemoPhone }) => {
   await phone.tap(/Change role/);
   await captureState(phone, 'admin-user-role', 'Save role');
   await phone.tap(/Manager/, 'radio');
-  await captureState(phone, 'admin-user-role-warning', /First check that/);
+  await captureState(phone, 'admin-user-role-warning', /lose the driver screens/);
 });
 
 test('an invitation', async ({ server, openDemoPhone, advanceTime }) => {

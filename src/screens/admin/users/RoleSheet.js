@@ -42,7 +42,7 @@ export function RoleSheet({ user, isSelf, onClose }) {
         <>
           <Banner
             tone="warning"
-            message="First check that their phone shows ‘All sent’. Driver records that arrive later are kept, but not accepted."
+            message="They lose the driver screens. Records still on their phone are accepted for 60 days."
           />
           <DriverActivityCard user={user} />
         </>
