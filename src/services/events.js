@@ -1,6 +1,7 @@
 import { getRetryDelayMs } from '../utils/backoff';
 
 const SIGN_IN_REFUSED_CLOSE_CODE = 4401;
+const MIN_DELAY_FRACTION = 0.2;
 
 /**
  * Keeps a WebSocket to the server open, reconnecting with backoff, until the returned function is
@@ -19,10 +20,11 @@ export function subscribeToEvents({ network, credentials, onReady, onChange }) {
   function scheduleReconnect() {
     if (isStopped) return;
     failureCount += 1;
-    reconnectTimer = setTimeout(
-      () => connect(credentials.getAccessToken),
-      getRetryDelayMs(failureCount),
-    );
+    // Jitter spreads a fleet's reconnections, and their refetches, after a server restart.
+    const delayMs =
+      getRetryDelayMs(failureCount) *
+      (MIN_DELAY_FRACTION + Math.random() * (1 - MIN_DELAY_FRACTION));
+    reconnectTimer = setTimeout(() => connect(credentials.getAccessToken), delayMs);
   }
 
   function handleMessage({ data }) {

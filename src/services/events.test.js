@@ -21,13 +21,23 @@ test('sends the token as the first message', async () => {
   expect(sockets[0].send).toHaveBeenCalledWith('{"token":"stored"}');
 });
 
-test('reconnects 5 s after the connection drops', async () => {
+test('reconnects within 5 s of the connection dropping', async () => {
   const { sockets } = await subscribe();
 
   sockets[0].onclose({ code: 1006 });
   await jest.advanceTimersByTimeAsync(5000);
 
   expect(sockets).toHaveLength(2);
+});
+
+test('phones that lose their connections together reconnect at different times', async () => {
+  const phones = [await subscribe(), await subscribe()];
+  jest.spyOn(Math, 'random').mockReturnValueOnce(0.1).mockReturnValueOnce(0.9);
+
+  phones.forEach(({ sockets }) => sockets[0].onclose({ code: 1012 }));
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(phones.map(({ sockets }) => sockets.length)).toEqual([2, 1]);
 });
 
 test('reconnects at once with a renewed token when the token is refused', async () => {
