@@ -28,8 +28,9 @@ export async function startProxy({ apiPort, handleExchange }) {
 
   const server = createServer(async (request, response) => {
     const body = await buffer(request).catch(() => null);
-    const forward = () => forwardRequest(request, body).catch(() => null);
-    const result = body && (await handleExchange({ path: request.url, body, forward }));
+    const tryForwardRequest = () => forwardRequest(request, body).catch(() => null);
+    const result =
+      body && (await handleExchange({ path: request.url, body, forward: tryForwardRequest }));
     if (!result) return response.destroy();
     response.writeHead(result.status, result.headers);
     if (!result.isTruncated) return response.end(result.body);

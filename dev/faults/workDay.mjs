@@ -157,7 +157,7 @@ function buildWorkDay({ driver, overview, runSheet, shiftId, dayIndex, ...option
   const endKm = startKm + DAILY_DISTANCE_KM;
   const rigidKm = rigid.odometerKm + dayIndex * 10;
   const swapMinute = SHIFT_MINUTES - 20;
-  const inspect = (minute, details) =>
+  const signInspection = (minute, details) =>
     signWalkAround(recorder, minute, { driver, overview, shiftId, ...details });
   const describeUse = (walkAround) => {
     const [vehicleId, ...trailerIds] = walkAround.inspections.map((each) => each.vehicleId);
@@ -166,7 +166,7 @@ function buildWorkDay({ driver, overview, runSheet, shiftId, dayIndex, ...option
   };
 
   changeActivity(recorder, -8, 'work');
-  const preTrip = inspect(0, {
+  const preTrip = signInspection(0, {
     kind: 'pre',
     vehicles: combination,
     odometerKm: startKm,
@@ -183,8 +183,12 @@ function buildWorkDay({ driver, overview, runSheet, shiftId, dayIndex, ...option
     visitStop(recorder, minute + 20, { stop, index, driver });
   });
 
-  inspect(swapMinute - 10, { kind: 'post', vehicles: combination, odometerKm: endKm });
-  const rigidPreTrip = inspect(swapMinute, { kind: 'pre', vehicles: [rigid], odometerKm: rigidKm });
+  signInspection(swapMinute - 10, { kind: 'post', vehicles: combination, odometerKm: endKm });
+  const rigidPreTrip = signInspection(swapMinute, {
+    kind: 'pre',
+    vehicles: [rigid],
+    odometerKm: rigidKm,
+  });
   const swappedAt = recorder.formatTime(swapMinute);
   const swap = { ...describeUse(rigidPreTrip), swappedAt, endOdometerKm: endKm };
   recorder.addWrite(swapMinute, 'vehicle_swaps', swap, { dependsOnId: rigidPreTrip.id });

@@ -13,7 +13,7 @@ const MAX_TAP_DISTANCE = 5;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 // The camera is a Web Mercator point, with x and y in [0, 1], and the world's width in pixels.
-function project({ lat, lng }) {
+function projectPosition({ lat, lng }) {
   const y = 0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
   return { x: lng / 360 + 0.5, y };
 }
@@ -27,8 +27,8 @@ function clampScale(scale) {
 }
 
 function fitCamera({ lat, lng, latDelta, lngDelta }, viewport) {
-  const north = project({ lat: lat + latDelta / 2, lng });
-  const south = project({ lat: lat - latDelta / 2, lng });
+  const north = projectPosition({ lat: lat + latDelta / 2, lng });
+  const south = projectPosition({ lat: lat - latDelta / 2, lng });
   const scale = Math.min((viewport.width * 360) / lngDelta, viewport.height / (south.y - north.y));
   return { x: north.x, y: (north.y + south.y) / 2, scale: clampScale(scale) };
 }
@@ -96,7 +96,7 @@ export function FleetMap({
   useEffect(() => reportRegion(), [camera]);
 
   function toPixel(position) {
-    const { x, y } = project(position);
+    const { x, y } = projectPosition(position);
     return [centre.x + (x - camera.x) * camera.scale, centre.y + (y - camera.y) * camera.scale];
   }
 

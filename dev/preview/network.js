@@ -5,11 +5,11 @@ export function createNetwork(apiUrl) {
     openSocket: (url) => new WebSocket(url),
 
     subscribe(listener) {
-      const notify = () => listener(navigator.onLine);
+      const notifyListener = () => listener(navigator.onLine);
       const controller = new AbortController();
-      window.addEventListener('online', notify, { signal: controller.signal });
-      window.addEventListener('offline', notify, { signal: controller.signal });
-      notify();
+      window.addEventListener('online', notifyListener, { signal: controller.signal });
+      window.addEventListener('offline', notifyListener, { signal: controller.signal });
+      notifyListener();
       return () => controller.abort();
     },
   };

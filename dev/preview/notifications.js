@@ -4,7 +4,7 @@ const DELIVERED_KEY = 'delivered-notifications';
 
 let timers = [];
 
-function deliver({ title, body }) {
+function deliverNotification({ title, body }) {
   if (localStorage.getItem('permission/notifications') !== 'granted') return;
   const delivered = JSON.parse(localStorage.getItem(DELIVERED_KEY) ?? '[]');
   localStorage.setItem(DELIVERED_KEY, JSON.stringify([...delivered, { title, body }]));
@@ -13,11 +13,13 @@ function deliver({ title, body }) {
 
 /** Delivers while the page is open, as a toast and to localStorage for end-to-end tests. */
 export const notifications = {
-  showNavigationNotice: async (notice) => deliver(notice),
+  showNavigationNotice: async (notice) => deliverNotification(notice),
   dismissNavigationNotice: async () => {},
 
   async replaceSchedule(schedule) {
     timers.forEach(clearTimeout);
-    timers = schedule.map((each) => setTimeout(() => deliver(each), each.fireAt - Date.now()));
+    timers = schedule.map((each) =>
+      setTimeout(() => deliverNotification(each), each.fireAt - Date.now()),
+    );
   },
 };

@@ -3,8 +3,8 @@ const { captureScreen, captureState, test } = require('./capture');
 
 function refuseNextRoute(phone, server, status, json) {
   const headers = { 'Access-Control-Allow-Origin': '*' };
-  const refuse = (route) => route.fulfill({ status, json, headers });
-  return phone.context.route(`${server.url}/route?*`, refuse, { times: 1 });
+  const refuseRequest = (route) => route.fulfill({ status, json, headers });
+  return phone.context.route(`${server.url}/route?*`, refuseRequest, { times: 1 });
 }
 
 test('a drive to the current stop', async ({ openDemoPhone }) => {

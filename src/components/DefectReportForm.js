@@ -48,8 +48,8 @@ export function DefectReportForm({
   async function handleSign() {
     const report = validate();
     if (!report) return;
-    const submit = () => submitDefectReport({ id: draft.id, ...report });
-    if (!(await runWithErrorDialog('Defect not saved', submit))) return;
+    const submitDraft = () => submitDefectReport({ id: draft.id, ...report });
+    if (!(await runWithErrorDialog('Defect not saved', submitDraft))) return;
     onSubmitted(draft.id);
     await clearDraft();
   }

@@ -47,7 +47,7 @@ export function moveItem(items, fromIndex, toIndex) {
 }
 
 export function areItemsEqual(items, otherItems) {
-  const serialize = (list) =>
+  const serializeItems = (list) =>
     JSON.stringify(list.map((item) => [item.code, item.label, item.guidance, item.commonFaults]));
-  return serialize(items) === serialize(otherItems);
+  return serializeItems(items) === serializeItems(otherItems);
 }

@@ -21,10 +21,14 @@ export function computeLateMinutes(stop, runSheet, nowMs) {
 
 /** Returns the names of the load fields whose counted value differs from a planned one. */
 export function listLoadDifferences(stop) {
-  const normalize = (value) => String(value).toLowerCase();
+  const normalizeValue = (value) => String(value).toLowerCase();
   return LOAD_FIELD_NAMES.filter((name) => {
     const counted = stop.loadSheet?.[name] ?? null;
-    return counted !== null && stop[name] !== null && normalize(counted) !== normalize(stop[name]);
+    return (
+      counted !== null &&
+      stop[name] !== null &&
+      normalizeValue(counted) !== normalizeValue(stop[name])
+    );
   });
 }
 

@@ -103,11 +103,11 @@ export function getAssignment({ overview, selection, now, timeZone }) {
  */
 export function checkPreTripGate({ overview, assignment, now, timeZone }) {
   const { swap, vehicles, vehiclesToInspect } = assignment;
-  const refuse = (status, blockedVehicles) => ({ status, blockedVehicles, preTrips: [] });
-  if (vehicles.length === 0) return refuse('no_vehicle', []);
+  const buildRefusal = (status, blockedVehicles) => ({ status, blockedVehicles, preTrips: [] });
+  if (vehicles.length === 0) return buildRefusal('no_vehicle', []);
 
   const outOfServiceVehicles = (swap?.vehicles ?? vehicles).filter(isOutOfService);
-  if (outOfServiceVehicles.length > 0) return refuse('out_of_service', outOfServiceVehicles);
+  if (outOfServiceVehicles.length > 0) return buildRefusal('out_of_service', outOfServiceVehicles);
 
   const preTrips = vehiclesToInspect.map(({ id }) =>
     findLatestInspection(overview, { vehicleId: id, kind: 'pre' }),
@@ -118,7 +118,7 @@ export function checkPreTripGate({ overview, assignment, now, timeZone }) {
     getDayKey(preTrip.signedAt, timeZone) === getDayKey(now, timeZone) &&
     toEpochMs(preTrip.signedAt) >= (swap?.selectedAt ?? 0);
   const uninspectedVehicles = vehiclesToInspect.filter((_, index) => !isValid(preTrips[index]));
-  if (uninspectedVehicles.length > 0) return refuse('pre_trip_missing', uninspectedVehicles);
+  if (uninspectedVehicles.length > 0) return buildRefusal('pre_trip_missing', uninspectedVehicles);
 
   return { status: 'ready', blockedVehicles: [], preTrips };
 }

@@ -16,7 +16,7 @@ const trailer = buildVehicleSummary({ rego: 'YT41KP', type: 'trailer' });
 const spareTruck = buildVehicleSummary({ rego: 'XN55TA' });
 const truckPreTrip = buildInspectionSummary({ vehicle: truck });
 
-function evaluate({ selection = null, now = NOW, ...overrides }) {
+function evaluateGate({ selection = null, now = NOW, ...overrides }) {
   const overview = buildOverview({
     vehicles: [truck, trailer, spareTruck],
     shifts: [buildShift({ vehicle: truck })],
@@ -28,17 +28,17 @@ function evaluate({ selection = null, now = NOW, ...overrides }) {
 
 describe('the pre-trip gate', () => {
   test('opens for a pre-trip signed today', () => {
-    expect(evaluate({ inspections: [truckPreTrip] }).gate.status).toBe('ready');
+    expect(evaluateGate({ inspections: [truckPreTrip] }).gate.status).toBe('ready');
   });
 
   test('stays shut for a pre-trip signed before midnight in the base time zone', () => {
     const inspections = [{ ...truckPreTrip, signedAt: '2027-02-28T23:59:00+11:00' }];
 
-    expect(evaluate({ inspections }).gate.status).toBe('pre_trip_missing');
+    expect(evaluateGate({ inspections }).gate.status).toBe('pre_trip_missing');
   });
 
   test('stays shut for a post-trip', () => {
-    expect(evaluate({ inspections: [{ ...truckPreTrip, kind: 'post' }] }).gate.status).toBe(
+    expect(evaluateGate({ inspections: [{ ...truckPreTrip, kind: 'post' }] }).gate.status).toBe(
       'pre_trip_missing',
     );
   });
@@ -46,7 +46,7 @@ describe('the pre-trip gate', () => {
   test('names the trailer that has no pre-trip', () => {
     const shifts = [buildShift({ vehicle: truck, trailerIds: [trailer.id] })];
 
-    expect(evaluate({ shifts, inspections: [truckPreTrip] }).gate.blockedVehicles).toEqual([
+    expect(evaluateGate({ shifts, inspections: [truckPreTrip] }).gate.blockedVehicles).toEqual([
       trailer,
     ]);
   });
@@ -54,13 +54,15 @@ describe('the pre-trip gate', () => {
   test('stays shut for an out-of-service vehicle with a clear pre-trip', () => {
     const vehicles = [{ ...truck, status: 'out_of_service' }];
 
-    expect(evaluate({ vehicles, inspections: [truckPreTrip] }).gate.status).toBe('out_of_service');
+    expect(evaluateGate({ vehicles, inspections: [truckPreTrip] }).gate.status).toBe(
+      'out_of_service',
+    );
   });
 
   test('needs a new pre-trip after the repair of a major defect', () => {
     const inspections = [{ ...truckPreTrip, majorDefect: true }];
 
-    expect(evaluate({ inspections }).gate.status).toBe('pre_trip_missing');
+    expect(evaluateGate({ inspections }).gate.status).toBe('pre_trip_missing');
   });
 
   test('asks only for the joining vehicle during a swap', () => {
@@ -76,7 +78,7 @@ describe('the pre-trip gate', () => {
       isSwap: true,
     };
 
-    expect(evaluate({ shifts: [shift], selection }).gate.blockedVehicles).toEqual([trailer]);
+    expect(evaluateGate({ shifts: [shift], selection }).gate.blockedVehicles).toEqual([trailer]);
   });
 });
 
@@ -88,13 +90,13 @@ describe('the assignment', () => {
   });
 
   test('leaves out a shift planned for tomorrow', () => {
-    expect(evaluate({ shifts: [tomorrowShift] }).assignment.shift).toBeNull();
+    expect(evaluateGate({ shifts: [tomorrowShift] }).assignment.shift).toBeNull();
   });
 
   test('takes a shift that starts just after midnight from late evening', () => {
     const now = Date.parse('2027-03-01T23:45:00+11:00');
 
-    expect(evaluate({ shifts: [tomorrowShift], now }).assignment.shift).toBe(tomorrowShift);
+    expect(evaluateGate({ shifts: [tomorrowShift], now }).assignment.shift).toBe(tomorrowShift);
   });
 
   test('prefers a newly planned shift to an unrostered selection', () => {
@@ -105,7 +107,7 @@ describe('the assignment', () => {
       isSwap: false,
     };
 
-    expect(evaluate({ selection }).assignment.vehicles).toEqual([truck]);
+    expect(evaluateGate({ selection }).assignment.vehicles).toEqual([truck]);
   });
 });
 

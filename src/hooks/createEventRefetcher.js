@@ -6,7 +6,7 @@ import { isAffectedBy } from './invalidateResources';
 const PAUSE_PER_FETCH_DURATION = 20;
 const MAX_PAUSE_MS = 15 * SECOND_MS;
 
-const wait = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
+const waitForDelay = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
 /**
  * Returns a function that refetches the queries that a server event's resources affect. Events that
@@ -22,7 +22,8 @@ export function createEventRefetcher(queryClient) {
       const startedAt = Date.now();
       await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
       const pauseMs = (Date.now() - startedAt) * PAUSE_PER_FETCH_DURATION;
-      if (query.meta?.isFleetWide && pauseMs > 0) await wait(Math.min(pauseMs, MAX_PAUSE_MS));
+      if (query.meta?.isFleetWide && pauseMs > 0)
+        await waitForDelay(Math.min(pauseMs, MAX_PAUSE_MS));
     }
     refetchingQueries.delete(query);
   }

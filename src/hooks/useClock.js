@@ -17,13 +17,13 @@ function useSubscribeToTicks(intervalMs) {
     (listener) => {
       if (!isForeground) return () => {};
       let timer;
-      function tick() {
+      function updateTime() {
         clearTimeout(timer);
         listener();
-        timer = setTimeout(tick, intervalMs - (clock.now() % intervalMs));
+        timer = setTimeout(updateTime, intervalMs - (clock.now() % intervalMs));
       }
-      tick();
-      const unsubscribe = clock.subscribe(tick);
+      updateTime();
+      const unsubscribe = clock.subscribe(updateTime);
       return () => {
         clearTimeout(timer);
         unsubscribe();

@@ -89,28 +89,30 @@ export function useDiaryActions() {
   const account = useAccount();
   const clock = useClock();
   const readEffectiveEntries = () => getEffectiveEntries(readDiaryEntries(account));
-  const correct = (correction) => submitCorrection(account, { ...correction, now: clock.now() });
-  const annotate = (annotation) => submitAnnotation(account, { ...annotation, now: clock.now() });
+  const correctEntries = (correction) =>
+    submitCorrection(account, { ...correction, now: clock.now() });
+  const annotateEntry = (annotation) =>
+    submitAnnotation(account, { ...annotation, now: clock.now() });
 
   return {
-    addNote: (entryId, note) => annotate({ entryId, details: { note }, title: 'Diary note' }),
+    addNote: (entryId, note) => annotateEntry({ entryId, details: { note }, title: 'Diary note' }),
 
     addOdometer: (entryId, startOdo) =>
-      annotate({ entryId, details: { startOdo }, title: 'Diary odometer reading' }),
+      annotateEntry({ entryId, details: { startOdo }, title: 'Diary odometer reading' }),
 
     /** Reusing a refused item's id lets the server resolve the alert that it raised for it. */
     async saveCorrection({ refusedItemId, ...correction }) {
       if (account.outbox.getState().items.some(({ id }) => id === refusedItemId)) {
         await account.outbox.discard(refusedItemId);
       }
-      await correct({ ...correction, id: refusedItemId });
+      await correctEntries({ ...correction, id: refusedItemId });
     },
 
     removeEntry: (entry, reason) =>
-      correct({ entries: planRemoval(readEffectiveEntries(), entry), reason }),
+      correctEntries({ entries: planRemoval(readEffectiveEntries(), entry), reason }),
 
     setRestStationary: (entry, isStationary) =>
-      correct({
+      correctEntries({
         entries: planCorrection(readEffectiveEntries(), entry, { isStationary }),
         reason: isStationary ? 'Rest was stationary' : 'Rest was in the seat or a moving vehicle',
       }),

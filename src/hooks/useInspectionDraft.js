@@ -21,9 +21,9 @@ function readDraft({ localValues, outbox }) {
 /** Re-renders only when selector's result changes, which must not be a new object. */
 export function useDraftSelector(selector) {
   const account = useAccount();
-  const select = () => selector(readDraft(account));
-  useStore(account.outbox, select);
-  return useStore(account.localValues, select);
+  const selectValue = () => selector(readDraft(account));
+  useStore(account.outbox, selectValue);
+  return useStore(account.localValues, selectValue);
 }
 
 /** Returns the unsigned walk-around, or null, and its setter. Every answer re-renders the caller. */

@@ -16,7 +16,7 @@ export function usePhotoCapture({ fieldId, onAdd }) {
   const runWithErrorDialog = useRunWithErrorDialog();
   const savePhoto = useSavePhoto();
 
-  async function capture(source, getImage) {
+  async function captureImage(source, getImage) {
     await setPendingCapture({ fieldId, source });
     await runWithErrorDialog('Could not add the photo', async () => {
       const image = await getImage();
@@ -26,16 +26,17 @@ export function usePhotoCapture({ fieldId, onAdd }) {
   }
 
   const recoverPhoto = useEffectEvent(() => {
-    if (pendingCapture?.fieldId === fieldId) capture(pendingCapture.source, camera.recoverPhoto);
+    if (pendingCapture?.fieldId === fieldId)
+      captureImage(pendingCapture.source, camera.recoverPhoto);
   });
   useEffect(() => recoverPhoto(), []);
 
   return {
     async takePhoto() {
-      if (await requestPermission('camera')) await capture('camera', camera.takePhoto);
+      if (await requestPermission('camera')) await captureImage('camera', camera.takePhoto);
     },
 
     // The system picker needs no permission, so a refused camera never traps the driver.
-    pickPhoto: () => capture('library', camera.pickPhoto),
+    pickPhoto: () => captureImage('library', camera.pickPhoto),
   };
 }

@@ -43,7 +43,7 @@ export function createClient({ network, connection, credentials }) {
     paramsSerializer: { indexes: null },
   });
 
-  async function send(config, accessToken) {
+  async function sendRequest(config, accessToken) {
     const authorization = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
     const sentAt = Date.now();
     try {
@@ -64,13 +64,13 @@ export function createClient({ network, connection, credentials }) {
   }
 
   async function request(config) {
-    if (!credentials) return send(config);
+    if (!credentials) return sendRequest(config);
     try {
-      return await send(config, await credentials.getAccessToken());
+      return await sendRequest(config, await credentials.getAccessToken());
     } catch (error) {
       if (error.status !== 401 && error.code !== 'account_disabled') throw error;
       // The refresh either renews the token or ends the sign-in with the server's reason.
-      return send(config, await credentials.refreshAccessToken());
+      return sendRequest(config, await credentials.refreshAccessToken());
     }
   }
 

@@ -24,7 +24,7 @@ export function subscribeToEvents({ network, credentials, onReady, onChange }) {
     const delayMs =
       getRetryDelayMs(failureCount) *
       (MIN_DELAY_FRACTION + Math.random() * (1 - MIN_DELAY_FRACTION));
-    reconnectTimer = setTimeout(() => connect(credentials.getAccessToken), delayMs);
+    reconnectTimer = setTimeout(() => connectSocket(credentials.getAccessToken), delayMs);
   }
 
   function handleMessage({ data }) {
@@ -43,13 +43,13 @@ export function subscribeToEvents({ network, credentials, onReady, onChange }) {
       // One immediate refresh per outage: it renews an expired token or ends a revoked sign-in.
       failureCount += 1;
       const delayMs = failureCount === 1 ? 0 : getRetryDelayMs(failureCount);
-      reconnectTimer = setTimeout(() => connect(credentials.refreshAccessToken), delayMs);
+      reconnectTimer = setTimeout(() => connectSocket(credentials.refreshAccessToken), delayMs);
     } else {
       scheduleReconnect();
     }
   }
 
-  async function connect(getToken) {
+  async function connectSocket(getToken) {
     let token;
     try {
       token = await getToken();
@@ -65,7 +65,7 @@ export function subscribeToEvents({ network, credentials, onReady, onChange }) {
     socket.onclose = handleClose;
   }
 
-  connect(credentials.getAccessToken);
+  connectSocket(credentials.getAccessToken);
 
   return () => {
     isStopped = true;

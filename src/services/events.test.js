@@ -1,7 +1,7 @@
 import { createTestDevice } from '../../dev/testing/testDevice';
 import { subscribeToEvents } from './events';
 
-async function subscribe() {
+async function startSubscription() {
   jest.useFakeTimers();
   const { network } = createTestDevice();
   const credentials = {
@@ -14,7 +14,7 @@ async function subscribe() {
 }
 
 test('sends the token as the first message', async () => {
-  const { sockets } = await subscribe();
+  const { sockets } = await startSubscription();
 
   sockets[0].onopen();
 
@@ -22,7 +22,7 @@ test('sends the token as the first message', async () => {
 });
 
 test('reconnects within 5 s of the connection dropping', async () => {
-  const { sockets } = await subscribe();
+  const { sockets } = await startSubscription();
 
   sockets[0].onclose({ code: 1006 });
   await jest.advanceTimersByTimeAsync(5000);
@@ -31,7 +31,7 @@ test('reconnects within 5 s of the connection dropping', async () => {
 });
 
 test('phones that lose their connections together reconnect at different times', async () => {
-  const phones = [await subscribe(), await subscribe()];
+  const phones = [await startSubscription(), await startSubscription()];
   jest.spyOn(Math, 'random').mockReturnValueOnce(0.1).mockReturnValueOnce(0.9);
 
   phones.forEach(({ sockets }) => sockets[0].onclose({ code: 1012 }));
@@ -41,7 +41,7 @@ test('phones that lose their connections together reconnect at different times',
 });
 
 test('reconnects at once with a renewed token when the token is refused', async () => {
-  const { sockets } = await subscribe();
+  const { sockets } = await startSubscription();
 
   sockets[0].onclose({ code: 4401 });
   await jest.advanceTimersByTimeAsync(0);
@@ -51,7 +51,7 @@ test('reconnects at once with a renewed token when the token is refused', async 
 });
 
 test('does not reconnect after unsubscribing', async () => {
-  const { sockets, unsubscribe } = await subscribe();
+  const { sockets, unsubscribe } = await startSubscription();
 
   unsubscribe();
   sockets[0].onclose({ code: 1000 });

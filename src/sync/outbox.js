@@ -33,7 +33,7 @@ export function createOutbox({ userId, localStore, photoFiles, clock }) {
   const writeItem = (item) => localStore.write(ITEM_KEY_PREFIX + item.id, item);
 
   /** Wraps a change so that it starts only after the previous one, and so reads current items. */
-  function serialize(change) {
+  function serializeChange(change) {
     return (...args) => {
       const result = lastChange.then(() => change(...args));
       lastChange = result.catch(() => {});
@@ -120,10 +120,10 @@ export function createOutbox({ userId, localStore, photoFiles, clock }) {
 
   /** Queues the failed parts of an item again. */
   function retry(itemId) {
-    const requeue = (part) =>
+    const requeuePart = (part) =>
       part.status === 'failed' ? { ...part, status: 'queued', errorCode: null } : part;
     const item = findItem(itemId);
-    return replaceItems([{ ...requeue(item), photos: item.photos.map(requeue) }]);
+    return replaceItems([{ ...requeuePart(item), photos: item.photos.map(requeuePart) }]);
   }
 
   /** Removes a failed item. The items that waited on it are released for the server to judge. */
@@ -141,12 +141,12 @@ export function createOutbox({ userId, localStore, photoFiles, clock }) {
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    load: serialize(load),
-    add: serialize(add),
-    recordOutcomes: serialize(recordOutcomes),
-    recordPhotoOutcome: serialize(recordPhotoOutcome),
-    retry: serialize(retry),
-    discard: serialize(discard),
-    pruneDelivered: serialize(pruneDelivered),
+    load: serializeChange(load),
+    add: serializeChange(add),
+    recordOutcomes: serializeChange(recordOutcomes),
+    recordPhotoOutcome: serializeChange(recordPhotoOutcome),
+    retry: serializeChange(retry),
+    discard: serializeChange(discard),
+    pruneDelivered: serializeChange(pruneDelivered),
   };
 }

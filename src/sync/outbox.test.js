@@ -32,7 +32,7 @@ async function submitOffline({ account, device }, ...writes) {
   await flushPromises();
 }
 
-async function reconnect(device) {
+async function reconnectDevice(device) {
   device.network.setConnected(true);
   await flushPromises();
 }
@@ -49,7 +49,7 @@ test('sends writes made offline, in order, after a restart', async () => {
   await submitOffline(phone, ...writes);
   await launchRuntime(phone.device);
 
-  await reconnect(phone.device);
+  await reconnectDevice(phone.device);
 
   expect(listSentIds(phone.api)).toEqual(writes.map((write) => write.payload.id));
 });
@@ -107,7 +107,7 @@ test('reconnecting skips the remaining backoff', async () => {
   await submitOffline(phone, buildWrite());
   await jest.advanceTimersByTimeAsync(620_000);
 
-  await reconnect(phone.device);
+  await reconnectDevice(phone.device);
 
   expect(listStatuses(phone.account)).toEqual(['sent']);
 });
@@ -182,7 +182,7 @@ test('splits a backlog into requests of at most 200 items', async () => {
   const phone = await openSignedInPhone();
   await submitOffline(phone, ...Array.from({ length: 201 }, () => buildWrite()));
 
-  await reconnect(phone.device);
+  await reconnectDevice(phone.device);
 
   expect(phone.api.listRequests('POST /sync').map(({ body }) => body.items.length)).toEqual([
     200, 1,
@@ -271,7 +271,7 @@ test('sends queued writes when an offline copy is unreadable', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   await launchRuntime(phone.device);
 
-  await reconnect(phone.device);
+  await reconnectDevice(phone.device);
 
   expect(listSentIds(phone.api)).toEqual([write.payload.id]);
 });

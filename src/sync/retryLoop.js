@@ -22,7 +22,7 @@ export function createRetryLoop(task) {
     }
   }
 
-  async function run() {
+  async function runTask() {
     store.setState({ isRunning: true });
     let outcome;
     do {
@@ -43,7 +43,7 @@ export function createRetryLoop(task) {
     if (isPaused) return;
     clearTimeout(retryTimer);
     if (activeRun) isRerunRequested = true;
-    else activeRun = run();
+    else activeRun = runTask();
     await activeRun;
   }
 

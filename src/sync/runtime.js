@@ -138,7 +138,7 @@ export function createRuntime(device) {
     }
   }
 
-  async function restore() {
+  async function restoreSignIn() {
     await clock.load();
     const { user = null, tokenHolderIds = [] } = (await localStore.read(SIGN_INS_KEY)) ?? {};
     await Promise.all(tokenHolderIds.map(getAccount));
@@ -157,7 +157,7 @@ export function createRuntime(device) {
 
   /** Restores the stored sign-in without waiting for the network. Safe to call repeatedly. */
   function start() {
-    activeStart ??= restore().catch((error) => {
+    activeStart ??= restoreSignIn().catch((error) => {
       activeStart = null;
       throw error;
     });

@@ -28,7 +28,7 @@ def seed_pay(demo: Demo) -> None:
         approved_at = get_day_start(monday + WEEK, TIME_ZONE) + timedelta(hours=34)
         with open_user_context(demo.resources, demo.manager_id, now=approved_at) as context:
             period = build_period(monday, monday + timedelta(days=6))
-            _approve(context, period, get_payroll(context, period).lines)
+            _approve_lines(context, period, get_payroll(context, period).lines)
     with open_user_context(demo.resources, demo.manager_id, now=demo.now) as context:
         _review_last_week(context, build_period(last_monday, last_monday + timedelta(days=6)))
 
@@ -58,10 +58,12 @@ def _review_last_week(context: Context, period: schemas.PayPeriod) -> None:
             flag_line(context, flag)
         elif line.status is schemas.PayStatus.DRAFT:
             unflagged_lines.append(line)
-    _approve(context, period, unflagged_lines[:LAST_WEEK_APPROVED_COUNT])
+    _approve_lines(context, period, unflagged_lines[:LAST_WEEK_APPROVED_COUNT])
 
 
-def _approve(context: Context, period: schemas.PayPeriod, lines: list[schemas.PayLine]) -> None:
+def _approve_lines(
+    context: Context, period: schemas.PayPeriod, lines: list[schemas.PayLine]
+) -> None:
     reviewed_lines = [
         schemas.ReviewedLine(driver_id=line.driver.id, fingerprint=line.fingerprint)
         for line in lines

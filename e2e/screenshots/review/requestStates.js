@@ -15,7 +15,7 @@ async function interceptReads(phone, handleRead, action) {
 }
 
 /** Reconnecting makes the app refetch every query that is on screen. */
-async function reconnect(phone) {
+async function reconnectPhone(phone) {
   await phone.goOffline();
   await phone.goOnline();
 }
@@ -35,18 +35,18 @@ async function visitRequestStates(phone, { openScreen, waitUntilLoaded, onState 
     releaseReads();
     await onState('error');
   });
-  await reconnect(phone);
+  await reconnectPhone(phone);
   await waitUntilLoaded();
 
   await interceptReads(
     phone,
     (route) => route.abort(),
     async () => {
-      await Promise.all([phone.page.waitForEvent('requestfailed'), reconnect(phone)]);
+      await Promise.all([phone.page.waitForEvent('requestfailed'), reconnectPhone(phone)]);
       await onState('offline');
     },
   );
-  await Promise.all([phone.page.waitForEvent('requestfinished'), reconnect(phone)]);
+  await Promise.all([phone.page.waitForEvent('requestfinished'), reconnectPhone(phone)]);
 }
 
 module.exports = { visitRequestStates };

@@ -1,4 +1,4 @@
-"""The export's HTML, which needs no script or network. Every value passes through `_escape`."""
+"""The export's HTML, which needs no script or network. Every value passes through `_escape_cell`."""
 
 import html
 from collections.abc import Iterable, Sequence
@@ -44,14 +44,14 @@ def render_section_card(
     section: Section, record_counts: dict[Week, int], csv_names: Sequence[str]
 ) -> str:
     links = "".join(
-        f'<a href="{_escape(get_page_name(section, week))}">'
+        f'<a href="{_escape_cell(get_page_name(section, week))}">'
         f"{_format_week(week)}<small>{_format_record_count(count)}</small></a>"
         for week, count in record_counts.items()
     )
     return (
-        f"<section><h2>{_escape(section.title)} "
+        f"<section><h2>{_escape_cell(section.title)} "
         f'<span class="badge">{_format_record_count(sum(record_counts.values()))}</span></h2>'
-        f"<p>{_escape(section.description)}</p><nav>{links}</nav>"
+        f"<p>{_escape_cell(section.description)}</p><nav>{links}</nav>"
         f"{_render_file_links(csv_names)}</section>"
     )
 
@@ -60,7 +60,7 @@ def render_page_start(operator_name: str, section: Section, week: Week) -> str:
     title = f"{section.title}, {_format_week(week)}"
     return (
         _render_document_start(operator_name, title, root_path="../")
-        + f'<p><a href="../{INDEX_NAME}">All evidence</a> · {_escape(section.description)}</p>'
+        + f'<p><a href="../{INDEX_NAME}">All evidence</a> · {_escape_cell(section.description)}</p>'
     )
 
 
@@ -73,8 +73,8 @@ def render_record(record: Record, photos: Sequence[tuple[str, ExportedPhoto]]) -
         *(_render_figure(_render_photo(photo, caption), caption) for caption, photo in photos),
     ]
     return (
-        f'<section id="{_escape(record.id)}"><h2>{_escape(record.title)} '
-        f'<span class="badge {record.tone}">{_escape(record.status)}</span></h2>'
+        f'<section id="{_escape_cell(record.id)}"><h2>{_escape_cell(record.title)} '
+        f'<span class="badge {record.tone}">{_escape_cell(record.status)}</span></h2>'
         f"{_render_fields(record.fields)}{_render_table(record.details)}"
         f'<div class="figures">{"".join(figures)}</div></section>\n'
     )
@@ -84,16 +84,16 @@ def _render_document_start(operator_name: str, title: str, *, root_path: str) ->
     return (
         '<!doctype html><html lang="en-AU"><head><meta charset="utf-8">'
         '<meta name="viewport" content="width=device-width, initial-scale=1">'
-        f"<title>{_escape(title)} · {_escape(operator_name)}</title>"
+        f"<title>{_escape_cell(title)} · {_escape_cell(operator_name)}</title>"
         f'<link rel="stylesheet" href="{root_path}{STYLESHEET_NAME}"></head><body>'
-        f"<header><p>{_escape(operator_name)}</p><h1>{_escape(title)}</h1></header><main>"
+        f"<header><p>{_escape_cell(operator_name)}</p><h1>{_escape_cell(title)}</h1></header><main>"
     )
 
 
 def _render_fields(fields: Row) -> str:
     items = (
         ('<div class="wide">' if len(str(value)) > MAX_SHORT_FIELD_LENGTH else "<div>")
-        + f"<dt>{_escape(label)}</dt><dd>{_escape(value)}</dd></div>"
+        + f"<dt>{_escape_cell(label)}</dt><dd>{_escape_cell(value)}</dd></div>"
         for label, value in fields.items()
         if _has_value(value)
     )
@@ -112,22 +112,22 @@ def _render_table(rows: Sequence[Row]) -> str:
 
 
 def _render_row(tag: str, cells: Iterable[Cell]) -> str:
-    return "<tr>" + "".join(f"<{tag}>{_escape(cell)}</{tag}>" for cell in cells) + "</tr>"
+    return "<tr>" + "".join(f"<{tag}>{_escape_cell(cell)}</{tag}>" for cell in cells) + "</tr>"
 
 
 def _render_photo(photo: ExportedPhoto, caption: str) -> str:
     if photo.path is None:
-        return f'<div class="pending">{_escape(photo.status)}</div>'
-    url = _escape(f"../{photo.path}")
-    return f'<a href="{url}"><img src="{url}" alt="Photo: {_escape(caption)}"></a>'
+        return f'<div class="pending">{_escape_cell(photo.status)}</div>'
+    url = _escape_cell(f"../{photo.path}")
+    return f'<a href="{url}"><img src="{url}" alt="Photo: {_escape_cell(caption)}"></a>'
 
 
 def _render_figure(content_html: str, caption: str) -> str:
-    return f"<figure>{content_html}<figcaption>{_escape(caption)}</figcaption></figure>"
+    return f"<figure>{content_html}<figcaption>{_escape_cell(caption)}</figcaption></figure>"
 
 
 def _render_file_links(names: Sequence[str]) -> str:
-    links = [f'<a href="{_escape(name)}">{_escape(name)}</a>' for name in names]
+    links = [f'<a href="{_escape_cell(name)}">{_escape_cell(name)}</a>' for name in names]
     return f'<p class="files">{" · ".join(links)}</p>' if links else ""
 
 
@@ -145,5 +145,5 @@ def _has_value(value: Cell) -> bool:
     return value not in (None, "")
 
 
-def _escape(value: Cell) -> str:
+def _escape_cell(value: Cell) -> str:
     return "" if value is None else html.escape(str(value))

@@ -28,7 +28,7 @@ export function ShareDiarySheet({ initialRange, minDayKey, maxDayKey, onShare, o
     fromDayKey: getFirstDayKey(range.toDayKey, count),
   })).filter(({ fromDayKey }) => !minDayKey || fromDayKey >= minDayKey);
 
-  async function share() {
+  async function shareDiary() {
     if (await runWithErrorDialog('Could not make the PDF', () => onShare(range))) onClose();
   }
 
@@ -43,7 +43,7 @@ export function ShareDiarySheet({ initialRange, minDayKey, maxDayKey, onShare, o
           label={error ? 'Share' : `Share ${formatCount(dayCount, 'day')}`}
           icon="tray-arrow-up"
           isDisabled={Boolean(error)}
-          onPress={share}
+          onPress={shareDiary}
         />
       }
     >

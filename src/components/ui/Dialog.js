@@ -24,8 +24,8 @@ export function Dialog({
 }) {
   const styles = useStyles(createStyles);
   const isMotionReduced = useReducedMotion();
-  const cancel = () => onAnswer(false);
-  useOverlayFocus(cancel);
+  const cancelDialog = () => onAnswer(false);
+  useOverlayFocus(cancelDialog);
 
   const { screenReader } = useDevice();
   const titleRef = useRef(null);
@@ -38,12 +38,12 @@ export function Dialog({
     <Animated.View
       style={[StyleSheet.absoluteFill, styles.scrim, !isMotionReduced && FADE_IN_ANIMATION]}
     >
-      <Pressable aria-hidden onPress={cancel} style={StyleSheet.absoluteFill} />
+      <Pressable aria-hidden onPress={cancelDialog} style={StyleSheet.absoluteFill} />
       <View
         role="alertdialog"
         aria-modal
         aria-label={title}
-        onAccessibilityEscape={cancel}
+        onAccessibilityEscape={cancelDialog}
         style={styles.dialog}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -65,7 +65,7 @@ export function Dialog({
               onPress={() => onAnswer(true)}
             />
             {cancelLabel ? (
-              <Button label={cancelLabel} variant="secondary" onPress={cancel} />
+              <Button label={cancelLabel} variant="secondary" onPress={cancelDialog} />
             ) : null}
           </Stack>
         </ScrollView>

@@ -6,7 +6,7 @@ import { SheetPanel } from './SheetPanel';
 // useIsFocused throws outside a navigator, where a Sheet may also be rendered.
 function useIsScreenFocused() {
   const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
+  const subscribeToFocus = useCallback(
     (onChange) => {
       const unsubscribers = ['focus', 'blur'].map((name) =>
         navigation?.addListener(name, onChange),
@@ -15,7 +15,7 @@ function useIsScreenFocused() {
     },
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true);
 }
 
 /** onClose is a request: the sheet returns if isOpen stays true, so onClose may ask first. */

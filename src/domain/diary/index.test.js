@@ -39,10 +39,10 @@ function planForm(entry, changes) {
 function describeOutcome(newEntries) {
   const conflict = findConflict({ entries: ENTRIES, newEntries, now: NOW });
   if (conflict) return conflict;
-  const format = (instant) => (instant ? getWallClock(instant, TIME_ZONE).timeOfDay : '');
+  const formatInstant = (instant) => (instant ? getWallClock(instant, TIME_ZONE).timeOfDay : '');
   return getEffectiveEntries(
     applyItemsToDiary(DIARY, [buildCorrectionItem(newEntries)]).entries,
-  ).map(({ activity, start, end }) => `${activity} ${format(start)}-${format(end)}`);
+  ).map(({ activity, start, end }) => `${activity} ${formatInstant(start)}-${formatInstant(end)}`);
 }
 
 describe('corrections', () => {

@@ -50,7 +50,7 @@ function appendNote(notes, note) {
 }
 
 function applyAnnotation(diary, { payload }) {
-  const annotate = (entry) => ({
+  const annotateEntry = (entry) => ({
     ...entry,
     startOdo: entry.startOdo ?? payload.startOdo ?? null,
     lat: entry.lat ?? payload.lat ?? null,
@@ -58,7 +58,7 @@ function applyAnnotation(diary, { payload }) {
     note: appendNote(entry.note, payload.note),
   });
   const entries = diary.entries.map((entry) =>
-    entry.id === payload.entryId ? annotate(entry) : entry,
+    entry.id === payload.entryId ? annotateEntry(entry) : entry,
   );
   return { ...diary, entries };
 }

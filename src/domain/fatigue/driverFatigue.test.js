@@ -8,25 +8,25 @@ function buildEntry(activity, startHours, endHours) {
   return { activity, start: toTime(startHours), end: endHours ? toTime(endHours) : null };
 }
 
-function evaluate(entries, { hasEarlierEntries = false } = {}) {
+function evaluateEntries(entries, { hasEarlierEntries = false } = {}) {
   const timeZone = 'Australia/Sydney';
   return evaluateDriverFatigue({ entries, hasEarlierEntries, now: NOW, timeZone });
 }
 
 test('counts work today from midnight in the base time zone', () => {
-  expect(evaluate([buildEntry('drive', -4)]).workedMinutesToday).toBe(180);
+  expect(evaluateEntries([buildEntry('drive', -4)]).workedMinutesToday).toBe(180);
 });
 
 test('includes an entry that starts just after now', () => {
-  expect(evaluate([buildEntry('drive', 0.01)]).isWorking).toBe(true);
+  expect(evaluateEntries([buildEntry('drive', 0.01)]).isWorking).toBe(true);
 });
 
 test('treats the time after a closed entry as rest', () => {
-  expect(evaluate([buildEntry('work', -2, -1)]).activity).toBe('rest');
+  expect(evaluateEntries([buildEntry('work', -2, -1)]).activity).toBe('rest');
 });
 
 test('has no activity when the diary is empty', () => {
-  expect(evaluate([]).activity).toBeNull();
+  expect(evaluateEntries([]).activity).toBeNull();
 });
 
 test.each([
@@ -35,11 +35,11 @@ test.each([
 ])('with hasEarlierEntries %s, the first work has %i breaches', (hasEarlierEntries, count) => {
   const entries = [buildEntry('drive', -606, -600)];
 
-  expect(evaluate(entries, { hasEarlierEntries }).breaches).toHaveLength(count);
+  expect(evaluateEntries(entries, { hasEarlierEntries }).breaches).toHaveLength(count);
 });
 
 test('history is known when the server holds earlier entries', () => {
-  const fatigue = evaluate([buildEntry('drive', -1)], { hasEarlierEntries: true });
+  const fatigue = evaluateEntries([buildEntry('drive', -1)], { hasEarlierEntries: true });
 
   expect(fatigue.isHistoryUnknown).toBe(false);
 });

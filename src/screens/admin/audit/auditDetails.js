@@ -43,20 +43,20 @@ const FORMATTERS_BY_NAME = {
   role: (role) => ROLE_LABELS[role],
   severity: (severity) => DEFECT_SEVERITY_BADGES[severity]?.label,
   timeZone: getTimeZoneLabel,
-  type: (type) => VEHICLE_TYPE_LABELS[type] ?? capitalize(type),
+  type: (type) => VEHICLE_TYPE_LABELS[type] ?? capitalizeText(type),
 };
 
 const NUMBER_FORMAT = new Intl.NumberFormat('en-AU');
 
-const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
-const uncapitalize = (text) => text.charAt(0).toLowerCase() + text.slice(1);
+const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+const uncapitalizeText = (text) => text.charAt(0).toLowerCase() + text.slice(1);
 
 function getDetailLabel(name) {
   const words = name
     .replace(UNIT_SUFFIX_PATTERN, '')
     .replace(/([A-Z])/g, ' $1')
     .replaceAll('_', ' ');
-  return LABELS_BY_NAME[name] ?? capitalize(words.toLowerCase());
+  return LABELS_BY_NAME[name] ?? capitalizeText(words.toLowerCase());
 }
 
 function formatNumber(name, value) {
@@ -92,7 +92,7 @@ function listFields({ changes = {}, ...details }) {
     const suffix = getPairSuffix(details, key);
     if (HIDDEN_NAME_PATTERN.test(key) || (suffix && key.startsWith('from'))) return [];
     if (!suffix) return value === null ? [] : { name: key, to: value };
-    return { name: uncapitalize(suffix), from: details[`from${suffix}`], to: value };
+    return { name: uncapitalizeText(suffix), from: details[`from${suffix}`], to: value };
   });
   return [...changedFields, ...otherFields];
 }

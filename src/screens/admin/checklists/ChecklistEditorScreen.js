@@ -59,7 +59,7 @@ function ChecklistEditor({ latestChecklist, title, onRefresh, onBack }) {
     setItems(latestChecklist.items);
   }
 
-  async function publish() {
+  async function publishDraft() {
     setIsPublishing(true);
     const isPublished = await runWithErrorDialog('Checklist not published', () =>
       publishChecklist({
@@ -107,7 +107,7 @@ function ChecklistEditor({ latestChecklist, title, onRefresh, onBack }) {
           <Button
             label={isDirty ? `Publish version ${checklist.version + 1}` : 'No changes to publish'}
             isDisabled={!isDirty}
-            onPress={publish}
+            onPress={publishDraft}
           />
         )
       }

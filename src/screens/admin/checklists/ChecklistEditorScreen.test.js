@@ -22,7 +22,7 @@ async function addItem(label, commonFaults = '') {
   await press('Save item');
 }
 
-async function publish(api) {
+async function publishChecklist(api) {
   await press('Publish version 2');
   return api.listRequests('POST /checklists')[0].body;
 }
@@ -34,7 +34,7 @@ test('publishes a new item without a code', async () => {
 
   await addItem('Extinguisher', 'Missing\n\n Out of date ');
 
-  expect((await publish(api)).items.at(-1)).toEqual({
+  expect((await publishChecklist(api)).items.at(-1)).toEqual({
     code: null,
     label: 'Extinguisher',
     guidance: 'Charged',
@@ -49,7 +49,10 @@ test('keeps the code of an edited item', async () => {
   await fill('Guidance', 'Pedal firm');
   await press('Save item');
 
-  expect((await publish(api)).items[0]).toMatchObject({ code: 'brakes', guidance: 'Pedal firm' });
+  expect((await publishChecklist(api)).items[0]).toMatchObject({
+    code: 'brakes',
+    guidance: 'Pedal firm',
+  });
 });
 
 test('reorders items with buttons', async () => {
@@ -58,7 +61,7 @@ test('reorders items with buttons', async () => {
   await press('Reorder');
   await press('Move Lights up');
 
-  expect(listCodes(await publish(api))).toEqual(['lights', 'brakes']);
+  expect(listCodes(await publishChecklist(api))).toEqual(['lights', 'brakes']);
 });
 
 test('removes an item that is not required', async () => {
@@ -68,7 +71,7 @@ test('removes an item that is not required', async () => {
   await press('Remove item');
   await press('Remove');
 
-  expect(listCodes(await publish(api))).toEqual(['brakes']);
+  expect(listCodes(await publishChecklist(api))).toEqual(['brakes']);
 });
 
 test('offers no way to remove a required item', async () => {
@@ -94,7 +97,7 @@ test('keeps the draft when another admin has published first', async () => {
   api.refuse('POST /checklists', 409, 'checklist_outdated');
   api.on('GET /checklists', { items: [buildChecklistDetail({ version: 2 })] });
 
-  await publish(api);
+  await publishChecklist(api);
   await press('OK');
 
   expect(await screen.findByText('Version 2 was published while this was open.')).toBeOnTheScreen();

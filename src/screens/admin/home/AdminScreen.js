@@ -11,7 +11,7 @@ import { useUser } from '../../../context/AccountContext';
 
 export function AdminScreen({ navigation }) {
   const { operatorName } = useUser();
-  const open = (routeName, params) => () => navigation.navigate(routeName, params);
+  const createOpenHandler = (routeName, params) => () => navigation.navigate(routeName, params);
 
   return (
     <Screen header={<Header title="Admin" subtitle={operatorName} onBack={navigation.goBack} />}>
@@ -19,9 +19,13 @@ export function AdminScreen({ navigation }) {
         <ActionTile
           icon="account-plus-outline"
           label="Add driver"
-          onPress={open('UserForm', { role: 'driver' })}
+          onPress={createOpenHandler('UserForm', { role: 'driver' })}
         />
-        <ActionTile icon="truck-outline" label="Add vehicle" onPress={open('VehicleForm')} />
+        <ActionTile
+          icon="truck-outline"
+          label="Add vehicle"
+          onPress={createOpenHandler('VehicleForm')}
+        />
       </Row>
       <Section title="People and fleet" isCompact>
         <ListCard>
@@ -29,19 +33,19 @@ export function AdminScreen({ navigation }) {
             icon="account-multiple-outline"
             title="Users"
             subtitle="Logins, roles and licences"
-            onPress={open('Users')}
+            onPress={createOpenHandler('Users')}
           />
           <ListRow
             icon="truck-outline"
             title="Vehicles"
             subtitle="Register, edit and archive"
-            onPress={open('Vehicles')}
+            onPress={createOpenHandler('Vehicles')}
           />
           <ListRow
             icon="format-list-checks"
             title="Checklists"
             subtitle="What drivers check each day"
-            onPress={open('Checklists')}
+            onPress={createOpenHandler('Checklists')}
           />
         </ListCard>
       </Section>
@@ -51,13 +55,13 @@ export function AdminScreen({ navigation }) {
             icon="file-upload-outline"
             title="Import vehicles"
             subtitle="Add a whole fleet from a CSV file"
-            onPress={open('Import', { kind: 'vehicles' })}
+            onPress={createOpenHandler('Import', { kind: 'vehicles' })}
           />
           <ListRow
             icon="file-account-outline"
             title="Import users"
             subtitle="Invite a whole team from a CSV file"
-            onPress={open('Import', { kind: 'users' })}
+            onPress={createOpenHandler('Import', { kind: 'users' })}
           />
         </ListCard>
       </Section>
@@ -67,25 +71,25 @@ export function AdminScreen({ navigation }) {
             icon="office-building-cog-outline"
             title="Operator settings"
             subtitle="Name, time zone, office phone and depot"
-            onPress={open('OperatorSettings')}
+            onPress={createOpenHandler('OperatorSettings')}
           />
           <ListRow
             icon="cash-multiple"
             title="Pay rates"
             subtitle="Hourly, overtime and per kilometre"
-            onPress={open('PayRates')}
+            onPress={createOpenHandler('PayRates')}
           />
           <ListRow
             icon="connection"
             title="Integrations"
             subtitle="Operations, maintenance, telematics and cameras"
-            onPress={open('Integrations')}
+            onPress={createOpenHandler('Integrations')}
           />
           <ListRow
             icon="history"
             title="Audit log"
             subtitle="Who changed what, and when"
-            onPress={open('AuditLog')}
+            onPress={createOpenHandler('AuditLog')}
           />
         </ListCard>
       </Section>

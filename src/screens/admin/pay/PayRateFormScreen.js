@@ -49,7 +49,7 @@ export function PayRateFormScreen({ navigation, route }) {
     navigation.goBack();
   }
 
-  async function save(values) {
+  async function submitRate(values) {
     await saveRate(rate?.id, values);
     leaveForm('Pay rate saved');
   }
@@ -67,7 +67,7 @@ export function PayRateFormScreen({ navigation, route }) {
     }
   }
 
-  const { submit, errorMessage } = useFormSubmit(form, save, {
+  const { submit, errorMessage } = useFormSubmit(form, submitRate, {
     pay_rate_date_taken: 'effectiveFrom',
   });
 

@@ -9,7 +9,7 @@ export function DeactivationSheet({ user, isSelf, onClose }) {
   const { deactivateUser } = useUserActions();
   const runWithErrorDialog = useRunWithErrorDialog();
 
-  function deactivate() {
+  function handleDeactivate() {
     return runWithErrorDialog('Could not deactivate', async () => {
       await deactivateUser(user.id);
       toast.show(`${user.name} deactivated`);
@@ -24,7 +24,7 @@ export function DeactivationSheet({ user, isSelf, onClose }) {
       title={`Deactivate ${user.name}?`}
       footer={
         <>
-          <Button variant="danger" label="Deactivate now" onPress={deactivate} />
+          <Button variant="danger" label="Deactivate now" onPress={handleDeactivate} />
           <Button variant="text" label="Keep active" onPress={onClose} />
         </>
       }

@@ -35,7 +35,7 @@ export function InvitationCard({ user }) {
   const { resendInvitation } = useUserActions();
   const runWithErrorDialog = useRunWithErrorDialog();
 
-  function resend() {
+  function handleResend() {
     return runWithErrorDialog('Could not resend', async () => {
       await resendInvitation(user.id);
       toast.show('New password on its way. The earlier one no longer works.');
@@ -50,7 +50,7 @@ export function InvitationCard({ user }) {
           size="small"
           variant={user.invitation.status === 'expired' ? 'primary' : 'secondary'}
           label="Resend password"
-          onPress={resend}
+          onPress={handleResend}
         />
       </Stack>
     </Card>

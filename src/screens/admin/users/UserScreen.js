@@ -107,7 +107,7 @@ export function UserScreen({ navigation, route }) {
   const { reactivateUser } = useUserActions();
   const runWithErrorDialog = useRunWithErrorDialog();
 
-  function reactivate() {
+  function handleReactivate() {
     return runWithErrorDialog('Could not reactivate', async () => {
       const { name } = await reactivateUser(userId);
       toast.show(`${name} can sign in again`);
@@ -132,7 +132,7 @@ export function UserScreen({ navigation, route }) {
       }
       footer={
         query.data?.status === 'deactivated' ? (
-          <Button icon="account-check-outline" label="Reactivate" onPress={reactivate} />
+          <Button icon="account-check-outline" label="Reactivate" onPress={handleReactivate} />
         ) : null
       }
       onRefresh={query.refetch}

@@ -31,7 +31,7 @@ export function ArchiveRow({ overview: { vehicle, activeShifts, plannedShifts } 
   const runWithErrorDialog = useRunWithErrorDialog();
   const { archiveVehicle, restoreVehicle } = useVehicleActions();
 
-  async function archive() {
+  async function handleArchive() {
     const isConfirmed = await confirm({
       icon: 'archive-outline',
       tone: 'danger',
@@ -46,7 +46,7 @@ export function ArchiveRow({ overview: { vehicle, activeShifts, plannedShifts } 
     });
   }
 
-  function restore() {
+  function handleRestore() {
     return runWithErrorDialog(`${vehicle.rego} was not restored`, async () => {
       await restoreVehicle(vehicle.id);
       toast.show(`${vehicle.rego} restored`);
@@ -60,7 +60,7 @@ export function ArchiveRow({ overview: { vehicle, activeShifts, plannedShifts } 
           icon="archive-arrow-up-outline"
           title="Restore vehicle"
           subtitle="Drivers can choose it again"
-          onPress={restore}
+          onPress={handleRestore}
         />
       );
     }
@@ -81,7 +81,7 @@ export function ArchiveRow({ overview: { vehicle, activeShifts, plannedShifts } 
         tone="danger"
         title="Archive vehicle"
         subtitle="For one that is sold or retired"
-        onPress={archive}
+        onPress={handleArchive}
       />
     );
   }

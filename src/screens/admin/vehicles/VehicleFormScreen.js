@@ -25,7 +25,7 @@ function VehicleForm({ navigation, overview }) {
   });
   const markSaved = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
 
-  async function save({ odometerKm, ...values }) {
+  async function submitVehicle({ odometerKm, ...values }) {
     const hasOdometer = isPowered(values);
     const details = { ...values, nextServiceKm: hasOdometer ? values.nextServiceKm : null };
     if (vehicle) await updateVehicle(vehicle.id, details);
@@ -35,7 +35,7 @@ function VehicleForm({ navigation, overview }) {
     navigation.goBack();
   }
 
-  const { submit, errorMessage } = useFormSubmit(form, save, FIELDS_BY_ERROR_CODE);
+  const { submit, errorMessage } = useFormSubmit(form, submitVehicle, FIELDS_BY_ERROR_CODE);
 
   return (
     <Screen

@@ -72,7 +72,7 @@ function DayAndTimeFields({ control, names, label, dayLimits }) {
 /** The fields of entryFormSchema other than the reason. entry is null for a missed entry. */
 export function EntryFields({ form: { control, setValue }, entry, dayLimits }) {
   const { activity, isOngoing, isStationary, isOtherEmployer } = useWatch({ control });
-  const change = (name, value) => setValue(name, value, { shouldDirty: true });
+  const changeField = (name, value) => setValue(name, value, { shouldDirty: true });
   const isOpenEntry = Boolean(entry) && !entry.end;
 
   return (
@@ -83,7 +83,7 @@ export function EntryFields({ form: { control, setValue }, entry, dayLimits }) {
             label="Activity"
             options={ACTIVITY_OPTIONS}
             value={activity}
-            onChange={(value) => change('activity', value)}
+            onChange={(value) => changeField('activity', value)}
           />
           <DayAndTimeFields
             control={control}
@@ -95,7 +95,7 @@ export function EntryFields({ form: { control, setValue }, entry, dayLimits }) {
             <SwitchRow
               label="Still going"
               value={isOngoing}
-              onChange={(value) => change('isOngoing', value)}
+              onChange={(value) => changeField('isOngoing', value)}
             />
           ) : null}
           {isOngoing ? null : (
@@ -119,14 +119,14 @@ export function EntryFields({ form: { control, setValue }, entry, dayLimits }) {
             <SwitchRow
               {...NOT_STATIONARY_SWITCH}
               value={!isStationary}
-              onChange={(value) => change('isStationary', !value)}
+              onChange={(value) => changeField('isStationary', !value)}
             />
           ) : (
             <SwitchRow
               label="For another employer"
               hint="Counts for fatigue, not for pay"
               value={isOtherEmployer}
-              onChange={(value) => change('isOtherEmployer', value)}
+              onChange={(value) => changeField('isOtherEmployer', value)}
             />
           )}
           <FormTextField

@@ -36,8 +36,8 @@ describe('countdown', () => {
   });
 
   test('is unknown until the diary has arrived', async () => {
-    const refuse = () => Promise.reject(buildRefusal(503, 'service_unavailable'));
-    await renderDriverOnShift([], { routes: { 'GET /diary': refuse } });
+    const refuseRequest = () => Promise.reject(buildRefusal(503, 'service_unavailable'));
+    await renderDriverOnShift([], { routes: { 'GET /diary': refuseRequest } });
 
     expect(await findCountdown('Unknown time until rest')).toBeOnTheScreen();
   });

@@ -53,9 +53,9 @@ function HomeSkeleton() {
 function HomeLayout({ children }) {
   const query = useDriverOverview();
   const runSheetQuery = useDriverRunSheets();
-  const refresh = () => Promise.all([query.refetch(), runSheetQuery.refetch()]);
+  const refetchQueries = () => Promise.all([query.refetch(), runSheetQuery.refetch()]);
   return (
-    <Screen header={<Header isBrand trailing={<SyncStatusPill />} />} onRefresh={refresh}>
+    <Screen header={<Header isBrand trailing={<SyncStatusPill />} />} onRefresh={refetchQueries}>
       <OfflineSessionBanner />
       {children}
     </Screen>

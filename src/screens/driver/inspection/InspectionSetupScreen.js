@@ -45,14 +45,14 @@ function InspectionSetup({ overview, kind }) {
   const poweredVehicle = vehicles.find(isPowered);
   const outOfServiceRegos = vehicles.filter(isOutOfService).map((vehicle) => vehicle.rego);
 
-  async function begin(odometerKm) {
+  async function startWalkAround(odometerKm) {
     await startDraft({ kind, shiftId, vehicles, overview, odometerKm });
     navigation.replace('WalkAround');
   }
 
   const submitOdometer = handleSubmit(async ({ odometerKm }) => {
     if (await confirmOdometer({ readingKm: odometerKm, vehicle: poweredVehicle }))
-      await begin(odometerKm);
+      await startWalkAround(odometerKm);
   });
 
   const header = (
@@ -85,7 +85,7 @@ function InspectionSetup({ overview, kind }) {
       footer={
         <Button
           label="Start walk-around"
-          onPress={poweredVehicle ? submitOdometer : () => begin(null)}
+          onPress={poweredVehicle ? submitOdometer : () => startWalkAround(null)}
         />
       }
     >

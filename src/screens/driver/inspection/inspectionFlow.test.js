@@ -41,7 +41,7 @@ async function addPhoto(buttonName = 'Add photo') {
   await screen.findByRole('button', { name: 'Remove photo 1' });
 }
 
-async function sign() {
+async function signInspection() {
   await press('Review and sign');
   await drawSignature();
   await press('Sign and submit');
@@ -52,7 +52,7 @@ test('sends every answer with the odometer and the declaration', async () => {
   await choose('Brakes', 'Pass');
   await choose('Lights', 'N/A');
 
-  await sign();
+  await signInspection();
 
   await waitFor(() =>
     expect(listSyncedPayloads(api, 'inspections')).toMatchObject([
@@ -146,7 +146,7 @@ test('says that the office has not been told of a major defect signed offline', 
   await press('Save defect');
   await choose('Lights', 'Pass');
 
-  await sign();
+  await signInspection();
 
   expect(await screen.findByText('Do not drive XB18RD')).toBeOnTheScreen();
   expect(screen.getByText(/The office has not been told yet/)).toBeOnTheScreen();
@@ -200,7 +200,7 @@ test('disputing a major repair takes the vehicle out of service', async () => {
   await press('Reopen defect');
   await answerAll('Pass');
 
-  await sign();
+  await signInspection();
 
   expect(await screen.findByText('Do not drive XB18RD')).toBeOnTheScreen();
 });
@@ -229,7 +229,7 @@ test('shares the PDF of an unsent inspection while offline', async () => {
   const { device, setConnected } = await startWalkAround();
   await setConnected(false);
   await answerAll('Pass');
-  await sign();
+  await signInspection();
   await press('Back to Home');
   await press('Inspect', 'tab');
   await press(/not sent yet/);

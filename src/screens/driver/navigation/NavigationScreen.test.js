@@ -37,7 +37,7 @@ async function renderTrip({ stop = buildStop(), minutesDriven = 60, routeOverrid
     },
   });
 
-  async function drive(positions) {
+  async function emitPositions(positions) {
     for (const position of positions) {
       const [listener] = app.device.positionWatcher.subscribe.mock.lastCall;
       await act(async () => listener({ ...position }));
@@ -48,7 +48,7 @@ async function renderTrip({ stop = buildStop(), minutesDriven = 60, routeOverrid
   async function startNavigation() {
     await press('Navigate');
     await screen.findByText(/Check that precise location/);
-    await drive([START]);
+    await emitPositions([START]);
   }
 
   async function replaceStops(stops) {
@@ -61,10 +61,18 @@ async function renderTrip({ stop = buildStop(), minutesDriven = 60, routeOverrid
     await app.restart();
     await press('Navigate');
     await act(() => jest.advanceTimersByTimeAsync(0));
-    await drive([START]);
+    await emitPositions([START]);
   }
 
-  return { ...app, shift, stop, drive, replaceStops, restartOffline, startNavigation };
+  return {
+    ...app,
+    shift,
+    stop,
+    drive: emitPositions,
+    replaceStops,
+    restartOffline,
+    startNavigation,
+  };
 }
 
 async function renderNavigation(options) {

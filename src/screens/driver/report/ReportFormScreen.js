@@ -90,8 +90,8 @@ function ReportForm({ overview }) {
   async function sendReport() {
     const values = validate();
     if (!values) return;
-    const submit = () => submitReport({ id: draft.id, ...values });
-    if (!(await runWithErrorDialog('Report not saved', submit))) return;
+    const submitDraft = () => submitReport({ id: draft.id, ...values });
+    if (!(await runWithErrorDialog('Report not saved', submitDraft))) return;
     navigation.replace('ReportResult', { reportId: draft.id });
     await clearDraft();
   }

@@ -41,8 +41,8 @@ export function StopForm({ entry, draftState, validation, submitButton, onSubmit
     const values = validation.validate();
     if (!values) return;
     // A load sheet that is accepted as planned has no edits, so its draft has no id yet.
-    const submit = () => onSubmit(draft.stop, { id: draft.id ?? createId(), ...values });
-    if (!(await runWithErrorDialog(`${title} not saved`, submit))) return;
+    const submitDraft = () => onSubmit(draft.stop, { id: draft.id ?? createId(), ...values });
+    if (!(await runWithErrorDialog(`${title} not saved`, submitDraft))) return;
     haptics.success();
     navigation.popTo('Stop', { stopId: entry.stop.id });
     await clearDraft();

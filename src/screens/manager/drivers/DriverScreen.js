@@ -61,7 +61,7 @@ export function DriverScreen({ navigation, route }) {
   const driverQuery = useDriver(driverId);
   const shiftsQuery = useDriverShifts(driverId);
   const inspections = useInspectionList({ driverId, limit: RECENT_INSPECTION_COUNT });
-  const refetch = () =>
+  const refetchQueries = () =>
     Promise.all([driverQuery.refetch(), shiftsQuery.refetch(), inspections.query.refetch()]);
   useRefetchOnReturn(driverQuery.refetch);
   const phone = driverQuery.data?.phone;
@@ -89,9 +89,9 @@ export function DriverScreen({ navigation, route }) {
       footer={
         phone ? <Button icon="phone-outline" label="Call" onPress={() => call(phone)} /> : null
       }
-      onRefresh={refetch}
+      onRefresh={refetchQueries}
     >
-      <QueryState query={{ ...driverQuery, refetch }} skeleton={<DetailSkeleton />}>
+      <QueryState query={{ ...driverQuery, refetch: refetchQueries }} skeleton={<DetailSkeleton />}>
         {(driver) => (
           <>
             <ProfileCard driver={driver} shifts={shifts} />

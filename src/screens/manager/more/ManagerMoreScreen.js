@@ -6,7 +6,7 @@ import { useUser } from '../../../context/AccountContext';
 
 export function ManagerMoreScreen({ navigation }) {
   const { role } = useUser();
-  const open = (routeName) => () => navigation.navigate(routeName);
+  const createOpenHandler = (routeName) => () => navigation.navigate(routeName);
 
   return (
     <Screen header={<Header title="More" />}>
@@ -16,26 +16,38 @@ export function ManagerMoreScreen({ navigation }) {
           <ListRow
             icon="clipboard-check-outline"
             title="Inspections"
-            onPress={open('Inspections')}
+            onPress={createOpenHandler('Inspections')}
           />
-          <ListRow icon="car-wrench" title="Defects" onPress={open('Defects')} />
-          <ListRow icon="truck-outline" title="Vehicles" onPress={open('Vehicles')} />
-          <ListRow icon="account-multiple-outline" title="Drivers" onPress={open('Drivers')} />
-          <ListRow icon="timer-outline" title="Fatigue" onPress={open('Fatigue')} />
-          <ListRow icon="map-marker-path" title="Run-sheets" onPress={open('RunSheets')} />
-          <ListRow icon="alert-outline" title="Reports" onPress={open('Reports')} />
+          <ListRow icon="car-wrench" title="Defects" onPress={createOpenHandler('Defects')} />
+          <ListRow icon="truck-outline" title="Vehicles" onPress={createOpenHandler('Vehicles')} />
+          <ListRow
+            icon="account-multiple-outline"
+            title="Drivers"
+            onPress={createOpenHandler('Drivers')}
+          />
+          <ListRow icon="timer-outline" title="Fatigue" onPress={createOpenHandler('Fatigue')} />
+          <ListRow
+            icon="map-marker-path"
+            title="Run-sheets"
+            onPress={createOpenHandler('RunSheets')}
+          />
+          <ListRow icon="alert-outline" title="Reports" onPress={createOpenHandler('Reports')} />
         </ListCard>
       </Section>
       <Section title="Office" isCompact>
         <ListCard>
-          <ListRow icon="cash-multiple" title="Pay reconciliation" onPress={open('Pay')} />
+          <ListRow
+            icon="cash-multiple"
+            title="Pay reconciliation"
+            onPress={createOpenHandler('Pay')}
+          />
           <ListRow
             icon="shield-check-outline"
             title="Audit readiness"
-            onPress={open('AuditReadiness')}
+            onPress={createOpenHandler('AuditReadiness')}
           />
           {role === 'admin' ? (
-            <ListRow icon="cog-outline" title="Admin" onPress={open('Admin')} />
+            <ListRow icon="cog-outline" title="Admin" onPress={createOpenHandler('Admin')} />
           ) : null}
         </ListCard>
       </Section>

@@ -74,7 +74,7 @@ export function CopyWeekSheet({ weekStartKey, onClose }) {
   const runWithErrorDialog = useRunWithErrorDialog();
   const copyableCount = query.data?.copiedCount ?? 0;
 
-  const copy = () =>
+  const handleCopy = () =>
     runWithErrorDialog('The week was not copied', async () => {
       const { copiedCount, skipped } = await copyWeek(weekStartKey);
       const skippedText = skipped.length > 0 && `${skipped.length} skipped`;
@@ -90,7 +90,7 @@ export function CopyWeekSheet({ weekStartKey, onClose }) {
       onClose={onClose}
       footer={
         copyableCount > 0 ? (
-          <Button label={`Copy ${formatCount(copyableCount, 'shift')}`} onPress={copy} />
+          <Button label={`Copy ${formatCount(copyableCount, 'shift')}`} onPress={handleCopy} />
         ) : (
           <Button label="Done" variant="secondary" onPress={onClose} />
         )

@@ -24,7 +24,7 @@ export function OdometerSheet({ vehicle, onClose }) {
   // Every reading is lower while it is being typed, so the reason waits for the first save.
   const isCorrection = Boolean(errors.reason) || (isSubmitted && typedKm < vehicle.odometerKm);
 
-  async function save({ odometerKm, reason }) {
+  async function submitCorrection({ odometerKm, reason }) {
     const isLower = odometerKm < vehicle.odometerKm;
     if (!isLower && !(await confirmOdometer({ readingKm: odometerKm, vehicle }))) return;
     await saveOdometer(vehicle.id, { odometerKm, reason });
@@ -34,7 +34,7 @@ export function OdometerSheet({ vehicle, onClose }) {
 
   const requestClose = useGuardedClose(isDirty, onClose);
 
-  const { submit, errorMessage } = useFormSubmit(form, save, {
+  const { submit, errorMessage } = useFormSubmit(form, submitCorrection, {
     odometer_reason_required: 'reason',
   });
 

@@ -39,7 +39,7 @@ function ServiceRecordForm({ navigation, title, vehicle, record }) {
   const { control } = form;
   const markSaved = useDiscardGuard(form.formState.isDirty);
 
-  async function save(values) {
+  async function submitRecord(values) {
     // A lower reading is normal for a past service, and never lowers the odometer.
     const isHigher = values.odometerKm > vehicle.odometerKm;
     if (isHigher && !(await confirmOdometer({ readingKm: values.odometerKm, vehicle }))) return;
@@ -50,7 +50,9 @@ function ServiceRecordForm({ navigation, title, vehicle, record }) {
     navigation.goBack();
   }
 
-  const { submit, errorMessage } = useFormSubmit(form, save, { service_date_in_future: 'date' });
+  const { submit, errorMessage } = useFormSubmit(form, submitRecord, {
+    service_date_in_future: 'date',
+  });
 
   return (
     <Screen

@@ -57,14 +57,17 @@ export function VehicleScreen({ navigation, route }) {
   const [serviceRecord, setServiceRecord] = useState(null);
   const overviewQuery = useVehicleOverview(vehicleId);
   const timeline = useVehicleTimeline({ vehicleId, type: entryType });
-  const refetch = () => Promise.all([overviewQuery.refetch(), timeline.query.refetch()]);
-  useRefetchOnReturn(refetch);
+  const refetchQueries = () => Promise.all([overviewQuery.refetch(), timeline.query.refetch()]);
+  useRefetchOnReturn(refetchQueries);
 
   const overview = overviewQuery.data;
   if (!overview) {
     return (
       <Screen header={<Header title="Vehicle" onBack={navigation.goBack} />}>
-        <QueryState query={{ ...overviewQuery, refetch }} skeleton={<DetailSkeleton />} />
+        <QueryState
+          query={{ ...overviewQuery, refetch: refetchQueries }}
+          skeleton={<DetailSkeleton />}
+        />
       </Screen>
     );
   }
@@ -72,8 +75,12 @@ export function VehicleScreen({ navigation, route }) {
   const { vehicle, openDefects } = overview;
   // The overview's banner at the top already says that the data is old.
   const isStaleShown = overviewQuery.isError && timeline.query.isRefetchError;
-  const timelineQuery = { ...timeline.query, ...(isStaleShown && { error: null }), refetch };
-  const open = (routeName) => () => navigation.navigate(routeName, { vehicleId });
+  const timelineQuery = {
+    ...timeline.query,
+    ...(isStaleShown && { error: null }),
+    refetch: refetchQueries,
+  };
+  const createOpenHandler = (routeName) => () => navigation.navigate(routeName, { vehicleId });
   return (
     <ListScreen
       header={
@@ -86,7 +93,7 @@ export function VehicleScreen({ navigation, route }) {
               <IconButton
                 icon="pencil-outline"
                 label="Edit vehicle"
-                onPress={open('VehicleForm')}
+                onPress={createOpenHandler('VehicleForm')}
               />
             )
           }
@@ -97,7 +104,7 @@ export function VehicleScreen({ navigation, route }) {
           <Button
             icon="wrench-outline"
             label="Add service record"
-            onPress={open('ServiceRecordForm')}
+            onPress={createOpenHandler('ServiceRecordForm')}
           />
         )
       }
@@ -124,7 +131,11 @@ export function VehicleScreen({ navigation, route }) {
                   onPress={() => setIsOdometerOpen(true)}
                 />
               ) : null}
-              <ActionTile icon="car-wrench" label="Raise a defect" onPress={open('RaiseDefect')} />
+              <ActionTile
+                icon="car-wrench"
+                label="Raise a defect"
+                onPress={createOpenHandler('RaiseDefect')}
+              />
             </Row>
           )}
           <VehicleFacts overview={overview} />
