@@ -42,12 +42,12 @@ export function sumPlannedLoad(stops) {
 }
 
 export function sumProgress(runSheets) {
-  const sum = (name) => runSheets.reduce((total, { progress }) => total + progress[name], 0);
+  const getTotal = (name) => runSheets.reduce((total, { progress }) => total + progress[name], 0);
   return {
-    stopCount: sum('stopCount'),
-    completedCount: sum('completedCount'),
-    deliveredCount: sum('deliveredCount'),
-    failedCount: sum('failedCount'),
+    stopCount: getTotal('stopCount'),
+    completedCount: getTotal('completedCount'),
+    deliveredCount: getTotal('deliveredCount'),
+    failedCount: getTotal('failedCount'),
   };
 }
 

@@ -1,4 +1,4 @@
-"""The export's HTML, which needs no script or network. Every value passes through `_escape_cell`."""
+"""The export's HTML, which needs no script or network. `_escape_cell` escapes every value."""
 
 import html
 from collections.abc import Iterable, Sequence
