@@ -1,5 +1,6 @@
 """A manager's changes to the roster. Only a shift that has not started can change."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -51,6 +52,7 @@ def update_shift(context: Context, shift_id: UUID, plan: ShiftPlan) -> None:
     shift = lock_shift(context, shift_id)
     _check_is_planned(shift)
     previous_plan = get_plan(shift)
+    plan = _keep_omitted_break(plan, previous_plan)
     if plan == previous_plan:
         return
     raise_first_problem(_lock_and_list_refusals(context, shift_id, plan))
@@ -103,6 +105,16 @@ def cancel_shift(context: Context, shift_id: UUID) -> None:
     record_audit_entry(context, "shift.cancelled", shift, details=details)
     apply_shift_change(context, shift, previous_start=shift.planned_start)
     queue_shift_change(context, shift)
+
+
+def _keep_omitted_break(plan: ShiftPlan, previous_plan: ShiftPlan) -> ShiftPlan:
+    """A request without unpaidBreakMinutes keeps the break, if the shift is still longer."""
+    minutes = previous_plan.unpaid_break_minutes
+    if minutes is None or "unpaid_break_minutes" in plan.model_fields_set:
+        return plan
+    if timedelta(minutes=minutes) >= plan.planned_end - plan.planned_start:
+        return plan
+    return plan.model_copy(update={"unpaid_break_minutes": minutes})
 
 
 def _check_is_planned(shift: Shift) -> None:

@@ -137,6 +137,20 @@ def test_edit_sets_the_unpaid_break(fleet, shift_id, manager_client):
     assert manager_client.get(f"/shifts/{shift_id}").json()["unpaidBreakMinutes"] == 45
 
 
+@pytest.mark.parametrize(
+    ("changes", "expected"),
+    [({"hours": 6}, 90), ({"hours": 1}, None), ({"unpaidBreakMinutes": None}, None)],
+)
+def test_edit_keeps_an_omitted_break_that_still_fits(
+    fleet, shift_id, manager_client, changes, expected
+):
+    put_plan(manager_client, shift_id, build_plan(fleet.driver, fleet.rigid, unpaidBreakMinutes=90))
+
+    put_plan(manager_client, shift_id, build_plan(fleet.driver, fleet.rigid, **changes))
+
+    assert manager_client.get(f"/shifts/{shift_id}").json()["unpaidBreakMinutes"] == expected
+
+
 def test_unpaid_break_as_long_as_the_shift_is_refused(fleet, shift_id, manager_client):
     plan = build_plan(fleet.driver, fleet.rigid, hours=1, unpaidBreakMinutes=60)
 
