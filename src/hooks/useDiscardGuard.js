@@ -1,12 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useConfirm } from '../components/ui';
 
 /** Returns a function that resolves to whether the user agrees to lose unsaved input. */
 export function useConfirmDiscard() {
   const confirm = useConfirm();
-  return () =>
+  return (signal) =>
     confirm({
+      signal,
       icon: 'delete-outline',
       tone: 'danger',
       title: 'Discard these changes?',
@@ -28,13 +29,15 @@ export function useGuardedClose(isDirty, onClose) {
 export function useDiscardGuard(isDirty) {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
-  const isSavedRef = useRef(false);
+  // Saving aborts the guard, which also closes a question that was asked during a slow save.
+  const [guardController] = useState(() => new AbortController());
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    const { signal } = guardController;
+    if (signal.aborted || (await confirmDiscard(signal))) navigation.dispatch(data.action);
   });
 
   return function markSaved() {
-    isSavedRef.current = true;
+    guardController.abort();
   };
 }

@@ -19,19 +19,23 @@ export function OverlayProvider({ children }) {
     });
   }, []);
 
+  const answerDialog = useCallback((dialog, isConfirmed) => {
+    setDialogs((current) => current.filter((queuedDialog) => queuedDialog !== dialog));
+    dialog.resolve(isConfirmed);
+  }, []);
+
   const confirm = useCallback(
-    (options) =>
-      new Promise((resolve) => setDialogs((current) => [...current, { options, resolve }])),
-    [],
+    ({ signal, ...options }) =>
+      new Promise((resolve) => {
+        const dialog = { options, resolve };
+        signal?.addEventListener('abort', () => answerDialog(dialog, false));
+        setDialogs((current) => [...current, dialog]);
+      }),
+    [answerDialog],
   );
 
   const overlay = useMemo(() => ({ setPortal, confirm }), [setPortal, confirm]);
   const [dialog] = dialogs;
-
-  function answerDialog(isConfirmed) {
-    setDialogs((current) => current.filter((queuedDialog) => queuedDialog !== dialog));
-    dialog.resolve(isConfirmed);
-  }
 
   return (
     <OverlayContext value={overlay}>
@@ -52,7 +56,9 @@ export function OverlayProvider({ children }) {
           {node}
         </View>
       ))}
-      {dialog ? <Dialog {...dialog.options} onAnswer={answerDialog} /> : null}
+      {dialog ? (
+        <Dialog {...dialog.options} onAnswer={(isConfirmed) => answerDialog(dialog, isConfirmed)} />
+      ) : null}
     </OverlayContext>
   );
 }
@@ -61,7 +67,10 @@ export function useOverlay() {
   return useContext(OverlayContext);
 }
 
-/** Returns confirm(options), which resolves to true when the user presses confirmLabel. */
+/**
+ * Returns confirm(options), which resolves to true when the user presses confirmLabel. Aborting
+ * options.signal closes the dialog as cancelled.
+ */
 export function useConfirm() {
   return useOverlay().confirm;
 }

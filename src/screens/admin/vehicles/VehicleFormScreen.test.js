@@ -31,6 +31,19 @@ test('registers a vehicle with a normalised rego', async () => {
   expect(api.listRequests('POST /vehicles')[0].body).toMatchObject({ rego: 'XN55TA' });
 });
 
+test('withdraws the discard question when a slow save succeeds', async () => {
+  const { api } = await fillNewVehicle();
+  let answerRequest;
+  api.on('POST /vehicles', () => new Promise((resolve) => (answerRequest = resolve)));
+  await press('Save vehicle');
+  await press('Back');
+  await screen.findByText('Discard these changes?');
+
+  answerRequest(vehicle);
+
+  await waitFor(() => expect(screen.queryByText('Discard these changes?')).toBeNull());
+});
+
 test('shows a duplicate rego at its field', async () => {
   const { api } = await fillNewVehicle();
   api.refuse('POST /vehicles', 409, 'rego_taken');
