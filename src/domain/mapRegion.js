@@ -3,7 +3,7 @@
 /** The width of the world in points at zoom 0. */
 export const TILE_SIZE = 256;
 /** @type {MapRegion} */
-export const AUSTRALIA_REGION = { lat: -28, lng: 134, latDelta: 36, lngDelta: 44 };
+const AUSTRALIA_REGION = { lat: -28, lng: 134, latDelta: 36, lngDelta: 44 };
 
 // Leaves room for the labels of the outermost markers.
 const FIT_SCALE = 1.45;

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 
-export const SPINNER_DELAY_MS = 150;
+const SPINNER_DELAY_MS = 150;
 
 /** Adds a haptic to onPress, and ignores presses until the promise that it returned settles. */
 export function usePressAction(onPress) {

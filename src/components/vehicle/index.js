@@ -1,3 +1,2 @@
 export { VehicleDiagram } from './VehicleDiagram';
 export { VehicleDrawing } from './VehicleDrawing';
-export { VEHICLE_ICONS } from './vehicleIcons';

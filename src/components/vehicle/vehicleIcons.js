@@ -1,5 +1,0 @@
-export const VEHICLE_ICONS = {
-  rigid: 'truck-outline',
-  prime_mover: 'truck-flatbed',
-  trailer: 'truck-trailer',
-};
