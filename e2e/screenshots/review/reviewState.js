@@ -8,6 +8,8 @@ const { lengthenNames, restoreNames } = require('./longNames');
 const REVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.data/review');
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 const LAYOUT_SETTLE_MS = 200;
+// A sheet slides to its new position after a resize.
+const SHEET_SETTLE_MS = 700;
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 640 };
 
@@ -22,7 +24,8 @@ const VARIANTS = [
 async function setAppearance(page, { viewport, colorScheme }) {
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
-  await page.waitForTimeout(LAYOUT_SETTLE_MS);
+  const hasSheet = (await page.getByRole('dialog').count()) > 0;
+  await page.waitForTimeout(hasSheet ? SHEET_SETTLE_MS : LAYOUT_SETTLE_MS);
 }
 
 /** Scrolls every visible list and page, and returns a handle of their previous offsets. */
