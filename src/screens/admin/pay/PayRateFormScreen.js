@@ -20,6 +20,9 @@ import { useTodayKey } from '../../../hooks/useTodayKey';
 import { RateDriverField } from './RateDriverField';
 
 const formatDecimal = (value) => (value === undefined ? '' : String(Number(value)));
+/** Writes 44.5 as 44.50. */
+const formatDollars = (value) =>
+  formatDecimal(value).replace(/\.\d$/, (fraction) => `${fraction}0`);
 
 /** route.params holds the rate to edit, or optionally the baseRate whose terms a new one starts from. */
 export function PayRateFormScreen({ navigation, route }) {
@@ -34,8 +37,8 @@ export function PayRateFormScreen({ navigation, route }) {
     defaultValues: {
       driver: rate?.driver ?? null,
       effectiveFrom: rate?.effectiveFrom ?? effectiveFrom ?? todayKey,
-      hourly: formatDecimal(baseRate?.hourly),
-      perKm: formatDecimal(baseRate?.perKm),
+      hourly: formatDollars(baseRate?.hourly),
+      perKm: formatDollars(baseRate?.perKm),
       overtimeAfterHours: formatDecimal(baseRate?.overtimeAfterHours),
       overtimeMultiplier: formatDecimal(baseRate?.overtimeMultiplier),
     },

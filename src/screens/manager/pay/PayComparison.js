@@ -17,7 +17,7 @@ function ComparisonRow({ label, planned, actual, variance, isFlagged }) {
           </Text>
           {isNarrow ? null : pill}
         </Row>
-        <Text align="right" style={styles.planned}>
+        <Text variant="meta" align="right" style={styles.planned}>
           {planned}
         </Text>
         <Text variant="bodyStrong" align="right" style={styles.actual}>
