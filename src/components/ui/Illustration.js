@@ -1,6 +1,17 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 
+function Cloud({ fill, detail, glyphPath }) {
+  return (
+    <>
+      <Path d="M53 86a20 20 0 0 1-2-40 29 29 0 0 1 56-3 21.5 21.5 0 0 1 1 43z" />
+      <Path d="M62 46a18 18 0 0 1 14-14" stroke={detail} fill="none" />
+      <Circle cx={80} cy={85} r={17} fill={fill} />
+      <Path d={glyphPath} strokeWidth={3.5} fill="none" />
+    </>
+  );
+}
+
 // Shapes inherit the line colour as their stroke and the paper colour as their fill.
 const DRAWINGS = {
   truck: ({ fill, detail }) => (
@@ -63,14 +74,8 @@ const DRAWINGS = {
       <Rect x={73} y={69} width={15} height={14} rx={4} fill={fill} />
     </>
   ),
-  cloud: ({ fill, detail }) => (
-    <>
-      <Path d="M53 86a20 20 0 0 1-2-40 29 29 0 0 1 56-3 21.5 21.5 0 0 1 1 43z" />
-      <Path d="M62 46a18 18 0 0 1 14-14" stroke={detail} fill="none" />
-      <Circle cx={80} cy={85} r={17} fill={fill} />
-      <Path d="M80 76v11M80 93v.5" strokeWidth={3.5} />
-    </>
-  ),
+  cloud: (colors) => <Cloud {...colors} glyphPath="M80 76v11M80 93v.5" />,
+  cloudCheck: (colors) => <Cloud {...colors} glyphPath="M72 85l6 6 10-12" />,
   wrench: ({ fill, detail }) => (
     <>
       <Path d="M104 74h16l8 14-8 14h-16l-8-14z" fill={fill} />

@@ -37,7 +37,7 @@ test('starts a new rate from the terms of the current one', async () => {
   await press('Add pay rate');
 
   expect(await screen.findByLabelText('Hourly rate')).toHaveDisplayValue('40');
-  expect(screen.getByLabelText(/km/i)).toHaveDisplayValue('0.50');
+  expect(screen.getByLabelText('Distance rate')).toHaveDisplayValue('0.50');
 });
 
 test('refuses overtime that pays less than ordinary time', async () => {

@@ -60,7 +60,7 @@ export function OutboxScreen({ navigation }) {
       renderItem={({ item }) => <OutboxItemCard item={item} isBlocked={blockedIds.has(item.id)} />}
       empty={
         <EmptyState
-          illustration="cloud"
+          illustration="cloudCheck"
           title="All sent"
           message="The office has every record and photo from this phone."
         />

@@ -80,7 +80,7 @@ function renderSectionRows(section, { onEdit, onEditFault }) {
         }
         aria-label={`Edit ${fault.label}: ${formatExcerpt(fault.note)}`}
         title={fault.label}
-        subtitle={fault.note}
+        subtitle={formatExcerpt(fault.note)}
         accessory={
           <Text variant="bodyStrong" color="primary">
             Edit
