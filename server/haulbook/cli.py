@@ -1,7 +1,5 @@
-import gc
 import json
 import logging
-import sys
 from pathlib import Path
 from typing import TypeVar
 
@@ -15,6 +13,7 @@ from haulbook.core.clock import get_system_time
 from haulbook.core.connections import check_database, check_redis, create_database_engine
 from haulbook.core.context import open_transaction
 from haulbook.core.errors import ConfigurationError, DomainError
+from haulbook.core.interpreter import configure_interpreter
 from haulbook.core.logs import configure_logging
 from haulbook.core.resources import Resources, create_resources
 from haulbook.core.schemas import build_validation_error
@@ -33,7 +32,6 @@ from haulbook.worker import run_worker
 logger = logging.getLogger(__name__)
 
 MAX_SOCKET_MESSAGE_BYTES = 4_096
-THREAD_SWITCH_INTERVAL_SECONDS = 0.001
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
@@ -97,10 +95,7 @@ def serve_api(host: str, port: int) -> None:
     configure_logging(resources.settings.log_level)
     logger.info("Starting the API on %s:%d", host, port)
     app = RequestLogMiddleware(create_app(resources))
-    # Otherwise a large response triggers full collections that traverse every loaded module.
-    gc.freeze()
-    # A short request waits this long for the interpreter after each query while a long one runs.
-    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
+    configure_interpreter()
     uvicorn.run(
         app,
         host=host,

@@ -7,7 +7,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
-from typing import Any, Literal
+from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -72,9 +72,13 @@ class CameraEntry(TimelineEntry):
     record: CameraEventSummary
 
 
-class VehicleTimelinePage(
-    Page[ServiceEntry | InspectionEntry | DefectEntry | ReportEntry | CameraEntry]
-):
+AnyTimelineEntry = Annotated[
+    ServiceEntry | InspectionEntry | DefectEntry | ReportEntry | CameraEntry,
+    Field(discriminator="type"),
+]
+
+
+class VehicleTimelinePage(Page[AnyTimelineEntry]):
     pass
 
 
