@@ -2634,8 +2634,8 @@ export interface components {
              */
             occurredAt: string;
             /**
-             * Type
-             * @constant
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
              */
             type: "camera";
             record: components["schemas"]["CameraEventSummary"];
@@ -2880,8 +2880,8 @@ export interface components {
              */
             occurredAt: string;
             /**
-             * Type
-             * @constant
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
              */
             type: "defect";
             record: components["schemas"]["KnownDefect"];
@@ -3869,8 +3869,8 @@ export interface components {
              */
             occurredAt: string;
             /**
-             * Type
-             * @constant
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
              */
             type: "inspection";
             record: components["schemas"]["InspectionSummary"];
@@ -5388,8 +5388,8 @@ export interface components {
              */
             occurredAt: string;
             /**
-             * Type
-             * @constant
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
              */
             type: "report";
             record: components["schemas"]["ReportSummary"];
@@ -5717,8 +5717,8 @@ export interface components {
              */
             occurredAt: string;
             /**
-             * Type
-             * @constant
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
              */
             type: "service";
             record: components["schemas"]["ServiceRecord"];
